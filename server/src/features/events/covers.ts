@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context.js';
+import { events } from '../../db/schema/events.js';
+import type { UserRow } from '../../db/schema/users.js';
+import { normalizeUserImage } from '../../media/user-images.js';
+import { lockEditableEvent, requireEventPhotographer, requireVisibleEvent } from './access.js';
+import type { RaceEvent } from './schemas.js';
+import { getEvent } from './service.js';
+
+const COVER_SIZE = { width: 1600, height: 900 };
+
+function getCoverKey(eventId: string, coverId: string): string {
+  return `covers/${eventId}/${coverId}.jpg`;
+}
+
+export async function setEventCover(
+  context: AppContext,
+  user: UserRow,
+  eventId: string,
+  image: Buffer,
+): Promise<RaceEvent> {
+  await requireEventPhotographer(context.database, user, eventId);
+  const cover = await normalizeUserImage(image, { ...COVER_SIZE, fit: 'cover' });
+
+  const previousCoverId = await context.database.transaction(async (transaction) => {
+    const event = await lockEditableEvent(transaction, user, eventId);
+    const coverId = randomUUID();
+    await context.mediaStore.writeFile(getCoverKey(eventId, coverId), cover);
+    await transaction.update(events).set({ coverId }).where(eq(events.id, eventId));
+    return event.coverId;
+  });
+  if (previousCoverId) await context.mediaStore.deleteFile(getCoverKey(eventId, previousCoverId));
+  return getEvent(context, user, eventId);
+}
+
+export async function getCoverPath(
+  context: AppContext,
+  user: UserRow | null,
+  eventId: string,
+  coverId: string,
+): Promise<string> {
+  if (user) await requireVisibleEvent(context.database, user, eventId);
+  return context.mediaStore.getPath(getCoverKey(eventId, coverId));
+}

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context.js';
+import { getSingleRow } from '../../db/database.js';
+import { users, type UserRow } from '../../db/schema/users.js';
+import type { User, UserChanges } from './schemas.js';
+
+export function mapUser(user: UserRow): User {
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    roles: user.roles,
+    units: user.units,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+/** `verifiedEmail` has passed `emailSchema`, and the caller has proved that they own it. */
+export async function findOrCreateUser(
+  context: AppContext,
+  verifiedEmail: string,
+): Promise<UserRow> {
+  const rows = await context.database
+    .insert(users)
+    .values({ email: verifiedEmail })
+    // The update changes nothing; it makes RETURNING yield the existing row.
+    .onConflictDoUpdate({ target: users.email, set: { email: verifiedEmail } })
+    .returning();
+  return getSingleRow(rows);
+}
+
+export async function updateUser(
+  context: AppContext,
+  user: UserRow,
+  changes: UserChanges,
+): Promise<User> {
+  if (Object.keys(changes).length === 0) return mapUser(user);
+  const rows = await context.database
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, user.id))
+    .returning();
+  return mapUser(getSingleRow(rows));
+}

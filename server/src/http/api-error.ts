@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+/** The HTTP status of every error code. Codes are stable: the app maps each to its own text. */
+const ERROR_STATUSES = {
+  // General
+  invalid_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Sign-in
+  invalid_code: 400,
+  mail_unavailable: 503,
+
+  // Media
+  invalid_signature: 403,
+  invalid_image: 422,
+
+  // Events
+  photographer_role_required: 403,
+  event_closed: 409,
+  currency_locked: 409,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorResponseSchema = z
+  .object({
+    code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' }),
+    message: z.string(),
+    requestId: z.string().optional(),
+  })
+  .meta({ id: 'ErrorResponse' });
+
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = ERROR_STATUSES[code];
+  }
+}
