@@ -4,6 +4,7 @@ import { createLogger } from '../src/logger.js';
 import { loadDevConfig } from './config.js';
 import { MemoryMailer } from './stand-ins/memory-mailer.js';
 import type { MockIdentityServer } from './stand-ins/mock-identity-provider.js';
+import { createDevVision } from './vision.js';
 
 /** The context with its stand-ins under their own types, which the dev routes control. */
 export interface DevContext extends AppContext {
@@ -19,6 +20,7 @@ export function createDevContext(identityServer: MockIdentityServer): DevContext
       identityServer.createProvider('apple', 'Apple'),
       identityServer.createProvider('google', 'Google'),
     ],
+    vision: createDevVision(config.WORKER_CONCURRENCY),
   };
   return { ...createContext(config, logger, adapters), ...adapters };
 }

@@ -4,11 +4,13 @@ import type { Mailer } from './adapters/mailer.js';
 import type { Config } from './config.js';
 import { connectDatabase, type Database } from './db/database.js';
 import { MediaStore } from './media/media-store.js';
+import type { Vision } from './vision/types.js';
 
 /** The dependencies that differ between production, development and tests. */
 export interface Adapters {
   mailer: Mailer;
   identityProviders: IdentityProvider[];
+  vision: Vision;
 }
 
 /** Everything that a route handler, service function or job can use. */
@@ -30,5 +32,6 @@ export function createContext(config: Config, logger: Logger, adapters: Adapters
 }
 
 export async function closeContext(context: AppContext): Promise<void> {
+  await context.vision.close();
   await context.database.$client.end();
 }

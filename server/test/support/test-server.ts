@@ -13,6 +13,7 @@ import { closeContext, createContext } from '../../src/context.js';
 import { startHttpServer } from '../../src/http/server.js';
 import { createRunnerOptions } from '../../src/jobs/job-runner.js';
 import { createLogger } from '../../src/logger.js';
+import { FakeVision } from './fake-vision.js';
 
 export const TEST_ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/unused',
@@ -44,6 +45,7 @@ export async function startTestServer(adapters = {}) {
   const context = createContext(config, logger, {
     mailer: new MemoryMailer(),
     identityProviders: [],
+    vision: new FakeVision(),
     ...adapters,
   });
   const httpServer = await startHttpServer(createApp(context), config);

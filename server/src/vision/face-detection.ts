@@ -1,0 +1,113 @@
+import { range } from 'es-toolkit';
+import {
+  convertToImagePoint,
+  getImageBox,
+  suppressOverlaps,
+  type Box,
+  type Size,
+} from './geometry.js';
+import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
+import type { FaceModels } from './models.js';
+
+export interface DetectedFace {
+  box: Box;
+  score: number;
+}
+
+export const FACE_INPUT_PLANES: InputPlane[] = [
+  { channelIndex: 0, mean: 127, deviation: 128 },
+  { channelIndex: 1, mean: 127, deviation: 128 },
+  { channelIndex: 2, mean: 127, deviation: 128 },
+];
+
+const INPUT_SIZE = { width: 320, height: 240 };
+const MIN_SCORE = 0.8;
+const MAX_FACE_OVERLAP = 0.5;
+/** Tiles show the detector the image at this size, where it finds faces of 2% of the long side. */
+const TILED_LONG_SIDE_PX = 720;
+const TILE_OVERLAP = 0.25;
+/** A face this close to a tile's edge, as a share of the tile, is cut by it. */
+const TILE_EDGE_MARGIN = 0.01;
+
+function keepBestFaces(faces: DetectedFace[]): DetectedFace[] {
+  return suppressOverlaps(
+    faces.toSorted((a, b) => b.score - a.score),
+    MAX_FACE_OVERLAP,
+  );
+}
+
+/** Finds the faces that are upright in `window`, which has the detector's aspect ratio. */
+export async function detectFacesInWindow(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+  window: Box,
+): Promise<DetectedFace[]> {
+  const input = sampleBox(pyramid, window, INPUT_SIZE, FACE_INPUT_PLANES);
+  const [scores, corners] = await models.detector(input, INPUT_SIZE);
+  const faces: DetectedFace[] = [];
+  for (let index = 0; index < scores.length / 2; index++) {
+    const score = scores[index * 2 + 1]!;
+    if (score < MIN_SCORE) continue;
+    const [left = 0, top = 0, right = 0, bottom = 0] = corners!.subarray(index * 4);
+    const center = convertToImagePoint(window, {
+      x: ((left + right - 1) / 2) * window.width,
+      y: ((top + bottom - 1) / 2) * window.height,
+    });
+    const size = { width: (right - left) * window.width, height: (bottom - top) * window.height };
+    faces.push({ score, box: { ...size, center, angleRad: window.angleRad } });
+  }
+  return keepBestFaces(faces);
+}
+
+/** The smallest size with the detector's aspect ratio that contains `size`. */
+export function getEnclosingWindowSize({ width, height }: Size): Size {
+  const scale = Math.max(width / INPUT_SIZE.width, height / INPUT_SIZE.height);
+  return { width: INPUT_SIZE.width * scale, height: INPUT_SIZE.height * scale };
+}
+
+function listTileCenters(imageLength: number, tileLength: number): number[] {
+  if (imageLength <= tileLength) return [imageLength / 2];
+  const stepCount = Math.ceil((imageLength - tileLength) / (tileLength * (1 - TILE_OVERLAP)));
+  const step = (imageLength - tileLength) / stepCount;
+  return range(stepCount + 1).map((index) => tileLength / 2 + index * step);
+}
+
+export function listTiles(image: Size): Box[] {
+  const scale = Math.max(image.width, image.height) / TILED_LONG_SIDE_PX;
+  const width = INPUT_SIZE.width * scale;
+  const height = INPUT_SIZE.height * scale;
+  return listTileCenters(image.height, height).flatMap((y) =>
+    listTileCenters(image.width, width).map((x) => ({
+      center: { x, y },
+      width,
+      height,
+      angleRad: 0,
+    })),
+  );
+}
+
+/** Whether `face` touches an edge of `tile` beyond which `image` continues. */
+function isCutByTile(face: Box, tile: Box, image: Size): boolean {
+  const isCutAlong = (axis: 'x' | 'y', length: 'width' | 'height'): boolean => {
+    const offset = face.center[axis] - tile.center[axis];
+    const nearestEdge = tile.center[axis] + (Math.sign(offset) * tile[length]) / 2;
+    const gap = (tile[length] - face[length]) / 2 - Math.abs(offset);
+    const isInnerEdge = nearestEdge > 1 && nearestEdge < image[length] - 1;
+    return isInnerEdge && gap < tile[length] * TILE_EDGE_MARGIN;
+  };
+  return isCutAlong('x', 'width') || isCutAlong('y', 'height');
+}
+
+/** Finds large faces in the whole frame and small ones in tiles. Returns the largest first. */
+export async function detectFaces(models: FaceModels, pyramid: ImagePyramid): Promise<Box[]> {
+  const [image] = pyramid;
+  const frame = { ...getImageBox(image), ...getEnclosingWindowSize(image) };
+  const faces = await detectFacesInWindow(models, pyramid, frame);
+  for (const tile of listTiles(image)) {
+    const tileFaces = await detectFacesInWindow(models, pyramid, tile);
+    faces.push(...tileFaces.filter(({ box }) => !isCutByTile(box, tile, image)));
+  }
+  return keepBestFaces(faces)
+    .map(({ box }) => box)
+    .sort((a, b) => b.height - a.height);
+}
