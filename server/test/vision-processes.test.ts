@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { range } from 'es-toolkit';
@@ -40,12 +41,16 @@ it('replaces a process that crashed', async () => {
   expect(await vision.analyzeSelfie(BLANK_IMAGE)).toEqual({ outcome: 'no_face' });
 });
 
-it('ends a process that loses its parent', async () => {
-  await vision.analyzeSelfie(BLANK_IMAGE);
+it('leaves no process behind when the parent is killed', async () => {
+  const script = `
+    const { createDevVision } = await import('./dev/vision.ts');
+    await createDevVision().analyzeSelfie({ data: Buffer.alloc(12), width: 2, height: 2 });
+    process.kill(process.pid, 'SIGKILL');
+  `;
+  const parent = spawn(process.execPath, ['--import=tsx', '--input-type=module', '-e', script]);
 
-  childProcesses[0].disconnect();
-
-  expect(await once(childProcesses[0], 'exit')).toEqual([1, null]);
+  // The child inherits the parent's output pipes, so `close` follows only when both have exited.
+  expect(await once(parent, 'close')).toEqual([null, 'SIGKILL']);
 });
 
 it('refuses an image when the queue is full', async () => {
