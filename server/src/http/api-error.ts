@@ -25,6 +25,13 @@ const ERROR_STATUSES = {
   photographer_role_required: 403,
   event_closed: 409,
   currency_locked: 409,
+
+  // Uploads
+  event_not_open: 409,
+  upload_offset_mismatch: 409,
+
+  // Alerts
+  too_many_alerts: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -10,15 +10,16 @@ import { parseRequestPart } from './validation.js';
 
 type HttpMethod = 'get' | 'head' | 'post' | 'put' | 'patch' | 'delete';
 
-interface HandlerInput<Params, Query, Body> {
+interface HandlerInput<Params, Query, Headers, Body> {
   context: AppContext;
   params: Params;
   query: Query;
+  headers: Headers;
   body: Body;
   ipAddress: string;
 }
 
-interface RouteDefinition<Caller, Params, Query, Body, Result> {
+interface RouteDefinition<Caller, Params, Query, Headers, Body, Result> {
   method: HttpMethod;
   /** An Express path, such as `/events/:id`. */
   path: string;
@@ -27,10 +28,12 @@ interface RouteDefinition<Caller, Params, Query, Body, Result> {
   access: AccessPolicy<Caller>;
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
+  /** Keys are header names in lower case. */
+  headers?: z.ZodObject & z.ZodType<Headers>;
   body?: RequestBody<Body>;
   response: RouteResponse<Result>;
   handleRequest(
-    input: HandlerInput<Params, Query, Body> & Caller,
+    input: HandlerInput<Params, Query, Headers, Body> & Caller,
   ): NoInfer<Result> | Promise<NoInfer<Result>>;
 }
 
@@ -52,15 +55,20 @@ export function defineRoute<
   Result,
   Params = undefined,
   Query = undefined,
+  Headers = undefined,
   Body = undefined,
->(definition: RouteDefinition<Caller, Params, Query, Body, Result>): Route {
-  const { method, path, operationId, summary, access, params, query, body } = definition;
+>(definition: RouteDefinition<Caller, Params, Query, Headers, Body, Result>): Route {
+  const { method, path, operationId, summary, access, params, query, headers, body } = definition;
 
   const operation: ZodOpenApiOperationObject = {
     operationId,
     summary,
     security: access.security,
-    requestParams: { ...(params && { path: params }), ...(query && { query }) },
+    requestParams: {
+      ...(params && { path: params }),
+      ...(query && { query }),
+      ...(headers && { header: headers }),
+    },
     requestBody: body && { required: true, content: body.content },
     responses: { ...definition.response.responses, default: ERROR_RESPONSE },
   };
@@ -74,6 +82,7 @@ export function defineRoute<
         context,
         params: (params && parseRequestPart(params, request.params, 'path')) as Params,
         query: (query && parseRequestPart(query, request.query, 'query')) as Query,
+        headers: (headers && parseRequestPart(headers, request.headers, 'header')) as Headers,
         body: (await body?.readBody(request, response)) as Body,
         ipAddress: request.ip ?? '',
       });

@@ -1,8 +1,10 @@
+import { EventEmitter } from 'node:events';
 import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import type { AppContext } from '../context.js';
 import { jobs } from '../features/jobs.js';
 import type { Job } from './job.js';
 import { createJobLogger } from './job-logger.js';
+import { registerHeartbeat } from './worker-heartbeat.js';
 
 function createTask(context: AppContext, job: Job): Task {
   return async (payload, helpers) => {
@@ -31,5 +33,11 @@ export function startJobRunner(context: AppContext): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule, priority }) =>
     schedule ? [{ task: name, match: schedule, options: { priority, backfillPeriod: 0 } }] : [],
   );
-  return run({ ...createRunnerOptions(context), parsedCronItems: parseCronItems(cronItems) });
+  const events = new EventEmitter();
+  registerHeartbeat(context, events);
+  return run({
+    ...createRunnerOptions(context),
+    events,
+    parsedCronItems: parseCronItems(cronItems),
+  });
 }

@@ -72,9 +72,9 @@ export const photos = pgTable(
     index()
       .on(table.duplicateOfPhotoId)
       .where(sql`${table.duplicateOfPhotoId} is not null`),
-    index('photos_unfinished_upload_index')
+    index('photos_unfinished_index')
       .on(table.createdAt)
-      .where(sql`${table.status} = 'uploading'`),
+      .where(sql`${table.status} in ('uploading', 'processing')`),
     uniqueIndex('photos_first_copy_index')
       .on(table.eventId, table.contentHash)
       .where(sql`${table.status} in ('processing', 'onSale') and ${table.deletedAt} is null`),

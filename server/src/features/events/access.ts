@@ -55,6 +55,13 @@ export async function requireEventPhotographer(
   return row;
 }
 
+/** Every transaction that changes an event or one of its photos takes this lock first. */
+export async function lockEvent(transaction: QueryExecutor, eventId: string): Promise<EventRow> {
+  return getSingleRow(
+    await transaction.select().from(events).where(eq(events.id, eventId)).for('no key update'),
+  );
+}
+
 /** Locks an event that `user` owns and that is not closed, until `transaction` ends. */
 export async function lockEditableEvent(
   transaction: QueryExecutor,
@@ -65,9 +72,7 @@ export async function lockEditableEvent(
   if (membership !== 'owner') {
     throw new ApiError('forbidden', `The caller does not own event ${eventId}`);
   }
-  const event = getSingleRow(
-    await transaction.select().from(events).where(eq(events.id, eventId)).for('no key update'),
-  );
+  const event = await lockEvent(transaction, eventId);
   if (event.status === 'closed') throw new ApiError('event_closed', `Event ${eventId} is closed`);
   return event;
 }

@@ -50,3 +50,12 @@ export function mapPhotoPreview(context: AppContext, photo: PhotoPreviewRow): Ph
     photographerName: photo.photographerName,
   };
 }
+
+/** For the event's photographers: these URLs also work while the photo is hidden. */
+export function mapGalleryPreview(context: AppContext, photo: PhotoPreviewRow): PhotoPreview {
+  return {
+    ...mapPhotoPreview(context, photo),
+    thumbnailUrl: signMediaUrl(context.config, `/photos/${photo.id}/gallery/thumbnail`),
+    previewUrl: signMediaUrl(context.config, `/photos/${photo.id}/gallery/preview`),
+  };
+}

@@ -1,0 +1,82 @@
+/** A tus client for the seed, tests and benchmarks. */
+import { setTimeout as delay } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
+import { photoListSchema, type Photo } from '../src/features/photos/schemas.js';
+
+export interface ApiSession {
+  apiUrl: string;
+  token: string;
+}
+
+const POLL_INTERVAL_MS = 100;
+const MAX_STATUS_BATCH_SIZE = 200;
+
+async function sendRequest(
+  session: ApiSession,
+  path: string,
+  request: { method: string; headers: Record<string, string>; body?: Uint8Array | string },
+): Promise<Response> {
+  const response = await fetch(session.apiUrl + path, {
+    ...request,
+    headers: { ...request.headers, Authorization: `Bearer ${session.token}` },
+  });
+  if (response.ok) return response;
+  throw new Error(
+    `${request.method} ${path} returned ${response.status}: ${await response.text()}`,
+  );
+}
+
+/** Uploads `contents` in one chunk and returns the photo id. Processing follows in the worker. */
+export async function uploadPhoto(
+  session: ApiSession,
+  eventId: string,
+  contents: Uint8Array,
+  filename = 'IMG_0001.JPG',
+): Promise<string> {
+  const creation = await sendRequest(session, `/events/${eventId}/photos`, {
+    method: 'POST',
+    headers: {
+      'Tus-Resumable': '1.0.0',
+      'Upload-Length': String(contents.length),
+      'Upload-Metadata': `filename ${Buffer.from(filename).toString('base64')}`,
+    },
+  });
+  const photoId = creation.headers.get('Location')?.split('/').at(-1);
+  if (!photoId) throw new Error('The creation response has no Location header');
+  await sendRequest(session, `/uploads/${photoId}`, {
+    method: 'PATCH',
+    headers: {
+      'Tus-Resumable': '1.0.0',
+      'Upload-Offset': '0',
+      'Content-Type': 'application/offset+octet-stream',
+    },
+    body: contents,
+  });
+  return photoId;
+}
+
+async function fetchPhotos(session: ApiSession, photoIds: string[]): Promise<Photo[]> {
+  const response = await sendRequest(session, '/photos/statuses', {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ ids: photoIds }),
+  });
+  return photoListSchema.parse(await response.json()).items;
+}
+
+/** Returns the photos, in no particular order, once each is on sale or has failed. */
+export async function waitUntilProcessed(
+  session: ApiSession,
+  photoIds: string[],
+): Promise<Photo[]> {
+  const processedPhotos: Photo[] = [];
+  for (const batchIds of chunk(photoIds, MAX_STATUS_BATCH_SIZE)) {
+    let batch = await fetchPhotos(session, batchIds);
+    while (batch.some(({ status }) => status === 'processing')) {
+      await delay(POLL_INTERVAL_MS);
+      batch = await fetchPhotos(session, batchIds);
+    }
+    processedPhotos.push(...batch);
+  }
+  return processedPhotos;
+}

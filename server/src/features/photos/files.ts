@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { QueryExecutor } from '../../db/database.js';
+import type { PhotoRow } from '../../db/schema/photos.js';
+import { enqueueJob, type Job } from '../../jobs/job.js';
+
+export type PhotoReference = Pick<PhotoRow, 'id' | 'eventId'>;
+
+/** The watermarked, reduced copies of a photo. */
+export const RENDITIONS = ['preview', 'thumbnail'] as const;
+
+export type Rendition = (typeof RENDITIONS)[number];
+
+export function getOriginalsDirectoryKey(eventId: string): string {
+  return `photos/${eventId}/originals`;
+}
+
+/** The untouched upload, a JPEG or PNG file. */
+export function getOriginalKey(photo: PhotoReference): string {
+  return `${getOriginalsDirectoryKey(photo.eventId)}/${photo.id}`;
+}
+
+export function getRenditionKey(photo: PhotoReference, rendition: Rendition): string {
+  return `photos/${photo.eventId}/${rendition}s/${photo.id}.jpg`;
+}
+
+export const deletePhotoFilesJob: Job<PhotoReference> = {
+  name: 'delete_photo_files',
+  payloadSchema: z.object({ id: z.uuid(), eventId: z.uuid() }),
+  async runJob({ mediaStore }, photo) {
+    const originalKey = getOriginalKey(photo);
+    // The tus file store keeps an upload's length and metadata beside it.
+    const uploadInfoKey = `${originalKey}.json`;
+    const renditionKeys = RENDITIONS.map((rendition) => getRenditionKey(photo, rendition));
+    for (const key of [uploadInfoKey, originalKey, ...renditionKeys]) {
+      await mediaStore.deleteFile(key);
+    }
+  },
+};
+
+export function enqueueFileDeletion(
+  transaction: QueryExecutor,
+  { id, eventId }: PhotoReference,
+  runAt?: Date,
+): Promise<void> {
+  return enqueueJob(transaction, deletePhotoFilesJob, { id, eventId }, { runAt });
+}

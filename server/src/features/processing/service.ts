@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context.js';
+import { getSingleRow } from '../../db/database.js';
+import { events } from '../../db/schema/events.js';
+import type { PhotoRow } from '../../db/schema/photos.js';
+import { recordAlertMatches } from '../alerts/matches.js';
+import { lockPhoto, replacePhotoBibs, updatePhoto } from '../photos/changes.js';
+import {
+  enqueueFileDeletion,
+  getOriginalKey,
+  getRenditionKey,
+  RENDITIONS,
+} from '../photos/files.js';
+import { readCaptureTime } from './capture-time.js';
+import { decodePhoto, type FailureReason } from './decoding.js';
+import { renderRenditions } from './rendering.js';
+
+/** Writes the renditions of `photo`, then puts it on sale with its bibs and faces in one commit. */
+export async function processPhoto(context: AppContext, photo: PhotoRow): Promise<void> {
+  const { database, mediaStore, vision } = context;
+  const event = getSingleRow(
+    await database.select().from(events).where(eq(events.id, photo.eventId)),
+  );
+  const original = await readFile(mediaStore.getPath(getOriginalKey(photo)));
+  const { image, originalSize, exif } = await decodePhoto(original);
+  const [analysis, renditions] = await Promise.all([
+    vision.analyzePhoto(image),
+    renderRenditions(image),
+  ]);
+  for (const rendition of RENDITIONS) {
+    await mediaStore.writeFile(getRenditionKey(photo, rendition), renditions[rendition]);
+  }
+
+  await database.transaction(async (transaction) => {
+    const { status, deletedAt } = await lockPhoto(transaction, photo);
+    // A deletion during processing may have run before the renditions were written.
+    if (deletedAt) return enqueueFileDeletion(transaction, photo);
+    if (status !== 'processing') return;
+    await updatePhoto(transaction, photo, {
+      ...originalSize,
+      status: 'onSale',
+      thumbhash: renditions.thumbhash,
+      takenAt: readCaptureTime(exif, event.timeZone),
+    });
+    await replacePhotoBibs(transaction, photo, analysis.bibs, 'read');
+    await recordAlertMatches(transaction, photo.id);
+  });
+}
+
+export function markPhotoFailed(
+  context: AppContext,
+  photo: PhotoRow,
+  failureReason: FailureReason,
+): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    const { status } = await lockPhoto(transaction, photo);
+    if (status !== 'processing') return;
+    await updatePhoto(transaction, photo, { status: 'failed', failureReason });
+    await enqueueFileDeletion(transaction, photo);
+  });
+}
