@@ -1,4 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import sharp from 'sharp';
+import { uploadPhoto } from '../../dev/upload-client.js';
 import { events } from '../../src/db/schema/events.js';
 import { photoBibs, photos } from '../../src/db/schema/photos.js';
 
@@ -27,4 +30,23 @@ export async function createPhoto(server, event, { bibs = [], ...overrides } = {
       .values({ eventId: event.id, photoId: photo.id, bib, source: 'read' });
   }
   return photo;
+}
+
+/** Returns a sharp pipeline over random pixels, so that no two files have the same bytes. */
+export function createNoiseImage({ width = 120, height = 80 } = {}) {
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });
+}
+
+/** Uploads `file` through tus and returns the photo id, without running the processing job. */
+export async function uploadFile(server, photographer, event, file) {
+  const session = { apiUrl: server.url, token: photographer.token };
+  return uploadPhoto(session, event.id, file ?? (await createNoiseImage().jpeg().toBuffer()));
+}
+
+/** Uploads and processes `file`, in which the fake matcher finds `analysis`, and returns the photo. */
+export async function publishPhoto(server, photographer, event, { file, ...analysis } = {}) {
+  if (Object.keys(analysis).length > 0) server.context.vision.queuePhotoAnalysis(analysis);
+  const photoId = await uploadFile(server, photographer, event, file);
+  await server.runDueJobs();
+  return (await photographer.api.get(`/photos/${photoId}`).expect(200)).body;
 }
