@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import { createApp } from '../src/app.js';
 import type { DevContext } from './dev-context.js';
 import { createAccountRouter } from './routes/accounts.js';
+import { createPushRouter } from './routes/pushes.js';
 
 /** The production app behind CORS for the browser preview, with stand-in controls under /dev. */
 export function createDevApp(context: DevContext, isSeeded: () => boolean): Express {
@@ -12,6 +13,7 @@ export function createDevApp(context: DevContext, isSeeded: () => boolean): Expr
     response.sendStatus(isSeeded() ? 200 : 503);
   });
   app.use('/dev', createAccountRouter(context));
+  app.use('/dev', createPushRouter(context));
   app.use(createApp(context));
   return app;
 }

@@ -14,7 +14,7 @@ const MAX_STATUS_BATCH_SIZE = 200;
 async function sendRequest(
   session: ApiSession,
   path: string,
-  request: { method: string; headers: Record<string, string>; body?: Uint8Array | string },
+  request: RequestInit & { headers: Record<string, string> },
 ): Promise<Response> {
   const response = await fetch(session.apiUrl + path, {
     ...request,
@@ -50,7 +50,7 @@ export async function uploadPhoto(
       'Upload-Offset': '0',
       'Content-Type': 'application/offset+octet-stream',
     },
-    body: contents,
+    body: new Uint8Array(contents),
   });
   return photoId;
 }

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { IdentityProvider } from './adapters/identity-provider.js';
 import type { Mailer } from './adapters/mailer.js';
+import type { PushService } from './adapters/push-service.js';
 import type { Config } from './config.js';
 import { connectDatabase, type Database } from './db/database.js';
 import { MediaStore } from './media/media-store.js';
@@ -9,6 +10,8 @@ import type { Vision } from './vision/types.js';
 /** The dependencies that differ between production, development and tests. */
 export interface Adapters {
   mailer: Mailer;
+  /** Without one, notifications reach only the in-app inbox. */
+  pushService?: PushService;
   identityProviders: IdentityProvider[];
   vision: Vision;
 }

@@ -39,11 +39,9 @@ async function correctPhoto(photo, changes) {
 }
 
 async function advanceMinutes(minuteCount) {
-  await server.database
-    .update(bibAlerts)
-    .set({
-      lastNotifiedAt: sql`${bibAlerts.lastNotifiedAt} - make_interval(mins => ${minuteCount})`,
-    });
+  await server.database.update(bibAlerts).set({
+    lastNotifiedAt: sql`${bibAlerts.lastNotifiedAt} - make_interval(mins => ${minuteCount})`,
+  });
   await makeJobsDue(server);
 }
 

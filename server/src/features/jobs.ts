@@ -1,5 +1,18 @@
 import type { Job } from '../jobs/job.js';
+import { notifyAlertMatchesJob } from './alerts/matches.js';
 import { deleteExpiredRowsJob } from './maintenance/jobs.js';
+import { sendPushJob } from './notifications/push.js';
+import { deletePhotoFilesJob } from './photos/files.js';
+import { failStalledPhotosJob, processPhotoJob } from './processing/jobs.js';
+import { deleteAbandonedUploadsJob } from './uploads/jobs.js';
 
 /** Every job that the worker runs. */
-export const jobs: Job[] = [deleteExpiredRowsJob];
+export const jobs: Job[] = [
+  deleteAbandonedUploadsJob,
+  deleteExpiredRowsJob,
+  deletePhotoFilesJob,
+  failStalledPhotosJob,
+  notifyAlertMatchesJob,
+  processPhotoJob,
+  sendPushJob,
+];

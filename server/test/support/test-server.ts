@@ -7,6 +7,7 @@ import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import { buildDatabaseUrl, createDatabase, dropDatabase } from '../../dev/databases.js';
 import { MemoryMailer } from '../../dev/stand-ins/memory-mailer.js';
+import { MemoryPushService } from '../../dev/stand-ins/memory-push-service.js';
 import { createApp } from '../../src/app.js';
 import { configSchema, parseEnvironment } from '../../src/config.js';
 import { closeContext, createContext } from '../../src/context.js';
@@ -44,6 +45,7 @@ export async function startTestServer(adapters = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const context = createContext(config, logger, {
     mailer: new MemoryMailer(),
+    pushService: new MemoryPushService(),
     identityProviders: [],
     vision: new FakeVision(),
     ...adapters,

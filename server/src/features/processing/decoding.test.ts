@@ -44,12 +44,21 @@ it.each([
 
 it.each([
   ['progressive JPEG', (image) => image.jpeg({ progressive: true })],
-  ['CMYK JPEG', (image) => image.toColourspace('cmyk').withIccProfile('cmyk').jpeg()],
   ['wide-gamut JPEG with a profile', (image) => image.withIccProfile('p3').jpeg()],
   ['PNG with alpha', (image) => image.ensureAlpha().png()],
   ['16-bit PNG', (image) => image.toColourspace('rgb16').png()],
 ])('decodes a %s to the colours of the clean file', async (_name, encodeImage) => {
   expect(await measureDifference(await encodeImage(sharp(cleanFile)).toBuffer())).toBeLessThan(4);
+});
+
+it('decodes a CMYK JPEG to the colours of the clean file, within the loss of its gamut', async () => {
+  const file = await sharp(cleanFile)
+    .toColourspace('cmyk')
+    .withIccProfile('cmyk')
+    .jpeg()
+    .toBuffer();
+
+  expect(await measureDifference(file)).toBeLessThan(12);
 });
 
 it('decodes a greyscale JPEG to three channels', async () => {
