@@ -10,8 +10,9 @@ export function createApp(context: AppContext): Express {
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
-  // Access rests on bearer tokens and signed URLs, never on cookies, so any origin may embed media.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Access rests on bearer tokens and signed URLs, never on cookies, so cross-origin isolation
+  // would protect nothing.
+  app.use(helmet({ crossOriginResourcePolicy: false, crossOriginOpenerPolicy: false }));
   for (const route of routes) {
     app[route.method](route.path, route.createHandler(context));
   }

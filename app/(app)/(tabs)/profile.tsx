@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ModeSection } from '@/components/profile/ModeSection';
+import { ProfileCard } from '@/components/profile/ProfileCard';
+import { SignOutRow } from '@/components/profile/SignOutRow';
+import { TabHeader } from '@/components/ui/Headers';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Section } from '@/components/ui/Section';
+
+export default function ProfileScreen(): ReactNode {
+  return (
+    <Screen header={<TabHeader title="Profile" />}>
+      <ScrollContent>
+        <ProfileCard />
+        <ModeSection />
+        <Section title="Account" variant="overline">
+          <RowGroup>
+            <ListRow
+              icon="settings-outline"
+              title="Settings"
+              onPress={() => router.push('/settings')}
+            />
+            <SignOutRow />
+          </RowGroup>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

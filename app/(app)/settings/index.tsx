@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { ThemeSection, UnitsSection } from '@/components/profile/DisplaySections';
+import { StackHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+export default function SettingsScreen(): ReactNode {
+  return (
+    <Screen header={<StackHeader title="Settings" />}>
+      <ScrollContent>
+        <UnitsSection />
+        <ThemeSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { CodeInput } from '@/components/auth/CodeInput';
+import { FormIntro } from '@/components/auth/FormIntro';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Flex';
+import { StackHeader } from '@/components/ui/Headers';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { gutters } from '@/constants/layout';
+import { hasErrorCode } from '@/lib/api/errors';
+import { CODE_LENGTH, useRequestCode, useVerifyCode } from '@/lib/auth/email-sign-in';
+import { useCooldown } from '@/lib/auth/use-cooldown';
+import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
+
+const RESEND_COOLDOWN_S = 30;
+
+export default function VerifyCodeScreen(): ReactNode {
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const [code, setCode] = useState('');
+  const { remainingS, restartCooldown } = useCooldown(RESEND_COOLDOWN_S);
+  const verifyCode = useVerifyCode();
+  const requestCode = useRequestCode();
+
+  function handleCodeChange(nextCode: string): void {
+    if (nextCode === code || verifyCode.isPending) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) verifyCode.mutate({ email, code: nextCode });
+    else verifyCode.reset();
+  }
+
+  function handleCodeResent(): void {
+    handleCodeChange('');
+    restartCooldown();
+    showSuccessBanner('A new code is on its way.');
+  }
+
+  return (
+    <Screen header={<StackHeader />}>
+      <ScrollContent gutter={gutters.form}>
+        <FormIntro
+          icon="keypad-outline"
+          title="Check your email"
+          message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+        />
+        <Column gap={16}>
+          <CodeInput
+            code={code}
+            hasError={hasErrorCode(verifyCode.error, 'invalid_code')}
+            onChange={handleCodeChange}
+          />
+          <ErrorNotice error={verifyCode.error} />
+          <Button
+            label="Sign in"
+            isDisabled={code.length < CODE_LENGTH}
+            isBusy={verifyCode.isPending}
+            onPress={() => verifyCode.mutate({ email, code })}
+          />
+          <Button
+            label={remainingS > 0 ? `Send a new code in ${remainingS} s` : 'Send a new code'}
+            variant="text"
+            size="small"
+            isDisabled={remainingS > 0}
+            isBusy={requestCode.isPending}
+            onPress={() =>
+              requestCode.mutate(
+                { email },
+                { onSuccess: handleCodeResent, onError: showErrorBanner },
+              )
+            }
+          />
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { gaps, gutters } from '@/constants/layout';
+import { useBottomInset } from '@/contexts/BottomInsetContext';
+import { useRefreshControl } from './use-refresh-control';
+
+interface ScrollContentProps {
+  gutter?: number;
+  gap?: number;
+  topPadding?: number;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** Space above the keyboard for the focused field's error text and the screen's footer. */
+const KEYBOARD_CLEARANCE = 120;
+
+/** The scrolling body of a `Screen`. It keeps the focused field above the keyboard. */
+export function ScrollContent({
+  gutter = gutters.list,
+  gap = gaps.section,
+  topPadding = 8,
+  onRefresh,
+  children,
+}: ScrollContentProps): ReactNode {
+  const paddingBottom = useBottomInset() + gaps.section;
+  return (
+    <KeyboardAwareScrollView
+      testID="scroll-content"
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap,
+        paddingHorizontal: gutter,
+        paddingTop: topPadding,
+        paddingBottom,
+      }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import type { AppRuntime } from '@/lib/runtime';
+import type { AppServices } from '@/lib/services/app-services';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime was called outside AppProviders');
+  return runtime;
+}
+
+export function useServices(): AppServices {
+  return useRuntime().services;
+}

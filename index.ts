@@ -1,0 +1,6 @@
+import { createAppRuntime } from '@/lib/runtime';
+import { createDeviceServices } from '@/lib/services/device/device-services';
+import { registerApp } from '@/register-app';
+
+const runtime = createAppRuntime(createDeviceServices());
+registerApp(runtime);

@@ -1,0 +1,36 @@
+import { createErrorResponse } from '@/test/support/fake-api';
+import { createApiClient } from './client';
+import { getErrorMessage } from './error-messages';
+
+function getFailureMessage(sendRequest) {
+  return createApiClient({ apiUrl: 'http://api.test', network: { sendRequest } })
+    .GET('/me')
+    .catch(getErrorMessage);
+}
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ['a refusal', () => createErrorResponse(400, 'invalid_code'), /^Wrong or expired code/],
+  ['an unknown code', () => createErrorResponse(400, 'future_code'), /^Something went wrong/],
+  [
+    'a proxy’s error page',
+    () => new Response('<html>', { status: 502 }),
+    /^Splitframe is unavailable/,
+  ],
+  ['an unreachable server', () => Promise.reject(new TypeError()), /^You're offline/],
+])('explains %s', async (_description, sendRequest, expectedMessage) => {
+  expect(await getFailureMessage(sendRequest)).toMatch(expectedMessage);
+});
+
+it('times out a request that gets no response', async () => {
+  jest.useFakeTimers();
+  const message = getFailureMessage(
+    (_request, signal) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await message).toMatch(/^This is taking too long/);
+});

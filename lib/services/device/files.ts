@@ -1,0 +1,35 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+import type { FileService } from '../files';
+
+function getStoredFile(key: string): File {
+  return new File(Paths.document, 'files', key);
+}
+
+export const deviceFiles: FileService = {
+  getSizeBytes: async (uri) => new File(uri).size,
+
+  async readBytes(uri, range) {
+    if (!range) return new File(uri).bytes();
+    // `File.slice` reads the whole file; a handle reads only the range.
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = range.offset;
+      return handle.readBytes(range.length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async storeFile(temporaryUri, key) {
+    const destination = getStoredFile(key);
+    destination.parentDirectory.create({ idempotent: true, intermediates: true });
+    await new File(temporaryUri).move(destination, { overwrite: true });
+  },
+
+  getStoredFileUri: async (key) => getStoredFile(key).uri,
+};

@@ -1,0 +1,13 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import type { NetworkService } from '../network';
+
+export const deviceNetwork: NetworkService = {
+  sendRequest: (request, signal) => fetch(request, { signal }),
+
+  watchConnection(listener) {
+    const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
+    const subscription = addNetworkStateListener(reportState);
+    void getNetworkStateAsync().then(reportState);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,31 @@
+export interface LocalImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PickedPhoto extends LocalImage {
+  filename: string;
+}
+
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
+export interface FileService {
+  getSizeBytes(uri: string): Promise<number>;
+  /** Reads `range`, or the whole file. */
+  readBytes(uri: string, range?: ByteRange): Promise<Uint8Array<ArrayBuffer>>;
+  /** Does nothing if the file is missing. */
+  deleteFile(uri: string): Promise<void>;
+  /** Moves a temporary file to storage that the system never clears, under the file name `key`. */
+  storeFile(temporaryUri: string, key: string): Promise<void>;
+  /** Persist keys, never URIs: on iOS the app's directory moves with each update. */
+  getStoredFileUri(key: string): Promise<string>;
+}
+
+export interface PhotoLibrary {
+  /** Opens the system picker and returns temporary copies; none if the user cancels. */
+  pickPhotos(options: { maxCount: number }): Promise<PickedPhoto[]>;
+}

@@ -1,0 +1,27 @@
+import { createStore, type Mutate, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Schemas } from '@/lib/api/types';
+import type { KeyValueStorage } from '@/lib/services/storage';
+
+/** Preferences that belong to this phone. Those that follow the account are on the server. */
+export interface Settings {
+  theme: 'system' | 'light' | 'dark';
+  preferredMode: Schemas['Role'];
+}
+
+export type SettingsStore = Mutate<StoreApi<Settings>, [['zustand/persist', unknown]]>;
+
+const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  preferredMode: 'runner',
+};
+
+export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
+  return createStore<Settings>()(
+    persist(() => DEFAULT_SETTINGS, {
+      name: 'settings',
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+}

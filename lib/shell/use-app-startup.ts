@@ -1,0 +1,33 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useIsOnline } from '@/lib/api/use-is-online';
+import { revokePendingTokens } from '@/lib/session/sign-out';
+
+const FONT_SOURCES = { Outfit_400Regular, Outfit_600SemiBold, Outfit_700Bold, ...Ionicons.font };
+
+/** Loads fonts, the session and settings behind the splash screen, and returns true when done. */
+export function useAppStartup(): boolean {
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    // The app also opens after a failure here: in the system font, or signed out.
+    void Promise.allSettled([loadFonts(FONT_SOURCES), runtime.restoreState()]).then(() => {
+      setIsReady(true);
+      hideSplashScreen();
+    });
+  }, [runtime]);
+
+  useEffect(() => {
+    if (isOnline) void revokePendingTokens(runtime);
+  }, [isOnline, runtime]);
+
+  return isReady;
+}

@@ -1,0 +1,3 @@
+export default {
+  '(app)/(tabs)/community': { url: '/community', expectedText: 'No posts yet' },
+};

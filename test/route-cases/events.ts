@@ -1,0 +1,3 @@
+export default {
+  '(app)/(tabs)/photos': { url: '/photos', expectedText: 'No events yet' },
+};

@@ -1,0 +1,3 @@
+export default {
+  '(app)/(tabs)/index': { url: '/', expectedText: 'No runs yet' },
+};

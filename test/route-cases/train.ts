@@ -1,0 +1,3 @@
+export default {
+  '(app)/(tabs)/train': { url: '/train', expectedText: 'No training yet' },
+};

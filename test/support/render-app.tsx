@@ -1,0 +1,31 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { createAppRuntime } from '@/lib/runtime';
+import { createFakeNetwork } from './fake-api';
+import { createTestServices } from './services';
+import { RUNNER } from './users';
+
+/**
+ * Renders the real routes at `url`, signed in as `user` (null for signed out). `responses` is the
+ * fake API's table, and `prepareAccount(account, runtime)` fills SQLite before the first render.
+ */
+export async function renderApp({
+  url = '/',
+  user = RUNNER,
+  responses,
+  services: overrides,
+  prepareAccount,
+} = {}) {
+  const network = createFakeNetwork({ 'GET /me': user, ...responses });
+  const services = createTestServices({ network, ...overrides });
+  const runtime = createAppRuntime(services);
+  if (user) await runtime.session.saveCredentials({ token: 'test-token', user });
+  await prepareAccount?.(await runtime.getAccount(user.id), runtime);
+
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+  });
+  await act(() => runtime.restoreState());
+  return { runtime, services };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useImperativeHandle } from 'react';
+import { createFakeNetwork } from './fake-api';
+import { createMemorySqlite } from './sqlite';
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** A `FileService` over `contents`, a map from URI to bytes. */
+function createMemoryFiles() {
+  const contents = new Map();
+  return {
+    contents,
+    getSizeBytes: async (uri) => contents.get(uri).length,
+    readBytes: async (uri, { offset, length } = { offset: 0, length: Infinity }) =>
+      contents.get(uri).slice(offset, offset + length),
+    deleteFile: async (uri) => void contents.delete(uri),
+    async storeFile(temporaryUri, key) {
+      contents.set(`stored:${key}`, contents.get(temporaryUri));
+      contents.delete(temporaryUri);
+    },
+    getStoredFileUri: async (key) => `stored:${key}`,
+  };
+}
+
+function createFakeCamera(files) {
+  function Preview({ ref, onReady }) {
+    useEffect(() => void onReady(), [onReady]);
+    useImperativeHandle(ref, () => ({
+      async takePhoto() {
+        files.contents.set('temporary:capture.jpg', Uint8Array.of(1, 2, 3));
+        return { uri: 'temporary:capture.jpg', width: 3000, height: 4000 };
+      },
+    }));
+    return null;
+  }
+  return { hasPermission: async () => true, requestPermission: async () => true, Preview };
+}
+
+/** `AppServices` in memory. */
+export function createTestServices(overrides = {}) {
+  const files = createMemoryFiles();
+  return {
+    apiUrl: 'http://api.test',
+    camera: createFakeCamera(files),
+    deviceStorage: createMemoryStorage(),
+    faceDetector: { detectFaceWidths: async () => [400] },
+    files,
+    network: createFakeNetwork(),
+    photoLibrary: { pickPhotos: async () => [] },
+    secureStorage: createMemoryStorage(),
+    sqlite: createMemorySqlite(),
+    system: { openSettings: async () => {}, shareText: async () => {} },
+    ...overrides,
+  };
+}
