@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+/** The behaviour of the stand-ins, set in the dev panel or by a Playwright flow. */
+export interface DevControls {
+  /** Hides everything that dev/ draws, for screenshots. */
+  isDevUiHidden: boolean;
+
+  isAirplaneMode: boolean;
+
+  isCameraDenied: boolean;
+  /** `webcam`, the name of a drawn portrait, or the URI of a picked file. */
+  cameraSource: string;
+}
+
+export const useDevControls = create<DevControls>(() => ({
+  isDevUiHidden: false,
+
+  isAirplaneMode: false,
+
+  isCameraDenied: false,
+  cameraSource: 'runner',
+}));
+
+export const { getState: getDevControls, setState: setDevControls } = useDevControls;
+
+const STORAGE_KEY = 'dev-controls';
+
+/** Keeps the controls across reloads, and exposes `setDevControls` to Playwright. */
+export function connectControlsToBrowser(): void {
+  setDevControls(JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DevControls>);
+  useDevControls.subscribe((controls) =>
+    sessionStorage.setItem(STORAGE_KEY, JSON.stringify(controls)),
+  );
+  Object.assign(window, { setDevControls });
+}

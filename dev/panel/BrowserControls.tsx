@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { CameraControls } from './CameraControls';
+import { ControlSwitch } from './ControlSwitch';
+
+/** The controls of the stand-ins that only the browser entry uses. */
+export function BrowserControls(): ReactNode {
+  return (
+    <>
+      <CameraControls />
+      <Section title="Permissions" variant="overline">
+        <RowGroup>
+          <ControlSwitch name="isCameraDenied" icon="camera-outline" title="Deny the camera" />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

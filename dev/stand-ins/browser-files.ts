@@ -1,0 +1,43 @@
+import type { FileService } from '@/lib/services/files';
+
+/** The object URL of each stored file that this page has opened, by key. */
+const storedFileUris = new Map<string, string>();
+
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+function openFileCache(): Promise<Cache> {
+  return caches.open('files');
+}
+
+/** Temporary files are object URLs. Stored files are in Cache Storage and survive a reload. */
+export const browserFiles: FileService = {
+  getSizeBytes: async (uri) => (await readBlob(uri)).size,
+
+  async readBytes(uri, range) {
+    const blob = await readBlob(uri);
+    const part = range ? blob.slice(range.offset, range.offset + range.length) : blob;
+    return new Uint8Array(await part.arrayBuffer());
+  },
+
+  async deleteFile(uri) {
+    URL.revokeObjectURL(uri);
+    const key = [...storedFileUris].find(([, storedUri]) => storedUri === uri)?.[0];
+    if (!key) return;
+    storedFileUris.delete(key);
+    await (await openFileCache()).delete(`/${key}`);
+  },
+
+  async storeFile(temporaryUri, key) {
+    await (await openFileCache()).put(`/${key}`, new Response(await readBlob(temporaryUri)));
+    storedFileUris.set(key, temporaryUri);
+  },
+
+  async getStoredFileUri(key) {
+    const response = !storedFileUris.has(key) && (await (await openFileCache()).match(`/${key}`));
+    if (response) storedFileUris.set(key, URL.createObjectURL(await response.blob()));
+    // As on a phone, a missing file has a URI, and reading it fails.
+    return storedFileUris.get(key) ?? `blob:missing/${key}`;
+  },
+};

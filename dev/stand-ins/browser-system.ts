@@ -1,0 +1,12 @@
+import { showSuccessBanner } from '@/lib/feedback/banners';
+import type { SystemService } from '@/lib/services/system';
+
+export const browserSystem: SystemService = {
+  async openSettings() {
+    showSuccessBanner('A phone opens Settings here. Use the Dev panel instead.');
+  },
+
+  async shareText(message) {
+    showSuccessBanner(`Shared: ${message}`);
+  },
+};
