@@ -31,6 +31,13 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   photographer_role_required: 'Switch to photographer mode in Profile first.',
   event_closed: 'This event is closed.',
   currency_locked: "The currency can't change after the first sale.",
+
+  // Uploads
+  event_not_open: 'Photos can only be added to an open event.',
+  upload_offset_mismatch: 'The upload was interrupted. Please try again.',
+
+  // Alerts
+  too_many_alerts: 'You have reached the limit for alerts. Delete one to add another.',
 };
 
 /** Returns what to tell the user about any failure. */
