@@ -5,6 +5,7 @@ import {
   convertToImagePoint,
   fitTemplateBox,
   getImageBox,
+  scaleBox,
   type Box,
 } from './geometry.js';
 import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
@@ -25,12 +26,12 @@ const ALIGNMENT_POINTS = [
   { template: { x: 70.73, y: 92.2 }, landmarkIndexes: [54] },
 ];
 
-/** Returns the box in which the features of `face` lie where the embedder expects them. */
-export async function alignFace(
-  models: FaceModels,
-  pyramid: ImagePyramid,
-  face: Box,
-): Promise<Box> {
+/** Where a face lies within its aligned box, as shares of that box's side. */
+const FACE_SIDE_RATIO = 0.9;
+const FACE_OFFSET_RATIO = 0.1;
+const TILT_RAD = Math.PI / 12;
+
+async function fitLandmarks(models: FaceModels, pyramid: ImagePyramid, face: Box): Promise<Box> {
   const input = sampleBox(pyramid, face, LANDMARK_INPUT_SIZE, LANDMARK_INPUT_PLANES);
   const [coordinates] = await models.landmarkLocator(input, LANDMARK_INPUT_SIZE);
   const pairs = ALIGNMENT_POINTS.map(({ template, landmarkIndexes }) => {
@@ -45,13 +46,47 @@ export async function alignFace(
   return fitTemplateBox(getImageBox(EMBEDDER_INPUT_SIZE), pairs);
 }
 
-export async function embedFace(
+/**
+ * Returns the box in which the features of `face` lie where the embedder expects them. The second
+ * fit sees the face upright and evenly framed, wherever the detector drew its box.
+ */
+export async function alignFace(
   models: FaceModels,
   pyramid: ImagePyramid,
   face: Box,
+): Promise<Box> {
+  const estimate = await fitLandmarks(models, pyramid, face);
+  return fitLandmarks(models, pyramid, {
+    ...scaleBox(estimate, FACE_SIDE_RATIO),
+    center: convertToImagePoint(estimate, { x: 0, y: estimate.height * FACE_OFFSET_RATIO }),
+  });
+}
+
+/**
+ * How far the landmarks move, in face sides plus radians, when `face` is tilted one way and the
+ * other. They stay on the features of an upright face, and follow the box on anything else.
+ */
+export async function measureLandmarkDrift(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+  face: Box,
+): Promise<number> {
+  const left = await fitLandmarks(models, pyramid, { ...face, angleRad: face.angleRad - TILT_RAD });
+  const right = await fitLandmarks(models, pyramid, {
+    ...face,
+    angleRad: face.angleRad + TILT_RAD,
+  });
+  const shift = computeDistance(left.center, right.center) / left.height;
+  return shift + Math.abs(Math.sin(left.angleRad - right.angleRad));
+}
+
+/** `alignedFace` is a result of `alignFace`. */
+export async function embedFace(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+  alignedFace: Box,
 ): Promise<Float32Array> {
-  const alignedBox = await alignFace(models, pyramid, face);
-  const input = sampleBox(pyramid, alignedBox, EMBEDDER_INPUT_SIZE, FACE_INPUT_PLANES);
+  const input = sampleBox(pyramid, alignedFace, EMBEDDER_INPUT_SIZE, FACE_INPUT_PLANES);
   const [features] = await models.embedder(input, EMBEDDER_INPUT_SIZE);
   return normalizeVector(features);
 }

@@ -20,6 +20,14 @@ export function getImageBox({ width, height }: Size): Box {
   return { center: { x: width / 2, y: height / 2 }, width, height, angleRad: 0 };
 }
 
+export function scaleBox(box: Box, factor: number): Box {
+  return { ...box, width: box.width * factor, height: box.height * factor };
+}
+
+export function computeDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 export function rotatePoint({ x, y }: Point, angleRad: number): Point {
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);

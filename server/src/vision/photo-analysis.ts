@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { readBibs } from './bib-reading.js';
 import { detectFaces } from './face-detection.js';
-import { embedFace } from './face-embedding.js';
+import { alignFace, embedFace } from './face-embedding.js';
 import { buildPyramid } from './image-pyramid.js';
 import type { FaceModels, TextModels } from './models.js';
 import type { AnalyzedFace, PhotoAnalysis, RgbImage } from './types.js';
@@ -20,7 +20,7 @@ export async function analyzePhoto(
   const faces: AnalyzedFace[] = [];
   for (const box of faceBoxes) {
     faces.push({
-      embedding: await embedFace(faceModels, pyramid, box),
+      embedding: await embedFace(faceModels, pyramid, await alignFace(faceModels, pyramid, box)),
       bib: reads.find(({ wearer }) => wearer === box)?.bib ?? null,
     });
   }
