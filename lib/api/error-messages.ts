@@ -37,6 +37,8 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   upload_offset_mismatch: 'The upload was interrupted. Please try again.',
 
   // Alerts
+  no_face_found: 'Show one face clearly',
+  multiple_faces_found: 'Show one face clearly',
   too_many_alerts: 'You have reached the limit for alerts. Delete one to add another.',
 };
 

@@ -4,6 +4,7 @@ import type { Mailer } from './adapters/mailer.js';
 import type { PushService } from './adapters/push-service.js';
 import type { Config } from './config.js';
 import { connectDatabase, type Database } from './db/database.js';
+import { FaceCache } from './features/search/face-cache.js';
 import { MediaStore } from './media/media-store.js';
 import type { Vision } from './vision/types.js';
 
@@ -22,15 +23,18 @@ export interface AppContext extends Adapters {
   logger: Logger;
   database: Database;
   mediaStore: MediaStore;
+  faceCache: FaceCache;
 }
 
 export function createContext(config: Config, logger: Logger, adapters: Adapters): AppContext {
+  const database = connectDatabase(config.DATABASE_URL, logger);
   return {
     ...adapters,
     config,
     logger,
-    database: connectDatabase(config.DATABASE_URL, logger),
+    database,
     mediaStore: new MediaStore(config.MEDIA_DIRECTORY),
+    faceCache: new FaceCache(database, adapters.vision.faceModelId, config.FACE_CACHE_MB * 1e6),
   };
 }
 

@@ -4,6 +4,7 @@ import { deleteExpiredRowsJob } from './maintenance/jobs.js';
 import { sendPushJob } from './notifications/push.js';
 import { deletePhotoFilesJob } from './photos/files.js';
 import { failStalledPhotosJob, processPhotoJob } from './processing/jobs.js';
+import { linkFacesJob } from './search/jobs.js';
 import { deleteAbandonedUploadsJob } from './uploads/jobs.js';
 
 /** Every job that the worker runs. */
@@ -12,6 +13,7 @@ export const jobs: Job[] = [
   deleteExpiredRowsJob,
   deletePhotoFilesJob,
   failStalledPhotosJob,
+  linkFacesJob,
   notifyAlertMatchesJob,
   processPhotoJob,
   sendPushJob,

@@ -6,6 +6,7 @@ import { eventRoutes } from './events/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { photoRoutes } from './photos/routes.js';
+import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
 import { uploadRoutes } from './uploads/routes.js';
 import { userRoutes } from './users/routes.js';
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...notificationRoutes,
   ...photoRoutes,
+  ...searchRoutes,
   ...socialSignInRoutes,
   ...uploadRoutes,
   ...userRoutes,

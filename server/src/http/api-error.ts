@@ -32,6 +32,10 @@ const ERROR_STATUSES = {
 
   // Alerts
   too_many_alerts: 409,
+
+  // Search
+  no_face_found: 422,
+  multiple_faces_found: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { FACE_INPUT_PLANES } from './face-detection.js';
 import {
   computeCentroid,
+  computeDistance,
   convertToImagePoint,
   fitTemplateBox,
   getImageBox,

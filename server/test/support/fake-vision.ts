@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { EMBEDDING_DIMENSIONS } from '../../src/vision/types.js';
-import { normalizeVector } from '../../src/vision/vectors.js';
+import { addScaledVector, computeDotProduct, normalizeVector } from '../../src/vision/vectors.js';
+
+let variationCount = 0;
 
 /** Returns the same unit vector for the same `personName`, nearly orthogonal to everyone else's. */
 export function createEmbedding(personName) {
@@ -13,6 +15,20 @@ export function createEmbedding(personName) {
 /** A face of `PhotoAnalysis.faces`. */
 export function createFace(personName, bib = null) {
   return { embedding: createEmbedding(personName), bib };
+}
+
+/** A face whose cosine with `createEmbedding(personName)` is `cosine`, different on each call. */
+export function createSimilarFace(personName, cosine, bib = null) {
+  const person = createEmbedding(personName);
+  const noise = createEmbedding(`variation ${variationCount++}`);
+  const orthogonal = normalizeVector(
+    addScaledVector(noise, person, -computeDotProduct(noise, person)),
+  );
+  const sine = Math.sqrt(1 - cosine ** 2);
+  return {
+    embedding: person.map((value, index) => value * cosine + orthogonal[index] * sine),
+    bib,
+  };
 }
 
 /** The fake matcher. It returns the results that a test queues, and keeps no image. */

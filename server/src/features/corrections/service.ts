@@ -11,6 +11,7 @@ import { lockPhoto, replacePhotoBibs, updatePhoto } from '../photos/changes.js';
 import { enqueueFileDeletion, type PhotoReference } from '../photos/files.js';
 import type { Photo } from '../photos/schemas.js';
 import { getPhoto } from '../photos/service.js';
+import { correctWornBibs, eraseFaces } from '../search/indexing.js';
 import type { PhotoChanges } from './schemas.js';
 
 const REMOVAL_REQUEST_LIMIT_PER_USER: RateLimit = {
@@ -60,7 +61,10 @@ export async function correctPhoto(
 
   await context.database.transaction(async (transaction) => {
     const lockedPhoto = await lockPhoto(transaction, getFirstCopy(photo));
-    if (bibs) await replacePhotoBibs(transaction, lockedPhoto, bibs, 'typed');
+    if (bibs) {
+      await correctWornBibs(transaction, lockedPhoto, bibs);
+      await replacePhotoBibs(transaction, lockedPhoto, bibs, 'typed');
+    }
     if (isHidden !== undefined) await setPhotoHidden(transaction, user, lockedPhoto, isHidden);
     await recordAlertMatches(transaction, lockedPhoto.id);
   });
@@ -72,6 +76,7 @@ async function removePhoto(transaction: QueryExecutor, photo: PhotoReference): P
   await lockPhoto(transaction, photo);
   await updatePhoto(transaction, photo, { deletedAt: new Date() });
   await replacePhotoBibs(transaction, photo, [], 'typed');
+  await eraseFaces(transaction, photo);
   await enqueueFileDeletion(transaction, photo);
 }
 

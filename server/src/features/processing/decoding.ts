@@ -15,7 +15,7 @@ export class UnusablePhotoError extends Error {
 }
 
 interface DecodedPhoto {
-  /** The only decoded copy, at most `ANALYSIS_LONG_SIDE_PX` on its long side. */
+  /** The only decoded copy, at most `longSidePx` on its long side. */
   image: RgbImage;
   /** The size of the upright original. */
   originalSize: { width: number; height: number };
@@ -37,7 +37,10 @@ function throwTruncatedError(): never {
 }
 
 /** Decodes `file` to upright sRGB pixels, or throws `UnusablePhotoError`. */
-export async function decodePhoto(file: Buffer): Promise<DecodedPhoto> {
+export async function decodePhoto(
+  file: Buffer,
+  longSidePx = ANALYSIS_LONG_SIDE_PX,
+): Promise<DecodedPhoto> {
   assertSupportedFormat(file);
   // The default `failOn` also rejects the harmless irregularities that some cameras write.
   const pipeline = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
@@ -47,7 +50,7 @@ export async function decodePhoto(file: Buffer): Promise<DecodedPhoto> {
   }
 
   const { data, info } = await pipeline
-    .resize(ANALYSIS_LONG_SIDE_PX, ANALYSIS_LONG_SIDE_PX, {
+    .resize(longSidePx, longSidePx, {
       fit: 'inside',
       withoutEnlargement: true,
     })

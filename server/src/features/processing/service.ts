@@ -12,6 +12,7 @@ import {
   getRenditionKey,
   RENDITIONS,
 } from '../photos/files.js';
+import { indexFaces } from '../search/indexing.js';
 import { readCaptureTime } from './capture-time.js';
 import { decodePhoto, type FailureReason } from './decoding.js';
 import { renderRenditions } from './rendering.js';
@@ -44,6 +45,7 @@ export async function processPhoto(context: AppContext, photo: PhotoRow): Promis
       takenAt: readCaptureTime(exif, event.timeZone),
     });
     await replacePhotoBibs(transaction, photo, analysis.bibs, 'read');
+    await indexFaces(transaction, photo, analysis, vision.faceModelId);
     await recordAlertMatches(transaction, photo.id);
   });
 }

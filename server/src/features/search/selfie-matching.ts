@@ -1,0 +1,104 @@
+import { eq, inArray } from 'drizzle-orm';
+import { compact, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import type { AppContext } from '../../context.js';
+import { faces } from '../../db/schema/faces.js';
+import { averageVectors, computeDotProduct } from '../../vision/vectors.js';
+import { countFaces, listFaces, type IndexedFace } from './face-repository.js';
+import { getFaceThresholds, wearsOtherBib, type FaceThresholds } from './matching-rules.js';
+import { listPhotoIdsWithBib, type FoundPhotos } from './results.js';
+
+interface FaceMatch extends IndexedFace {
+  similarity: number;
+}
+
+/** A match this far below the best one is not strong, however similar it is. */
+const MAX_GAP_TO_BEST_MATCH = 0.3;
+/** The runner's bib needs this many times the evidence of all other bibs together. */
+const MIN_BIB_EVIDENCE_RATIO = 2;
+/** Sunglasses or a turned head seldom bring a person below this cosine. Most strangers are. */
+const MIN_RESEMBLANCE = 0.15;
+/** A mean of several faces is closer to every face, so its matches need this much more. */
+const EXPANSION_MARGIN = 0.03;
+
+/** Returns the most similar face of each photo that has one of `minSimilarity`, best first. */
+async function findFaceMatches(
+  context: AppContext,
+  eventId: string,
+  query: Float32Array,
+  minSimilarity: number,
+): Promise<FaceMatch[]> {
+  const similarities = new Map(
+    (await context.faceCache.findSimilarFaces(eventId, query))
+      .filter(({ similarity }) => similarity >= minSimilarity)
+      .map(({ faceIndex, similarity }) => [faceIndex, similarity]),
+  );
+  const isMatch = inArray(faces.faceIndex, [...similarities.keys()]);
+  const matches = (await listFaces(context.database, eventId, isMatch))
+    .map((face) => ({ ...face, similarity: similarities.get(face.faceIndex)! }))
+    .sort((a, b) => b.similarity - a.similarity);
+  return uniqBy(matches, ({ photoId }) => photoId);
+}
+
+/** Returns the bib that `strongMatches` clearly agree on. Closer matches count for more. */
+function electBib(strongMatches: FaceMatch[], thresholds: FaceThresholds): string | undefined {
+  const sumEvidence = (isCounted: (face: FaceMatch) => boolean): number =>
+    sumBy(
+      strongMatches.filter(isCounted),
+      ({ similarity }) => (similarity - thresholds.match) ** 2,
+    );
+  const margins = uniq(compact(strongMatches.map(({ bib }) => bib))).map((bib) => ({
+    bib,
+    margin:
+      sumEvidence((face) => face.bib !== null && !wearsOtherBib(face, bib)) -
+      sumEvidence((face) => wearsOtherBib(face, bib)) * MIN_BIB_EVIDENCE_RATIO,
+  }));
+  return maxBy(
+    margins.filter(({ margin }) => margin > 0),
+    ({ margin }) => margin,
+  )?.bib;
+}
+
+/** False if most who wear `bib` look nothing like `selfie`: the bib is then a misread. */
+async function isBibOfPerson(
+  context: AppContext,
+  eventId: string,
+  bib: string,
+  selfie: Float32Array,
+): Promise<boolean> {
+  const wearers = await listFaces(context.database, eventId, eq(faces.bib, bib));
+  const similarWearers = wearers.filter(
+    ({ embedding }) => computeDotProduct(embedding, selfie) >= MIN_RESEMBLANCE,
+  );
+  return similarWearers.length >= wearers.length / 2;
+}
+
+/** Finds the photos of the person with embedding `selfie`, by their face and the bib they wear. */
+export async function matchSelfie(
+  context: AppContext,
+  eventId: string,
+  selfie: Float32Array,
+): Promise<FoundPhotos> {
+  const thresholds = getFaceThresholds(await countFaces(context.database, eventId));
+  const matches = await findFaceMatches(context, eventId, selfie, thresholds.match);
+  const bestSimilarity = matches[0]?.similarity ?? 0;
+  const isStrong = ({ similarity }: FaceMatch): boolean =>
+    similarity >= Math.max(thresholds.strong, bestSimilarity - MAX_GAP_TO_BEST_MATCH);
+
+  const bib = electBib(matches.filter(isStrong), thresholds);
+  const hasBib = bib !== undefined && (await isBibOfPerson(context, eventId, bib, selfie));
+  const agreesWithBib = (face: IndexedFace): boolean => !hasBib || !wearsOtherBib(face, bib);
+  const suggestedPhotoIds = hasBib ? await listPhotoIdsWithBib(context, eventId, bib) : [];
+
+  // The strong matches show how the person looked on race day, which the selfie does not.
+  const raceDayFaces = matches.filter((face) => isStrong(face) && agreesWithBib(face));
+  if (raceDayFaces.length > 0) {
+    const query = averageVectors([selfie, ...raceDayFaces.map(({ embedding }) => embedding)]);
+    const minSimilarity = thresholds.match + EXPANSION_MARGIN;
+    const furtherMatches = await findFaceMatches(context, eventId, query, minSimilarity);
+    suggestedPhotoIds.push(...furtherMatches.filter(agreesWithBib).map(({ photoId }) => photoId));
+  }
+
+  const directMatches = matches.filter((face) => isStrong(face) || agreesWithBib(face));
+  const directPhotoIds = directMatches.map(({ photoId }) => photoId);
+  return { directMatchType: 'face', directPhotoIds, suggestedPhotoIds };
+}
