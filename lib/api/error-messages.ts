@@ -36,9 +36,11 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   event_not_open: 'Photos can only be added to an open event.',
   upload_offset_mismatch: 'The upload was interrupted. Please try again.',
 
-  // Alerts
+  // Search
   no_face_found: 'Show one face clearly',
   multiple_faces_found: 'Show one face clearly',
+
+  // Alerts
   too_many_alerts: 'You have reached the limit for alerts. Delete one to add another.',
 };
 

@@ -11,7 +11,7 @@ export interface ApiSession {
 const POLL_INTERVAL_MS = 100;
 const MAX_STATUS_BATCH_SIZE = 200;
 
-async function sendRequest(
+export async function sendRequest(
   session: ApiSession,
   path: string,
   request: RequestInit & { headers: Record<string, string> },
