@@ -32,6 +32,10 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   event_closed: 'This event is closed.',
   currency_locked: "The currency can't change after the first sale.",
 
+  // Runs
+  impossible_run: "Its date, distance or time isn't possible for a run.",
+  run_deleted: 'This run was deleted on another phone.',
+
   // Uploads
   event_not_open: 'Photos can only be added to an open event.',
   upload_offset_mismatch: 'The upload was interrupted. Please try again.',

@@ -11,7 +11,10 @@ import { migrateDatabase } from './migrate';
 /** The database or an open transaction. Inside `transaction`, query only through its argument. */
 export type LocalDatabase = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+function createDrizzleDatabase(runQuery: AsyncRemoteCallback): LocalDatabase {
+  // This driver reads `casing` only from its third argument; the second is a batch callback.
+  return drizzle(runQuery, undefined, { casing: 'snake_case' });
+}
 
 /** Opens and migrates the database of one account. Accounts on one phone share nothing. */
 export async function openAccountDatabase(
@@ -29,10 +32,9 @@ export async function openAccountDatabase(
   // There is one connection, so a statement sent during a transaction would become part of it.
   // The mutex makes such a statement wait until the transaction ends.
   const mutex = new Mutex();
-  const unlockedDatabase = drizzle(runQuery, DRIZZLE_CONFIG);
-  const database = drizzle(
-    (...query) => mutex.runExclusive(() => runQuery(...query)),
-    DRIZZLE_CONFIG,
+  const unlockedDatabase = createDrizzleDatabase(runQuery);
+  const database = createDrizzleDatabase((...query) =>
+    mutex.runExclusive(() => runQuery(...query)),
   );
   database.transaction = (callback) =>
     mutex.runExclusive(() => unlockedDatabase.transaction(callback));

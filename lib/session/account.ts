@@ -1,6 +1,7 @@
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import { openAccountDatabase, type LocalDatabase } from '@/lib/database/database';
+import { RunSync } from '@/lib/runs/run-sync';
 import type { AppServices } from '@/lib/services/app-services';
 import type { Session } from './session';
 
@@ -9,6 +10,7 @@ export interface Account {
   userId: string;
   api: ApiClient;
   database: LocalDatabase;
+  runSync: RunSync;
 }
 
 /** A client that acts only as `userId`: once that user has signed out, it sends nothing. */
@@ -38,5 +40,6 @@ export async function openAccount(
     userId,
     api,
     database,
+    runSync: new RunSync(api, database),
   };
 }

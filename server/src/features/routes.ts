@@ -7,6 +7,7 @@ import { healthRoutes } from './health/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { searchRoutes } from './search/routes.js';
+import { runRoutes } from './runs/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
 import { uploadRoutes } from './uploads/routes.js';
 import { userRoutes } from './users/routes.js';
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...notificationRoutes,
   ...photoRoutes,
+  ...runRoutes,
   ...searchRoutes,
   ...socialSignInRoutes,
   ...uploadRoutes,

@@ -26,6 +26,10 @@ const ERROR_STATUSES = {
   event_closed: 409,
   currency_locked: 409,
 
+  // Runs
+  impossible_run: 422,
+  run_deleted: 410,
+
   // Uploads
   event_not_open: 409,
   upload_offset_mismatch: 409,

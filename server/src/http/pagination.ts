@@ -17,6 +17,10 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<P
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** Returns the sort key inside `cursor`, or undefined for the first page. */
 export function decodeCursor<SortKey>(
   cursor: string | undefined,
@@ -44,8 +48,6 @@ export function buildPage<Row, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => mapRow(row)),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }

@@ -1,0 +1,61 @@
+import { median } from 'es-toolkit';
+import { getImpliedSpeedMps } from './geometry';
+import type { TrackPoint } from './track';
+
+export const MAX_ACCURACY_M = 30;
+const MAX_SPEED_MPS = 12;
+/** This many consecutive rejected fixes that agree with each other outvote the last accepted one. */
+const REANCHOR_FIX_COUNT = 5;
+const RECENT_SPEED_COUNT = 15;
+
+/**
+ * `speedLimitMps` is set on the first fix after a position jump. Part of the step to that fix is
+ * GPS error, so it counts at no more than the runner's recent speed.
+ */
+type FixListener = (fix: TrackPoint, speedLimitMps?: number) => void;
+
+/** Drops repeated, inaccurate and impossibly fast fixes, and passes the rest to `listener`. */
+export class FixFilter {
+  private latestTimeMs = -Infinity;
+  private acceptedFix: TrackPoint | undefined;
+  private rejectedFixes: TrackPoint[] = [];
+  private readonly recentSpeedsMps: number[] = [];
+
+  constructor(private readonly listener: FixListener) {}
+
+  addFix(fix: TrackPoint): void {
+    if (fix.t <= this.latestTimeMs || (fix.accM ?? 0) > MAX_ACCURACY_M) return;
+    this.latestTimeMs = fix.t;
+    if (!this.acceptedFix) return this.acceptFix(fix);
+
+    const speedMps = getImpliedSpeedMps(this.acceptedFix, fix);
+    if (speedMps > MAX_SPEED_MPS) return this.rejectFix(fix);
+    if (this.rejectedFixes.length > 0) return this.acceptFix(fix, this.getRecentSpeedMps() ?? 0);
+
+    this.recentSpeedsMps.push(speedMps);
+    if (this.recentSpeedsMps.length > RECENT_SPEED_COUNT) this.recentSpeedsMps.shift();
+    this.acceptFix(fix);
+  }
+
+  private acceptFix(fix: TrackPoint, speedLimitMps?: number): void {
+    this.acceptedFix = fix;
+    this.rejectedFixes = [];
+    this.listener(fix, speedLimitMps);
+  }
+
+  private rejectFix(fix: TrackPoint): void {
+    const previousFix = this.rejectedFixes.at(-1);
+    if (previousFix && getImpliedSpeedMps(previousFix, fix) > MAX_SPEED_MPS)
+      this.rejectedFixes = [];
+    this.rejectedFixes.push(fix);
+
+    const [firstFix, ...laterFixes] = this.rejectedFixes;
+    if (!firstFix || this.rejectedFixes.length < REANCHOR_FIX_COUNT) return;
+    this.acceptFix(firstFix, this.getRecentSpeedMps() ?? getImpliedSpeedMps(firstFix, fix));
+    for (const laterFix of laterFixes) this.acceptFix(laterFix);
+  }
+
+  private getRecentSpeedMps(): number | undefined {
+    return this.recentSpeedsMps.length > 0 ? median(this.recentSpeedsMps) : undefined;
+  }
+}

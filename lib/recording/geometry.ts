@@ -1,0 +1,49 @@
+import type { Position, TrackPoint } from './track';
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Metres east (`x`) and north (`y`) of an origin. */
+export interface PlanePoint {
+  x: number;
+  y: number;
+}
+
+/** Returns the haversine distance. */
+export function getDistanceM(from: Position, to: Position): number {
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lngSine = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
+  const cosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = latSine * latSine + cosines * lngSine * lngSine;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export function getIntervalS(from: { t: number }, to: { t: number }): number {
+  return (to.t - from.t) / 1000;
+}
+
+export function getImpliedSpeedMps(from: TrackPoint, to: TrackPoint): number {
+  return getDistanceM(from, to) / getIntervalS(from, to);
+}
+
+function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** An equirectangular projection, which keeps proportions over the extent of a run. */
+export function projectPosition(origin: Position, { lat, lng }: Position): PlanePoint {
+  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    x: wrapLongitude(lng - origin.lng) * lngScale * METRES_PER_DEGREE,
+    y: (lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+export function unprojectPoint(origin: Position, { x, y }: PlanePoint): Position {
+  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: origin.lat + y / METRES_PER_DEGREE,
+    lng: wrapLongitude(origin.lng + x / lngScale / METRES_PER_DEGREE),
+  };
+}
