@@ -52,7 +52,7 @@ function parseProportions(faceShape: string): Proportions {
 
 export function buildFaceOutline(person: Person): string {
   const { jawWidth: x, chinY: y } = parseProportions(person.faceShape);
-  return `M-36-12C-38-62 38-62 36-12C37 8 35 22 ${x} 36C${x - 7} ${y - 8} 11 ${y} 0 ${y}C-11 ${y} ${7 - x} ${y - 8} ${-x} 36C-35 22-37 8-36-12Z`;
+  return `M-36-12C-38-62 38-62 36-12C37 8 ${x + 6} 22 ${x} 33C${x - 6} 44 12 ${y} 0 ${y}S${6 - x} 44 ${-x} 33C${-x - 6} 22-37 8-36-12Z`;
 }
 
 function drawEye(

@@ -31,7 +31,7 @@ export interface Person {
 /** The drawn people, each named after the colour of their top. */
 export const PEOPLE = {
   coral: {
-    faceShape: '0293009009909939729690',
+    faceShape: '0525300202949519095200',
     build: 'slim',
     skinColor: '#e3a57c',
     eyeColor: '#4d6b3c',
@@ -47,7 +47,7 @@ export const PEOPLE = {
     },
   },
   yellow: {
-    faceShape: '9009039095090091094219',
+    faceShape: '9720399203958500960091',
     build: 'broad',
     skinColor: '#7d4a30',
     eyeColor: '#2e1a10',
@@ -64,7 +64,7 @@ export const PEOPLE = {
     },
   },
   blue: {
-    faceShape: '7590099900190594000009',
+    faceShape: '4080390282969500964091',
     build: 'broad',
     skinColor: '#f2c2a2',
     eyeColor: '#4a7aa8',
@@ -81,7 +81,7 @@ export const PEOPLE = {
     },
   },
   violet: {
-    faceShape: '6003990920902009009680',
+    faceShape: '6029390704095899269103',
     build: 'slim',
     skinColor: '#9a5e3c',
     eyeColor: '#2e1a10',
@@ -97,7 +97,7 @@ export const PEOPLE = {
     },
   },
   green: {
-    faceShape: '0203009904990053005600',
+    faceShape: '0083309256095599595070',
     build: 'slim',
     skinColor: '#f0c8a0',
     eyeColor: '#33201a',
@@ -113,7 +113,7 @@ export const PEOPLE = {
     },
   },
   white: {
-    faceShape: '5903990900099703900340',
+    faceShape: '4489610748939500090095',
     build: 'broad',
     skinColor: '#c98a5e',
     eyeColor: '#33201a',
@@ -130,7 +130,7 @@ export const PEOPLE = {
     },
   },
   teal: {
-    faceShape: '4494099805990594994059',
+    faceShape: '4920309202995504994005',
     build: 'broad',
     skinColor: '#d9a184',
     eyeColor: '#5b6f7c',

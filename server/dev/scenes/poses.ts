@@ -74,5 +74,6 @@ export const POSES = {
     ],
     headTiltDeg: 5,
   },
+  selfie: { ...stride, leadingArm: stride.trailingArm, leanDeg: 0, headTiltDeg: -6 },
   victory: { ...stride, leadingArm: RAISED_ARM, trailingArm: RAISED_ARM, leanDeg: -1 },
 } satisfies Record<string, Pose>;

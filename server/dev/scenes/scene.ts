@@ -29,7 +29,7 @@ const FRAMINGS = {
   cover: { width: 1600, height: 900, viewBox: '-900 -600 1800 1012.5', blurSigma: 0 },
 };
 
-export interface PlacedRunner extends Runner {
+interface PlacedRunner extends Runner {
   xM: number;
   depthM: number;
 }
@@ -37,14 +37,36 @@ export interface PlacedRunner extends Runner {
 export interface Scene {
   location: keyof typeof LOCATIONS;
   framing: keyof typeof FRAMINGS;
-  /** Varies the background's details. */
-  seed: string;
   runners: PlacedRunner[];
 }
 
+/** Each framing is composed for a runner at this depth. */
+const SUBJECT_DEPTH_M = 2.5;
 /** Runners beyond this depth are out of focus with the background. */
 const FOCUS_LIMIT_M = 6;
 const CENTIMETRES_PER_BODY_UNIT = 0.242;
+
+type RunnerFactory = (pose: PlacedRunner['pose'], xM?: number, depthM?: number) => PlacedRunner;
+
+/** Returns a function that places `person` in a scene, by default as its subject. */
+export function enterRunner(person: Person, bib = ''): RunnerFactory {
+  return (pose, xM = 0, depthM = SUBJECT_DEPTH_M) => ({
+    person,
+    bib,
+    pose,
+    xM,
+    depthM,
+    isMirrored: xM > 0,
+  });
+}
+
+export function createScene(
+  location: Scene['location'],
+  framing: Scene['framing'],
+  ...runners: PlacedRunner[]
+): Scene {
+  return { location, framing, runners };
+}
 
 function drawRunners(runners: PlacedRunner[], lightColor: string): string {
   const shadow = drawGlow([14, 0], [58, 8], '#1c1038', 0.5);
@@ -80,9 +102,10 @@ async function renderBackground(framing: Scene['framing'], markup: string): Prom
   return sharp(data, { raw: info }).resize(width, height);
 }
 
-/** Returns `scene` as a JPEG file with `exifTags` in its EXIF directory. */
+/** Returns `scene` as a JPEG file with `exifTags` in its EXIF data. `seed` varies the background. */
 export async function renderScene(
-  { location, framing, seed, runners }: Scene,
+  { location, framing, runners }: Scene,
+  seed: string,
   exifTags: Record<string, string> = {},
 ): Promise<Buffer> {
   const { drawBackground, lightColor } = LOCATIONS[location];

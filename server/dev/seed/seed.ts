@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { DevContext } from '../dev-context.js';
 import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
+import { seedEvents } from './events.js';
 
 async function seedAccounts(context: DevContext): Promise<void> {
   for (const account of Object.values(TEST_ACCOUNTS)) await findOrCreateTestUser(context, account);
@@ -9,6 +10,7 @@ async function seedAccounts(context: DevContext): Promise<void> {
 /** Steps run in this order, while the API and the worker are running. */
 const SEED_STEPS: Record<string, (context: DevContext) => Promise<void>> = {
   accounts: seedAccounts,
+  events: seedEvents,
 };
 
 /** Runs each seed step that this database has not completed yet. */
