@@ -1,9 +1,11 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { createApp } from '../src/app.js';
+import { createErrorHandler } from '../src/http/error-handler.js';
 import type { DevContext } from './dev-context.js';
 import { createAccountRouter } from './routes/accounts.js';
 import { createPushRouter } from './routes/pushes.js';
+import { createSceneRouter } from './routes/scenes.js';
 
 /** The production app behind CORS for the browser preview, with stand-in controls under /dev. */
 export function createDevApp(context: DevContext, isSeeded: () => boolean): Express {
@@ -14,6 +16,8 @@ export function createDevApp(context: DevContext, isSeeded: () => boolean): Expr
   });
   app.use('/dev', createAccountRouter(context));
   app.use('/dev', createPushRouter(context));
+  app.use('/dev', createSceneRouter(context));
+  app.use('/dev', createErrorHandler(context.logger));
   app.use(createApp(context));
   return app;
 }

@@ -31,7 +31,7 @@ export interface Person {
 /** The drawn people, each named after the colour of their top. */
 export const PEOPLE = {
   coral: {
-    faceShape: '0525300202949519095200',
+    faceShape: '2025303232949519095200',
     build: 'slim',
     skinColor: '#e3a57c',
     eyeColor: '#4d6b3c',

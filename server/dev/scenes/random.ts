@@ -5,8 +5,8 @@ import { randomLcg } from 'd3-random';
 export class SeededRandom {
   private readonly getFraction: () => number;
 
-  constructor(seed: string | number) {
-    this.getFraction = randomLcg(createHash('sha256').update(String(seed)).digest().readUInt32BE());
+  constructor(seed: string | Buffer) {
+    this.getFraction = randomLcg(createHash('sha256').update(seed).digest().readUInt32BE());
   }
 
   getNumber(min: number, max: number): number {

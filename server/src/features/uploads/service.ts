@@ -18,7 +18,7 @@ const MAX_PHOTO_BYTES = 60_000_000;
 /** A client that lost the last response can still confirm a repeated upload for this long. */
 const DUPLICATE_FILE_RETENTION = { hours: 1 };
 
-async function requireOpenEvent(
+export async function requireOpenEvent(
   context: AppContext,
   user: UserRow,
   eventId: string,
