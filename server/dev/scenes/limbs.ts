@@ -93,7 +93,7 @@ export function drawForearm(
   return (
     (isFolded ? drawSolid([forearm], forearmColor, lightColor) : '') +
     drawGroup(
-      `translate(${wrist.join()}) rotate(${angleDeg})`,
+      `translate(${wrist.join()}) rotate(${angleDeg}) scale(0.92)`,
       drawShape(fist, skinColor),
       drawLine(fist, outlineColor, 1.2, 0.4),
       drawGlow([0, 22], [16, 14], outlineColor, 0.25),

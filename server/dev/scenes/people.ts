@@ -3,7 +3,7 @@ export type HairStyle = 'short' | 'ponytail' | 'bun' | 'curls' | 'cap';
 export interface Kit {
   /** A jacket covers the bib. */
   top: 'singlet' | 'shirt' | 'jacket';
-  pattern: 'sash' | 'band' | 'panels';
+  pattern: 'chevron' | 'band' | 'panels';
   topColor: string;
   accentColor: string;
   shortsColor: string;
@@ -31,7 +31,7 @@ export interface Person {
 /** The drawn people, each named after the colour of their top. */
 export const PEOPLE = {
   coral: {
-    faceShape: '2025303232949519095200',
+    faceShape: '1169504433619639559804',
     build: 'slim',
     skinColor: '#e3a57c',
     eyeColor: '#4d6b3c',
@@ -47,7 +47,7 @@ export const PEOPLE = {
     },
   },
   yellow: {
-    faceShape: '9720399203958500960091',
+    faceShape: '9600199302979512960080',
     build: 'broad',
     skinColor: '#7d4a30',
     eyeColor: '#2e1a10',
@@ -64,7 +64,7 @@ export const PEOPLE = {
     },
   },
   blue: {
-    faceShape: '4080390282969500964091',
+    faceShape: '5190291380978500952290',
     build: 'broad',
     skinColor: '#f2c2a2',
     eyeColor: '#4a7aa8',
@@ -73,7 +73,7 @@ export const PEOPLE = {
     hasBeard: true,
     kit: {
       top: 'shirt',
-      pattern: 'sash',
+      pattern: 'chevron',
       topColor: '#2f74e8',
       accentColor: '#f5f7ff',
       shortsColor: '#1b2140',
@@ -81,7 +81,7 @@ export const PEOPLE = {
     },
   },
   violet: {
-    faceShape: '6029390704095899269103',
+    faceShape: '5009290904094899268005',
     build: 'slim',
     skinColor: '#9a5e3c',
     eyeColor: '#2e1a10',
@@ -89,7 +89,7 @@ export const PEOPLE = {
     hairStyle: 'curls',
     kit: {
       top: 'singlet',
-      pattern: 'sash',
+      pattern: 'chevron',
       topColor: '#8a5cf0',
       accentColor: '#ffd24a',
       shortsColor: '#2a1d4d',
@@ -97,7 +97,7 @@ export const PEOPLE = {
     },
   },
   green: {
-    faceShape: '0083309256095599595070',
+    faceShape: '0091109148094499594080',
     build: 'slim',
     skinColor: '#f0c8a0',
     eyeColor: '#33201a',
@@ -113,7 +113,7 @@ export const PEOPLE = {
     },
   },
   white: {
-    faceShape: '4489610748939500090095',
+    faceShape: '3499720749929400090095',
     build: 'broad',
     skinColor: '#c98a5e',
     eyeColor: '#33201a',
@@ -130,7 +130,7 @@ export const PEOPLE = {
     },
   },
   teal: {
-    faceShape: '4920309202995504994005',
+    faceShape: '4820208203994504994006',
     build: 'broad',
     skinColor: '#d9a184',
     eyeColor: '#5b6f7c',

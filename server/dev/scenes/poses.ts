@@ -22,8 +22,8 @@ const stride: Pose = {
     [58, 72],
   ],
   trailingArm: [
-    [112, 100],
-    [94, 160],
+    [102, 102],
+    [92, 152],
   ],
   leadingLeg: [
     [22, 380],
@@ -43,8 +43,8 @@ const flight: Pose = {
     [64, 58],
   ],
   trailingArm: [
-    [114, 96],
-    [112, 164],
+    [104, 98],
+    [104, 150],
   ],
   leadingLeg: [
     [32, 322],
@@ -69,8 +69,8 @@ export const POSES = {
   cheer: {
     ...stride,
     leadingArm: [
-      [146, 50],
-      [150, -36],
+      [138, -24],
+      [142, -110],
     ],
     headTiltDeg: 5,
   },

@@ -38,9 +38,10 @@ const BUILDS = {
 const BIB_BAND_COLOR = '#00a85e';
 
 const PATTERNS: Record<Kit['pattern'], (color: string) => string> = {
-  sash: (color) => drawLine('M48-10-70 150', color, 20) + drawLine('M72-10-46 150', color, 5),
+  chevron: (color) =>
+    drawLine('M-120 14 0 66 120 14', color, 13) + drawLine('M-120 30 0 82 120 30', color, 4),
   band: (color) =>
-    drawLine('M-66 58Q0 70 66 58', color, 17) + drawLine('M-66 75Q0 87 66 75', color, 4),
+    drawLine('M-120 50Q0 78 120 50', color, 17) + drawLine('M-120 67Q0 95 120 67', color, 4),
   panels: (color) => drawMirrored(drawLine('M54 80Q36 150 54 226', color, 7)),
 };
 

@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
 import { drawAvenue, drawFinish, drawNightCity } from './locations/city.js';
 import { drawHarbour } from './locations/harbour.js';
@@ -20,7 +19,7 @@ const LOCATIONS = {
 
 /** `viewBox` is in scene coordinates; `blurSigma` softens the half-size background. */
 const FRAMINGS = {
-  landscape: { width: 1620, height: 1080, viewBox: '-900 -620 1800 1200', blurSigma: 1.1 },
+  landscape: { width: 1620, height: 1080, viewBox: '-900 -640 1800 1200', blurSigma: 1.1 },
   portrait: { width: 1080, height: 1620, viewBox: '-450 -740 900 1350', blurSigma: 1.6 },
   closeLandscape: { width: 1620, height: 1080, viewBox: '-630 -660 1260 840', blurSigma: 2.2 },
   closePortrait: { width: 1080, height: 1620, viewBox: '-300 -700 600 900', blurSigma: 3 },
@@ -42,8 +41,6 @@ export interface Scene {
 
 /** Each framing is composed for a runner at this depth. */
 const SUBJECT_DEPTH_M = 2.5;
-/** Runners beyond this depth are out of focus with the background. */
-const FOCUS_LIMIT_M = 6;
 const CENTIMETRES_PER_BODY_UNIT = 0.242;
 
 type RunnerFactory = (pose: PlacedRunner['pose'], xM?: number, depthM?: number) => PlacedRunner;
@@ -109,13 +106,9 @@ export async function renderScene(
   exifTags: Record<string, string> = {},
 ): Promise<Buffer> {
   const { drawBackground, lightColor } = LOCATIONS[location];
-  const [nearRunners, farRunners] = partition(runners, ({ depthM }) => depthM < FOCUS_LIMIT_M);
-  const background = await renderBackground(
-    framing,
-    drawBackground(new SeededRandom(seed)) + drawRunners(farRunners, lightColor),
-  );
+  const background = await renderBackground(framing, drawBackground(new SeededRandom(seed)));
   return background
-    .composite([{ input: createSvgFile(framing, 1, drawRunners(nearRunners, lightColor)) }])
+    .composite([{ input: createSvgFile(framing, 1, drawRunners(runners, lightColor)) }])
     .withExif({ IFD2: exifTags })
     .jpeg({ quality: 90 })
     .toBuffer();

@@ -24,8 +24,8 @@ const SHEET_SVG = `
     <defs>
       <path id="letters" d="${LETTER_PATHS.join('')}" fill="none" stroke-linecap="round" stroke-linejoin="round"/>
       <g id="wordmark">
-        <use href="#letters" stroke="#000" stroke-opacity="0.13" stroke-width="7"/>
-        <use href="#letters" stroke="#fff" stroke-opacity="0.42" stroke-width="4"/>
+        <use href="#letters" stroke="#000" stroke-opacity="0.11" stroke-width="7"/>
+        <use href="#letters" stroke="#fff" stroke-opacity="0.34" stroke-width="4"/>
       </g>
       <pattern id="tiles" width="380" height="280" patternUnits="userSpaceOnUse" patternTransform="rotate(-24)">
         <use href="#wordmark" x="90" y="50"/>
