@@ -2,6 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { drawAvenue, drawFinish, drawNightCity } from './locations/city.js';
 import { drawHarbour } from './locations/harbour.js';
 import { drawCanyon, drawForest } from './locations/trails.js';
+import type { Person } from './people.js';
 import { drawOnGround } from './perspective.js';
 import { GROUND_Y } from './poses.js';
 import { SeededRandom } from './random.js';
