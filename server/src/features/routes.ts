@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes.js';
 import { correctionRoutes } from './corrections/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { linkRoutes } from './links/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { searchRoutes } from './search/routes.js';
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...correctionRoutes,
   ...eventRoutes,
   ...healthRoutes,
+  ...linkRoutes,
   ...notificationRoutes,
   ...photoRoutes,
   ...runRoutes,

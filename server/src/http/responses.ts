@@ -33,6 +33,17 @@ export function returnNoContent(): RouteResponse<void> {
   };
 }
 
+export function returnHtml(): RouteResponse<string> {
+  return {
+    responses: {
+      200: { description: 'The page', content: { 'text/html': { schema: { type: 'string' } } } },
+    },
+    sendResult(response, html) {
+      response.type('html').send(html);
+    },
+  };
+}
+
 /** The handler returns the URL to redirect to. */
 export function returnRedirect(): RouteResponse<URL> {
   return {

@@ -6,10 +6,12 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { MAX_USER_IMAGE_BYTES } from '../../media/user-images.js';
 import { getCoverPath, setEventCover } from './covers.js';
+import { SUPPORTED_CURRENCIES } from './currencies.js';
 import { listEventCities, listPhotographerEvents, searchEvents } from './lists.js';
 import {
   cityListSchema,
   coverParamsSchema,
+  currencyListSchema,
   eventChangesSchema,
   eventSearchQuerySchema,
   newEventSchema,
@@ -36,6 +38,15 @@ export const eventRoutes: Route[] = [
     access: sessionAccess,
     response: returnJson(cityListSchema),
     handleRequest: async ({ context }) => ({ items: await listEventCities(context) }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/currencies',
+    operationId: 'listCurrencies',
+    summary: 'List the currencies that an event can use',
+    access: sessionAccess,
+    response: returnJson(currencyListSchema),
+    handleRequest: () => ({ items: SUPPORTED_CURRENCIES }),
   }),
   defineRoute({
     method: 'get',

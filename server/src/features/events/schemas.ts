@@ -3,21 +3,14 @@ import { z } from 'zod';
 import { eventStatus } from '../../db/schema/events.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { calendarDateSchema, idSchema, singleLineTextSchema } from '../../http/validation.js';
-
-/** Amounts are integer cents throughout, so only currencies with two decimals are accepted. */
-const TWO_DECIMAL_CURRENCIES = new Set(
-  Intl.supportedValuesOf('currency').filter((currency) => {
-    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-    return format.resolvedOptions().maximumFractionDigits === 2;
-  }),
-);
+import { SUPPORTED_CURRENCIES } from './currencies.js';
 
 export const currencySchema = z
   .string()
   .trim()
   .toUpperCase()
   .refine(
-    (currency) => TWO_DECIMAL_CURRENCIES.has(currency),
+    (currency) => SUPPORTED_CURRENCIES.some(({ code }) => code === currency),
     'Expected an ISO 4217 currency with two decimals',
   );
 
@@ -69,6 +62,10 @@ export const eventSearchQuerySchema = pageQuerySchema.extend({
 });
 
 export const cityListSchema = z.object({ items: z.array(z.string()) });
+
+export const currencyListSchema = z.object({
+  items: z.array(z.object({ code: z.string(), name: z.string() }).meta({ id: 'Currency' })),
+});
 
 export const coverParamsSchema = z.object({ id: idSchema, coverId: idSchema });
 
