@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
     ],
   },
   plugins: [
@@ -41,6 +42,18 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ICON_BACKGROUND },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#00A85E', defaultChannel: 'default' },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        savePhotosPermission: 'Splitframe saves photos to your library when you ask it to.',
+        granularPermissions: [],
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

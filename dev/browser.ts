@@ -10,6 +10,7 @@ import { DEFAULT_API_PORT } from './dev-api';
 import { BrowserControls } from './panel/BrowserControls';
 import { DevPanel } from './panel/DevPanel';
 import { browserFiles } from './stand-ins/browser-files';
+import { browserNotifications } from './stand-ins/browser-notifications';
 import { browserStorage } from './stand-ins/browser-storage';
 import { browserSystem } from './stand-ins/browser-system';
 import { browserCamera, browserFaceDetector } from './stand-ins/BrowserCamera';
@@ -26,6 +27,7 @@ function startApp(): void {
     faceDetector: browserFaceDetector,
     files: browserFiles,
     network: switchableNetwork,
+    notifications: browserNotifications,
     photoLibrary: devicePhotoLibrary,
     secureStorage: browserStorage,
     sqlite: deviceSqlite,

@@ -6,6 +6,7 @@ export interface DevControls {
   isDevUiHidden: boolean;
 
   isAirplaneMode: boolean;
+  isNotificationsDenied: boolean;
 
   isCameraDenied: boolean;
   /** `webcam`, the name of a drawn portrait, or the URI of a picked file. */
@@ -16,6 +17,7 @@ export const useDevControls = create<DevControls>(() => ({
   isDevUiHidden: false,
 
   isAirplaneMode: false,
+  isNotificationsDenied: false,
 
   isCameraDenied: false,
   cameraSource: 'runner',

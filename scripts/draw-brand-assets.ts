@@ -26,6 +26,7 @@ const IMAGES = {
   icon: BACKGROUND + drawMark(0.62),
   'adaptive-icon': drawMark(0.44),
   'monochrome-icon': drawMark(0.44, white),
+  'notification-icon': drawMark(0.9, white),
   'splash-icon': drawMark(0.7),
 };
 

@@ -1,9 +1,14 @@
 import { usePendingLinkNavigation } from '@/lib/navigation/pending-link';
+import { usePushListeners, usePushRegistration } from '@/lib/notifications/push';
 import { useUserRefresh } from '@/lib/profile/queries';
+import { useUploadQueueRunner } from '@/lib/uploads/queries';
 
 /** The work that runs on every screen while a user is signed in. */
 export function AccountEffects(): null {
   usePendingLinkNavigation();
+  usePushListeners();
+  usePushRegistration();
+  useUploadQueueRunner();
   useUserRefresh();
   return null;
 }

@@ -67,7 +67,7 @@ interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data'> {
 }
 
 /** A `List` over a paged query, with pull to refresh, paging and every state. */
-export function PagedList<Item extends { id: string }>({
+export function PagedList<Item extends { id: string | number }>({
   query,
   skeleton,
   emptyState,
@@ -76,7 +76,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <List
       data={query.data}
-      keyExtractor={(item) => item.id}
+      keyExtractor={(item) => String(item.id)}
       onRefresh={query.refetch}
       onEndReached={() => loadNextPage(query)}
       ListEmptyComponent={

@@ -9,6 +9,7 @@ interface ScrollContentProps {
   gap?: number;
   topPadding?: number;
   onRefresh?: () => Promise<unknown>;
+  onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function ScrollContent({
   gap = gaps.section,
   topPadding = 8,
   onRefresh,
+  onScroll,
   children,
 }: ScrollContentProps): ReactNode {
   const paddingBottom = useBottomInset() + gaps.section;
@@ -29,6 +31,7 @@ export function ScrollContent({
       testID="scroll-content"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{
         flexGrow: 1,

@@ -29,6 +29,17 @@ export function Skeleton({ borderRadius = radii.badge, ...size }: SkeletonProps)
   return <Animated.View style={[{ backgroundColor, borderRadius }, size, pulseStyle]} />;
 }
 
+/** The skeleton of a column of cards or fields with these heights. */
+export function BlockSkeletons({ heights }: { heights: number[] }): ReactNode {
+  return (
+    <Column gap={gaps.row}>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} borderRadius={radii.card} />
+      ))}
+    </Column>
+  );
+}
+
 /** The skeleton of a list of `ListRow`s. */
 export function RowSkeletons({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   return (

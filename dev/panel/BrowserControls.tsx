@@ -12,6 +12,11 @@ export function BrowserControls(): ReactNode {
       <Section title="Permissions" variant="overline">
         <RowGroup>
           <ControlSwitch name="isCameraDenied" icon="camera-outline" title="Deny the camera" />
+          <ControlSwitch
+            name="isNotificationsDenied"
+            icon="notifications-outline"
+            title="Deny notifications"
+          />
         </RowGroup>
       </Section>
     </>

@@ -11,6 +11,7 @@ import { fixedColors } from '@/constants/colors';
 import { useSessionUser } from '@/lib/session/use-session';
 import { useDevControls } from '../controls';
 import { ControlSwitch } from './ControlSwitch';
+import { PutMeInRace } from './PutMeInRace';
 import { TestLogins } from './TestLogins';
 
 /** Test logins and the stand-ins' controls. `children` are the controls of one entry point. */
@@ -26,6 +27,7 @@ export function DevPanel({ children }: { children?: ReactNode }): ReactNode {
     return (
       <Sheet title="Dev panel" onClose={closePanel}>
         <TestLogins onSignedIn={closePanel} />
+        <PutMeInRace />
         {children}
         <Section title="Network" variant="overline">
           <RowGroup>

@@ -1,5 +1,7 @@
 import { ApiError, NetworkError, UserFacingError, type ErrorCode } from './errors';
 
+export const ONE_FACE_MESSAGE = 'Show one face clearly';
+
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
 const NETWORK_MESSAGES: Record<NetworkError['reason'], string> = {
@@ -41,8 +43,8 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   upload_offset_mismatch: 'The upload was interrupted. Please try again.',
 
   // Search
-  no_face_found: 'Show one face clearly',
-  multiple_faces_found: 'Show one face clearly',
+  no_face_found: ONE_FACE_MESSAGE,
+  multiple_faces_found: ONE_FACE_MESSAGE,
 
   // Alerts
   too_many_alerts: 'You have reached the limit for alerts. Delete one to add another.',

@@ -24,6 +24,6 @@ export function usePendingLinkNavigation(): void {
   useEffect(() => {
     const { eventId } = pendingLinkStore.getState();
     pendingLinkStore.setState({ eventId: null });
-    if (eventId) router.navigate(`/events/${eventId}` as never);
+    if (eventId) router.navigate(`/events/${eventId}`);
   }, []);
 }

@@ -1,6 +1,7 @@
 import type { CameraService, FaceDetector } from './camera';
 import type { FileService, PhotoLibrary } from './files';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { KeyValueStorage, SqliteService } from './storage';
 import type { SystemService } from './system';
 
@@ -13,6 +14,7 @@ export interface AppServices {
   faceDetector: FaceDetector;
   files: FileService;
   network: NetworkService;
+  notifications: NotificationService;
   photoLibrary: PhotoLibrary;
   secureStorage: KeyValueStorage;
   sqlite: SqliteService;

@@ -3,6 +3,7 @@ import { ApiError } from '@/lib/api/errors';
 import { openAccountDatabase, type LocalDatabase } from '@/lib/database/database';
 import { RunSync } from '@/lib/runs/run-sync';
 import type { AppServices } from '@/lib/services/app-services';
+import { UploadQueue } from '@/lib/uploads/upload-queue';
 import type { Session } from './session';
 
 /** The long-lived objects of one account on this phone, shared by screens and background tasks. */
@@ -11,6 +12,7 @@ export interface Account {
   api: ApiClient;
   database: LocalDatabase;
   runSync: RunSync;
+  uploadQueue: UploadQueue;
 }
 
 /** A client that acts only as `userId`: once that user has signed out, it sends nothing. */
@@ -41,5 +43,6 @@ export async function openAccount(
     api,
     database,
     runSync: new RunSync(api, database),
+    uploadQueue: new UploadQueue(services, api, database),
   };
 }

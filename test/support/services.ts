@@ -43,6 +43,21 @@ function createFakeCamera(files) {
   return { hasPermission: async () => true, requestPermission: async () => true, Preview };
 }
 
+/** `listeners` lets a test deliver or tap a push. */
+function createFakeNotifications() {
+  const service = {
+    permission: 'undetermined',
+    getPermission: async () => service.permission,
+    requestPermission: async () => (service.permission = 'granted'),
+    getPushDevice: async () => ({ token: 'device-token', platform: 'ios' }),
+    watchNotifications(listeners) {
+      service.listeners = listeners;
+      return () => {};
+    },
+  };
+  return service;
+}
+
 /** `AppServices` in memory. */
 export function createTestServices(overrides = {}) {
   const files = createMemoryFiles();
@@ -53,6 +68,7 @@ export function createTestServices(overrides = {}) {
     faceDetector: { detectFaceWidths: async () => [400] },
     files,
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     photoLibrary: { pickPhotos: async () => [] },
     secureStorage: createMemoryStorage(),
     sqlite: createMemorySqlite(),

@@ -9,8 +9,10 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
+import { useMode } from '@/lib/profile/mode';
 
 export default function ProfileScreen(): ReactNode {
+  const mode = useMode();
   return (
     <Screen header={<TabHeader title="Profile" />}>
       <ScrollContent>
@@ -18,6 +20,13 @@ export default function ProfileScreen(): ReactNode {
         <ModeSection />
         <Section title="Account" variant="overline">
           <RowGroup>
+            {mode === 'runner' && (
+              <ListRow
+                icon="notifications-outline"
+                title="Bib alerts"
+                onPress={() => router.push('/alerts')}
+              />
+            )}
             <ListRow
               icon="settings-outline"
               title="Settings"

@@ -4,6 +4,7 @@ import { deviceCamera } from './DeviceCamera';
 import { deviceFaceDetector } from './face-detector';
 import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
+import { deviceNotifications } from './notifications';
 import { devicePhotoLibrary } from './photo-library';
 import { deviceSqlite } from './sqlite';
 import { deviceStorage, secureStorage } from './storage';
@@ -23,6 +24,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): AppService
     faceDetector: deviceFaceDetector,
     files: deviceFiles,
     network: deviceNetwork,
+    notifications: deviceNotifications,
     photoLibrary: devicePhotoLibrary,
     secureStorage,
     sqlite: deviceSqlite,

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AlertCard } from '@/components/alerts/AlertCard';
+import { NotificationsOffRow } from '@/components/notifications/NotificationsOffRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Headers';
+import { PagedList } from '@/components/ui/List';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { RowSkeletons } from '@/components/ui/Skeleton';
+import { gaps } from '@/constants/layout';
+import { useAlerts } from '@/lib/alerts/queries';
+import { useNotificationPermission } from '@/lib/notifications/push';
+
+export default function AlertsScreen(): ReactNode {
+  const query = useAlerts();
+  const isPushDenied = useNotificationPermission() === 'denied' && Boolean(query.data?.length);
+  return (
+    <Screen header={<StackHeader title="Bib alerts" />}>
+      <PagedList
+        query={query}
+        skeleton={<RowSkeletons rowCount={3} />}
+        renderItem={({ item }) => <AlertCard key={item.id} alert={item} />}
+        ListHeaderComponent={
+          isPushDenied ? (
+            <RowGroup>
+              <NotificationsOffRow />
+            </RowGroup>
+          ) : null
+        }
+        ListHeaderComponentStyle={{ paddingBottom: gaps.section }}
+        emptyState={
+          <EmptyState
+            icon="notifications-outline"
+            title="No alerts yet"
+            message="Open your race and turn on “Alert me” to hear as soon as photos of your bib arrive."
+          >
+            <Button
+              label="Find your race"
+              icon="search"
+              onPress={() => router.dismissTo('/photos')}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

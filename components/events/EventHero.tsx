@@ -1,0 +1,102 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLine } from '@/components/ui/IconLine';
+import { Text } from '@/components/ui/Text';
+import { applyOpacity, fixedColors } from '@/constants/colors';
+import { FADE_DURATION_MS, gutters } from '@/constants/layout';
+import { ThemeContext } from '@/contexts/ThemeContext';
+import type { RaceEvent } from '@/lib/events/queries';
+import { useShareEvent } from '@/lib/events/use-share-event';
+import { formatCalendarDate } from '@/lib/format/calendar-dates';
+import { navigateBack } from '@/lib/navigation/navigate-back';
+import { EventCover } from './EventCover';
+
+const { darkestGreen } = fixedColors;
+
+const SCRIM_COLORS = [
+  applyOpacity(darkestGreen, 0.55),
+  applyOpacity(darkestGreen, 0),
+  applyOpacity(darkestGreen, 0.6),
+  applyOpacity(darkestGreen, 0.92),
+] as const;
+
+export function EventHero({ event }: { event: RaceEvent }): ReactNode {
+  const topInset = useSafeAreaInsets().top;
+  return (
+    <ThemeContext value="dark">
+      <View>
+        <EventCover coverUrl={event.coverUrl} />
+        <LinearGradient
+          colors={SCRIM_COLORS}
+          locations={[0, 0.3, 0.68, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Column gap={6} style={[styles.heroText, { paddingTop: topInset + 150 }]}>
+          <Text role="heading" variant="screenTitle">
+            {event.name}
+          </Text>
+          <Row wraps style={styles.facts}>
+            <IconLine
+              icon="calendar-outline"
+              color="text"
+              text={formatCalendarDate(event.date, 'full')}
+            />
+            <IconLine icon="location-outline" color="text" text={event.city} />
+          </Row>
+        </Column>
+      </View>
+    </ThemeContext>
+  );
+}
+
+/** Floats over the hero, and turns solid once the page has scrolled, to keep the status bar legible. */
+export function EventHeroHeader({
+  event,
+  isSolid,
+}: {
+  event: RaceEvent;
+  isSolid: boolean;
+}): ReactNode {
+  const topInset = useSafeAreaInsets().top;
+  const shareEvent = useShareEvent();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSolid ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
+  return (
+    <Row justify="space-between" style={[styles.header, { paddingTop: topInset + 8 }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, fadeStyle]} />
+      <IconButton
+        icon="chevron-back"
+        variant="overlay"
+        accessibilityLabel="Back"
+        onPress={navigateBack}
+      />
+      <IconButton
+        icon="share-outline"
+        variant="overlay"
+        accessibilityLabel="Share event"
+        onPress={() => shareEvent(event)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heroText: { paddingHorizontal: gutters.header, paddingBottom: 18 },
+  facts: { columnGap: 14, rowGap: 4 },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: gutters.list,
+    paddingBottom: 8,
+  },
+  headerBackground: { backgroundColor: darkestGreen },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PhotoLabel } from '@/components/ui/PhotoLabel';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatClockTime } from '@/lib/format/times';
+import type { PhotoMatch } from '@/lib/photos/queries';
+
+interface MatchTileProps {
+  match: PhotoMatch;
+  timeZone: string;
+  onPress: () => void;
+}
+
+/** Fills one cell of a `PhotoRow`. */
+export function MatchTile({ match, timeZone, onPress }: MatchTileProps): ReactNode {
+  const clockTime = formatClockTime(match.takenAt, timeZone);
+  return (
+    <Touchable
+      aria-label={`Photo taken at ${clockTime}`}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    >
+      <RemoteImage
+        url={match.thumbnailUrl}
+        thumbhash={match.thumbhash}
+        style={StyleSheet.absoluteFill}
+      />
+      <PhotoLabel text={clockTime} style={styles.time} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ time: { position: 'absolute', left: 6, bottom: 6 } });

@@ -1,0 +1,17 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { LocalImage } from '@/lib/services/files';
+
+/** Writes an upright JPEG copy without metadata, at most `longSidePx` long. The caller deletes it. */
+export async function resizeImage(image: LocalImage, longSidePx: number): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(image.uri);
+  if (Math.max(image.width, image.height) > longSidePx) {
+    context.resize(image.width > image.height ? { width: longSidePx } : { height: longSidePx });
+  }
+  const rendered = await context.renderAsync();
+  try {
+    return await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.88 });
+  } finally {
+    rendered.release();
+    context.release();
+  }
+}

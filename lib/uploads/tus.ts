@@ -1,0 +1,59 @@
+/** The three requests of the tus 1.0 resumable upload protocol. */
+import { encode as encodeBase64 } from 'js-base64';
+import { createBinaryBody, type ApiClient } from '@/lib/api/client';
+import { ApiError } from '@/lib/api/errors';
+
+const TUS_HEADER = { 'tus-resumable': '1.0.0' } as const;
+
+function readHeader(response: Response, name: string): string {
+  const value = response.headers.get(name);
+  if (value === null) throw new Error(`The upload response has no ${name} header`);
+  return value;
+}
+
+/** Returns the new photo's id. */
+export async function createUpload(
+  api: ApiClient,
+  file: { eventId: string; filename: string; sizeBytes: number },
+): Promise<string> {
+  const { response } = await api.POST('/events/{id}/photos', {
+    params: {
+      path: { id: file.eventId },
+      header: {
+        ...TUS_HEADER,
+        'upload-length': String(file.sizeBytes),
+        'upload-metadata': `filename ${encodeBase64(file.filename)}`,
+      },
+    },
+  });
+  const location = readHeader(response, 'Location');
+  return location.slice(location.lastIndexOf('/') + 1);
+}
+
+/** Returns the number of bytes that the server has, or null if the upload cannot be resumed. */
+export async function fetchUploadOffset(api: ApiClient, id: string): Promise<number | null> {
+  try {
+    const { response } = await api.HEAD('/uploads/{id}', {
+      params: { path: { id }, header: TUS_HEADER },
+    });
+    return Number(readHeader(response, 'Upload-Offset'));
+  } catch (error) {
+    // A refusal of HEAD carries no error code; creating the upload again reports the cause.
+    if (error instanceof ApiError && [403, 404, 409].includes(error.status)) return null;
+    throw error;
+  }
+}
+
+/** Returns the offset after `bytes`. */
+export async function sendChunk(
+  api: ApiClient,
+  id: string,
+  offset: number,
+  bytes: Uint8Array,
+): Promise<number> {
+  const { response } = await api.PATCH('/uploads/{id}', {
+    params: { path: { id }, header: { ...TUS_HEADER, 'upload-offset': String(offset) } },
+    ...createBinaryBody(bytes, 'application/offset+octet-stream'),
+  });
+  return Number(readHeader(response, 'Upload-Offset'));
+}
