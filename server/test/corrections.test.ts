@@ -1,15 +1,17 @@
 import { readdir } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { removalRequests } from '../src/db/schema/photos.js';
+import { rateLimits } from '../src/db/schema/rate-limits.js';
+import { REMOVAL_REQUEST_LIMIT_PER_USER } from '../src/features/corrections/service.js';
 import {
   addEventPhotographer,
   createEvent,
   createPhotographer,
   createRunner,
 } from './support/factories.js';
-import { createFace } from './support/fake-vision.js';
-import { publishPhoto } from './support/photos.js';
+import { createEmbedding, createFace } from './support/fake-vision.js';
+import { createNoiseImage, publishPhoto } from './support/photos.js';
 import { startTestServer } from './support/test-server.js';
 
 const server = await startTestServer();
@@ -45,6 +47,20 @@ async function getPreviewStatus(user) {
 
 async function getPhotoCount() {
   return (await runner.api.get(`/events/${event.id}`)).body.photoCount;
+}
+
+async function countSearchResults() {
+  server.context.vision.queueSelfieAnalysis({
+    outcome: 'one_face',
+    embedding: createEmbedding('runner'),
+  });
+  const selfie = await createNoiseImage().jpeg().toBuffer();
+  const bySelfie = await runner.api
+    .post(`/events/${event.id}/search/selfie`)
+    .type('jpeg')
+    .send(selfie);
+  const byBib = await runner.api.get(`/events/${event.id}/photos?bib=12`);
+  return { selfie: bySelfie.body.items.length, bib: byBib.body.items.length };
 }
 
 describe('bibs', () => {
@@ -93,6 +109,14 @@ describe.each([
   ['hidden', () => correctPhoto(photographer, { isHidden: true }).expect(200)],
   ['deleted', () => deletePhoto(photographer).expect(204)],
 ])('a %s photo', (_name, removePhoto) => {
+  it('leaves both searches', async () => {
+    expect(await countSearchResults()).toEqual({ selfie: 1, bib: 1 });
+
+    await removePhoto();
+
+    expect(await countSearchResults()).toEqual({ selfie: 0, bib: 0 });
+  });
+
   it('leaves the preview route', async () => {
     await removePhoto();
 
@@ -153,6 +177,16 @@ describe('removal request', () => {
 
     expect(await getPreviewStatus(runner)).toBe(404);
     expect(await getPreviewStatus(await createRunner(server))).toBe(200);
+  });
+
+  it('limits the requests of an account', async () => {
+    await requestRemoval().expect(204);
+    photo = await publishPhoto(server, photographer, event);
+    const points = REMOVAL_REQUEST_LIMIT_PER_USER.maxRequestCount;
+    await server.database.update(rateLimits).set({ points });
+    onTestFinished(() => server.database.delete(rateLimits));
+
+    expect((await requestRemoval()).body.code).toBe('rate_limited');
   });
 
   it('queues one review for a repeated request', async () => {

@@ -7,8 +7,10 @@ import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApp } from '../src/app.js';
 import { photos } from '../src/db/schema/photos.js';
+import { rateLimits } from '../src/db/schema/rate-limits.js';
 import { getOriginalKey } from '../src/features/photos/files.js';
 import { deleteAbandonedUploadsJob } from '../src/features/uploads/jobs.js';
+import { UPLOAD_LIMIT_PER_USER } from '../src/features/uploads/service.js';
 import { startHttpServer } from '../src/http/server.js';
 import { enqueueJob } from '../src/jobs/job.js';
 import { addEventPhotographer, createEvent, createPhotographer } from './support/factories.js';
@@ -108,6 +110,14 @@ describe('creation', () => {
     const response = await requestUpload(await createEvent(owner, { status }));
 
     expect(response.body.code).toBe(expectedCode);
+  });
+
+  it('limits the uploads of an account', async () => {
+    const { event } = await startUpload();
+    await server.database.update(rateLimits).set({ points: UPLOAD_LIMIT_PER_USER.maxRequestCount });
+    onTestFinished(() => server.database.delete(rateLimits));
+
+    expect((await requestUpload(event)).body.code).toBe('rate_limited');
   });
 
   it('refuses a file over 60 MB', async () => {

@@ -55,7 +55,7 @@ export async function createPersonFromSelfie(selfie: RgbImage): Promise<Person |
     ...PEOPLE.blue,
     skinColor: `#${skinPixel.toString('hex')}`,
     hairColor: '#3a2a24',
-    kit: { ...PEOPLE.blue.kit, topColor: '#00a85e' },
+    kit: { ...PEOPLE.blue.kit, topColor: '#ff7a2f' },
     faceMarkup: `
       <filter id="feather"><feGaussianBlur stdDeviation="2"/></filter>
       <mask id="face"><g filter="url(#feather)">${drawShape(FACE_MASK, 'white')}</g></mask>

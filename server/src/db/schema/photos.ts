@@ -75,6 +75,9 @@ export const photos = pgTable(
     index('photos_unfinished_index')
       .on(table.createdAt)
       .where(sql`${table.status} in ('uploading', 'processing')`),
+    index('photos_hidden_or_failed_index')
+      .on(table.eventId, table.createdAt, table.id)
+      .where(sql`${table.hiddenById} is not null or ${table.status} = 'failed'`),
     uniqueIndex('photos_first_copy_index')
       .on(table.eventId, table.contentHash)
       .where(sql`${table.status} in ('processing', 'onSale') and ${table.deletedAt} is null`),

@@ -14,7 +14,7 @@ import { getPhoto } from '../photos/service.js';
 import { correctWornBibs, eraseFaces } from '../search/indexing.js';
 import type { PhotoChanges } from './schemas.js';
 
-const REMOVAL_REQUEST_LIMIT_PER_USER: RateLimit = {
+export const REMOVAL_REQUEST_LIMIT_PER_USER: RateLimit = {
   name: 'request-removal',
   maxRequestCount: 100,
   windowS: 24 * 60 * 60,

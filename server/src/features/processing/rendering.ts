@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { RgbImage } from '../../vision/types.js';
 import type { Rendition } from '../photos/files.js';
-import { createWatermarkOverlay } from './watermark.js';
+import { applyWatermark } from './watermark.js';
 
 const PREVIEW_LONG_SIDE_PX = 1280;
 const THUMBNAIL_LONG_SIDE_PX = 640;
@@ -24,12 +24,10 @@ async function createWatermarkedCopy(image: RgbImage): Promise<RgbImage> {
   const scale = Math.min(MAX_PREVIEW_SCALE, PREVIEW_LONG_SIDE_PX / longSidePx);
   const width = Math.max(1, Math.round(image.width * scale));
   const height = Math.max(1, Math.round(image.height * scale));
-  const data = await openPixels(image)
-    .resize(width, height, { fit: 'fill' })
-    .composite([await createWatermarkOverlay(width, height)])
-    .removeAlpha()
-    .toBuffer();
-  return { data, width, height };
+  const data = await openPixels(image).resize(width, height, { fit: 'fill' }).toBuffer();
+  const copy = { data, width, height };
+  await applyWatermark(copy);
+  return copy;
 }
 
 async function computeThumbhash(image: RgbImage): Promise<string> {

@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
-import sharp, { type OverlayOptions } from 'sharp';
+import sharp from 'sharp';
+import type { RgbImage } from '../../vision/types.js';
 
 const SHEET_SIDE_PX = 1280;
 const SHEET_FORMAT = { width: SHEET_SIDE_PX, height: SHEET_SIDE_PX, channels: 4 } as const;
@@ -38,12 +39,19 @@ const SHEET_SVG = `
 
 const renderSheet = once(() => sharp(Buffer.from(SHEET_SVG)).ensureAlpha().raw().toBuffer());
 
-/** Returns the tiled wordmark at exactly `width` by `height`, scaled with the longer of the two. */
-export async function createWatermarkOverlay(
-  width: number,
-  height: number,
-): Promise<OverlayOptions> {
+/**
+ * Blends the tiled wordmark into `data` in place, scaled with the long side. Skipping the
+ * transparent pixels costs a fraction of the CPU time of sharp's `composite`.
+ */
+export async function applyWatermark({ data, width, height }: RgbImage): Promise<void> {
   const sheet = sharp(await renderSheet(), { raw: SHEET_FORMAT });
-  const input = await sheet.resize(width, height, { fit: 'cover' }).toBuffer();
-  return { input, raw: { width, height, channels: 4 } };
+  const overlay = await sheet.resize(width, height, { fit: 'cover' }).toBuffer();
+  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
+    const opacity = overlay[pixelIndex * 4 + 3]! / 255;
+    if (opacity === 0) continue;
+    const greyLevel = overlay[pixelIndex * 4]!;
+    for (let offset = pixelIndex * 3; offset < pixelIndex * 3 + 3; offset++) {
+      data[offset] = Math.round(data[offset]! * (1 - opacity) + greyLevel * opacity);
+    }
+  }
 }

@@ -8,12 +8,19 @@ import { getSingleRow } from '../../db/database.js';
 import { photos, type PhotoRow } from '../../db/schema/photos.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
+import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { requireEventPhotographer } from '../events/access.js';
 import { lockPhoto, updatePhoto } from '../photos/changes.js';
 import { enqueueFileDeletion, getOriginalKey } from '../photos/files.js';
 import { enqueueProcessing } from '../processing/jobs.js';
 
 const MAX_PHOTO_BYTES = 60_000_000;
+
+export const UPLOAD_LIMIT_PER_USER: RateLimit = {
+  name: 'create-upload',
+  maxRequestCount: 50_000,
+  windowS: 24 * 60 * 60,
+};
 
 /** A client that lost the last response can still confirm a repeated upload for this long. */
 const DUPLICATE_FILE_RETENTION = { hours: 1 };
@@ -41,6 +48,7 @@ export async function createUpload(
       `Upload-Length must be at most ${MAX_PHOTO_BYTES} bytes, received ${sizeBytes}`,
     );
   }
+  await enforceRateLimit(context, UPLOAD_LIMIT_PER_USER, user.id);
   const rows = await context.database
     .insert(photos)
     .values({ eventId, photographerId: user.id, filename, status: 'uploading' })

@@ -1,0 +1,1 @@
+CREATE INDEX "photos_hidden_or_failed_index" ON "photos" USING btree ("event_id","created_at","id") WHERE "photos"."hidden_by_id" is not null or "photos"."status" = 'failed';
