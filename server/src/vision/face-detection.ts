@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 import {
+  containsPoint,
   convertToImagePoint,
   getImageBox,
+  scaleBox,
   suppressOverlaps,
   type Box,
   type Size,
@@ -23,8 +25,15 @@ export const FACE_INPUT_PLANES: InputPlane[] = [
 const INPUT_SIZE = { width: 320, height: 240 };
 const MIN_SCORE = 0.8;
 const MAX_FACE_OVERLAP = 0.5;
-/** Tiles show the detector the image at this size, where it finds faces of 2% of the long side. */
-const TILED_LONG_SIDE_PX = 720;
+/** Bounds the time that a photo of a mass start takes. */
+const MAX_FACE_COUNT = 60;
+/** The sizes at which the detector sees the image in tiles. It finds faces from about 14 px. */
+const COARSE_LONG_SIDE_PX = 720;
+const FINE_LONG_SIDE_PX = 1280;
+/** A face this small in the coarse tiles suggests a crowd with smaller ones behind it. */
+const SMALL_FACE_HEIGHT_PX = 28;
+/** The height of the window that confirms a face, in face heights. */
+const CLOSE_UP_HEIGHT = 3.75;
 const TILE_OVERLAP = 0.25;
 /** A face this close to a tile's edge, as a share of the tile, is cut by it. */
 const TILE_EDGE_MARGIN = 0.01;
@@ -72,8 +81,8 @@ function listTileCenters(imageLength: number, tileLength: number): number[] {
   return range(stepCount + 1).map((index) => tileLength / 2 + index * step);
 }
 
-export function listTiles(image: Size): Box[] {
-  const scale = Math.max(image.width, image.height) / TILED_LONG_SIDE_PX;
+export function listTiles(image: Size, longSidePx: number): Box[] {
+  const scale = Math.max(image.width, image.height) / longSidePx;
   const width = INPUT_SIZE.width * scale;
   const height = INPUT_SIZE.height * scale;
   return listTileCenters(image.height, height).flatMap((y) =>
@@ -98,16 +107,52 @@ function isCutByTile(face: Box, tile: Box, image: Size): boolean {
   return isCutAlong('x', 'width') || isCutAlong('y', 'height');
 }
 
-/** Finds large faces in the whole frame and small ones in tiles. Returns the largest first. */
-export async function detectFaces(models: FaceModels, pyramid: ImagePyramid): Promise<Box[]> {
+async function detectFacesInTiles(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+  longSidePx: number,
+): Promise<DetectedFace[]> {
   const [image] = pyramid;
-  const frame = { ...getImageBox(image), ...getEnclosingWindowSize(image) };
-  const faces = await detectFacesInWindow(models, pyramid, frame);
-  for (const tile of listTiles(image)) {
+  const faces: DetectedFace[] = [];
+  for (const tile of listTiles(image, longSidePx)) {
     const tileFaces = await detectFacesInWindow(models, pyramid, tile);
     faces.push(...tileFaces.filter(({ box }) => !isCutByTile(box, tile, image)));
   }
-  return keepBestFaces(faces)
-    .map(({ box }) => box)
-    .sort((a, b) => b.height - a.height);
+  return faces;
+}
+
+/** Detects `candidate` again in a close-up, where fists and knees no longer pass for faces. */
+async function confirmFace(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+  candidate: Box,
+): Promise<DetectedFace | undefined> {
+  const closeUp = scaleBox({ ...candidate, ...getEnclosingWindowSize(candidate) }, CLOSE_UP_HEIGHT);
+  const faces = await detectFacesInWindow(models, pyramid, closeUp);
+  return faces.find(({ box }) => containsPoint(box, candidate.center));
+}
+
+/** Finds large faces in the whole frame and small ones in tiles. Returns the largest first. */
+export async function detectFaces(models: FaceModels, pyramid: ImagePyramid): Promise<Box[]> {
+  const [image] = pyramid;
+  const imageLongSidePx = Math.max(image.width, image.height);
+  const frame = { ...getImageBox(image), ...getEnclosingWindowSize(image) };
+  const candidates = await detectFacesInWindow(models, pyramid, frame);
+  if (imageLongSidePx > INPUT_SIZE.width) {
+    candidates.push(...(await detectFacesInTiles(models, pyramid, COARSE_LONG_SIDE_PX)));
+  }
+  const smallFaceHeight = (SMALL_FACE_HEIGHT_PX * imageLongSidePx) / COARSE_LONG_SIDE_PX;
+  const mayHaveSmallerFaces =
+    candidates.length === 0 || candidates.some(({ box }) => box.height < smallFaceHeight);
+  if (imageLongSidePx >= FINE_LONG_SIDE_PX && mayHaveSmallerFaces) {
+    candidates.push(...(await detectFacesInTiles(models, pyramid, FINE_LONG_SIDE_PX)));
+  }
+
+  const faces: DetectedFace[] = [];
+  for (const { box } of keepBestFaces(candidates).sort((a, b) => b.box.height - a.box.height)) {
+    const face = await confirmFace(models, pyramid, box);
+    if (face) faces.push(face);
+    if (faces.length === MAX_FACE_COUNT) break;
+  }
+  return suppressOverlaps(faces, MAX_FACE_OVERLAP).map(({ box }) => box);
 }

@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
-import { convertToImagePoint, rotatePoint, type Box, type Size } from './geometry.js';
+import { convertToImagePoint, rotatePoint, type Box, type Point, type Size } from './geometry.js';
 import type { RgbImage } from './types.js';
 
 /** An image and its successive halvings, so that a box of any size is sampled without aliasing. */
@@ -19,12 +20,46 @@ const MAX_SAMPLING_STEP_PX = 1.8;
 export async function buildPyramid(image: RgbImage): Promise<ImagePyramid> {
   const { data, width, height } = image;
   if (Math.min(width, height) < 2 * MIN_LEVEL_SIDE_PX) return [image];
-  const halfSize = { width: Math.round(width / 2), height: Math.round(height / 2) };
+  const halfSize = { width: Math.floor(width / 2), height: Math.floor(height / 2) };
   const halfData = await sharp(data, { raw: { width, height, channels: 3 } })
+    .extract({ left: 0, top: 0, width: halfSize.width * 2, height: halfSize.height * 2 })
     .resize({ ...halfSize, fit: 'fill', kernel: 'cubic' })
     .raw()
     .toBuffer();
   return [image, ...(await buildPyramid({ ...halfSize, data: halfData }))];
+}
+
+/** Sample `(column, row)` lies at `origin + column × columnStep + row × rowStep`, in pixels. */
+interface SamplingGrid extends Size {
+  origin: Point;
+  columnStep: Point;
+  rowStep: Point;
+}
+
+function samplePlane(
+  image: RgbImage,
+  grid: SamplingGrid,
+  plane: InputPlane,
+  output: Float32Array,
+): void {
+  const { data, width, height } = image;
+  const { origin, columnStep, rowStep } = grid;
+  const { channelIndex, mean, deviation } = plane;
+  let outputIndex = 0;
+  for (let row = 0; row < grid.height; row++) {
+    for (let column = 0; column < grid.width; column++, outputIndex++) {
+      const x = origin.x + column * columnStep.x + row * rowStep.x;
+      const y = origin.y + column * columnStep.y + row * rowStep.y;
+      if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
+      const left = x | 0;
+      const top = y | 0;
+      const upper = (top * width + left) * 3 + channelIndex;
+      const lower = upper + width * 3;
+      const upperValue = data[upper]! + (data[upper + 3]! - data[upper]!) * (x - left);
+      const lowerValue = data[lower]! + (data[lower + 3]! - data[lower]!) * (x - left);
+      output[outputIndex] = (upperValue + (lowerValue - upperValue) * (y - top) - mean) / deviation;
+    }
+  }
 }
 
 /**
@@ -34,47 +69,26 @@ export async function buildPyramid(image: RgbImage): Promise<ImagePyramid> {
 export function sampleBox(
   pyramid: ImagePyramid,
   box: Box,
-  size: Size,
+  { width, height }: Size,
   planes: InputPlane[],
 ): Float32Array {
-  const [fullImage] = pyramid;
-  const stepPx = box.height / size.height;
-  const levelIndex = Math.ceil(Math.log2(stepPx / MAX_SAMPLING_STEP_PX));
-  const { data, width, height } = pyramid[Math.min(levelIndex, pyramid.length - 1)] ?? fullImage;
-  const scaleX = width / fullImage.width;
-  const scaleY = height / fullImage.height;
-
-  const corner = convertToImagePoint(box, { x: -box.width / 2, y: -box.height / 2 });
-  const columnStep = rotatePoint({ x: box.width / size.width, y: 0 }, box.angleRad);
-  const rowStep = rotatePoint({ x: 0, y: stepPx }, box.angleRad);
-  const planeLength = size.width * size.height;
-  const samples = new Float32Array(planes.length * planeLength);
-
-  for (let row = 0; row < size.height; row++) {
-    for (let column = 0; column < size.width; column++) {
-      const x = (corner.x + (column + 0.5) * columnStep.x + (row + 0.5) * rowStep.x) * scaleX - 0.5;
-      const y = (corner.y + (column + 0.5) * columnStep.y + (row + 0.5) * rowStep.y) * scaleY - 0.5;
-      if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
-      const weightX = x - Math.floor(x);
-      const weightY = y - Math.floor(y);
-      const pixelOffset = (Math.floor(y) * width + Math.floor(x)) * 3;
-      let sampleIndex = row * size.width + column;
-      for (const { channelIndex, mean, deviation } of planes) {
-        const upper = pixelOffset + channelIndex;
-        const lower = upper + width * 3;
-        const value = interpolateValues(
-          interpolateValues(data[upper]!, data[upper + 3]!, weightX),
-          interpolateValues(data[lower]!, data[lower + 3]!, weightX),
-          weightY,
-        );
-        samples[sampleIndex] = (value - mean) / deviation;
-        sampleIndex += planeLength;
-      }
-    }
+  const idealLevel = Math.ceil(Math.log2(box.height / height / MAX_SAMPLING_STEP_PX));
+  const level = clamp(idealLevel, 0, pyramid.length - 1);
+  const scale = 2 ** -level;
+  const firstSample = convertToImagePoint(box, {
+    x: (0.5 / width - 0.5) * box.width,
+    y: (0.5 / height - 0.5) * box.height,
+  });
+  const grid = {
+    width,
+    height,
+    origin: { x: firstSample.x * scale - 0.5, y: firstSample.y * scale - 0.5 },
+    columnStep: rotatePoint({ x: (box.width / width) * scale, y: 0 }, box.angleRad),
+    rowStep: rotatePoint({ x: 0, y: (box.height / height) * scale }, box.angleRad),
+  };
+  const samples = new Float32Array(planes.length * width * height);
+  for (const [index, plane] of planes.entries()) {
+    samplePlane(pyramid[level]!, grid, plane, samples.subarray(index * width * height));
   }
   return samples;
-}
-
-function interpolateValues(start: number, end: number, weight: number): number {
-  return start + (end - start) * weight;
 }

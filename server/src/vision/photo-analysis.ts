@@ -6,16 +6,13 @@ import { buildPyramid } from './image-pyramid.js';
 import type { FaceModels, TextModels } from './models.js';
 import type { AnalyzedFace, PhotoAnalysis, RgbImage } from './types.js';
 
-/** Bounds the time that a photo of a mass start takes. The largest faces are kept. */
-const MAX_FACE_COUNT = 40;
-
 export async function analyzePhoto(
   faceModels: FaceModels,
   textModels: TextModels,
   image: RgbImage,
 ): Promise<PhotoAnalysis> {
   const pyramid = await buildPyramid(image);
-  const faceBoxes = (await detectFaces(faceModels, pyramid)).slice(0, MAX_FACE_COUNT);
+  const faceBoxes = await detectFaces(faceModels, pyramid);
   const reads = await readBibs(textModels, pyramid, faceBoxes);
   const faces: AnalyzedFace[] = [];
   for (const box of faceBoxes) {

@@ -3,33 +3,44 @@ import { convertToImagePoint, rotatePoint, type Box, type Point, type Size } fro
 import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
 import type { TextModels } from './models.js';
 
+export interface TextScan {
+  /** The size at which the detector sees the area. */
+  longSidePx: number;
+  /** A lower value finds fainter text, and merges more neighbouring lines. */
+  minProbability: number;
+  /** As the detector sees it. */
+  minLineHeightPx: number;
+}
+
 const INPUT_PLANES: InputPlane[] = [
   { channelIndex: 2, mean: 0.485 * 255, deviation: 0.229 * 255 },
   { channelIndex: 1, mean: 0.456 * 255, deviation: 0.224 * 255 },
   { channelIndex: 0, mean: 0.406 * 255, deviation: 0.225 * 255 },
 ];
 const INPUT_SIDE_MULTIPLE = 32;
-/** Far below the usual 0.3, because creased and blurred bibs give a weak response. */
-const MIN_TEXT_PROBABILITY = 0.1;
 const MIN_REGION_PIXEL_COUNT = 10;
 /** The detector marks a line's core. This is the DBNet ratio that grows it to the whole line. */
 const UNCLIP_RATIO = 1.6;
-/** A pinned bib tilts by up to about 30°. */
-const TEXT_ANGLES_RAD = range(-30, 31, 3).map((degrees) => (degrees * Math.PI) / 180);
+/** A pinned bib tilts by up to about 40°. */
+const TEXT_ANGLES_RAD = range(-40, 41, 4).map((degrees) => (degrees * Math.PI) / 180);
 
 /** Returns the pixels of each 4-connected region of `probabilities` that is text. */
-export function findTextRegions(probabilities: Float32Array, { width, height }: Size): Point[][] {
+export function findTextRegions(
+  probabilities: Float32Array,
+  { width, height }: Size,
+  minProbability: number,
+): Point[][] {
   const isVisited = new Uint8Array(probabilities.length);
   const visitPixel = (region: Point[], x: number, y: number): void => {
     const index = y * width + x;
     if (x < 0 || y < 0 || x >= width || y >= height || isVisited[index]) return;
     isVisited[index] = 1;
-    if (probabilities[index]! >= MIN_TEXT_PROBABILITY) region.push({ x, y });
+    if (probabilities[index]! >= minProbability) region.push({ x, y });
   };
 
   const regions: Point[][] = [];
   for (let index = 0; index < probabilities.length; index++) {
-    if (probabilities[index]! < MIN_TEXT_PROBABILITY) continue;
+    if (probabilities[index]! < minProbability) continue;
     const region: Point[] = [];
     visitPixel(region, index % width, Math.floor(index / width));
     // The loop also reaches the pixels that it appends.
@@ -66,12 +77,11 @@ export function fitTextBox(pixels: Point[]): Box {
   return minBy(boxes, ({ width, height }) => width * height)!;
 }
 
-/** Finds the lines of text in `area`, which the detector sees with a long side of `longSidePx`. */
 export async function detectTextLines(
   models: TextModels,
   pyramid: ImagePyramid,
   area: Box,
-  longSidePx: number,
+  { longSidePx, minProbability, minLineHeightPx }: TextScan,
 ): Promise<Box[]> {
   const scale = Math.max(area.width, area.height) / longSidePx;
   const getInputSide = (length: number): number =>
@@ -83,7 +93,7 @@ export async function detectTextLines(
     size,
   );
 
-  return findTextRegions(probabilities, size).map((region) => {
+  const lines = findTextRegions(probabilities, size, minProbability).map((region) => {
     const { center, width, height, angleRad } = fitTextBox(region);
     const growth = (UNCLIP_RATIO * width * height) / (width + height);
     return {
@@ -96,4 +106,5 @@ export async function detectTextLines(
       angleRad: window.angleRad + angleRad,
     };
   });
+  return lines.filter(({ height }) => height >= minLineHeightPx * scale);
 }
