@@ -1,4 +1,4 @@
-import { maxBy, mean, meanBy, median, range } from 'es-toolkit';
+import { maxBy, mean, meanBy, range } from 'es-toolkit';
 import { convertToImagePoint, scaleBox, type Box } from './geometry.js';
 import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
 
@@ -17,11 +17,13 @@ const PLANES: InputPlane[] = [
 const LINE_SAMPLE_SIZE = { width: 48, height: 24 };
 /** The share of a detected line that certainly lies on the paper. */
 const LINE_SCALE = 0.9;
+/** Bold dark digits leave about half of a line light; light digits on a dark ground about 30%. */
+const MIN_LIGHT_PAPER_SHARE = 0.42;
 const STRIP_SAMPLE_SIZE = { width: 4, height: 12 };
-/** In line heights. A strip is wider than the gap between two digits. */
-const STRIP = { width: 0.16, height: 0.5 };
-/** Where a margin is sought, in line heights outwards from the end of the line. */
-const STRIP_OFFSETS = range(-6, 5).map((step) => step * 0.05);
+/** In line heights. */
+const STRIP = { width: 0.1, height: 0.5 };
+/** Where a margin is sought, in line widths from the centre. */
+const STRIP_OFFSETS = range(12, 32).map((step) => step * 0.02);
 const MIN_BLANK_SHARE = 0.95;
 
 function computeSpread(values: number[]): number {
@@ -35,9 +37,9 @@ export function inspectPaper(pyramid: ImagePyramid, line: Box): Paper {
     values: [...sampleBox(pyramid, scaleBox(line, LINE_SCALE), LINE_SAMPLE_SIZE, [plane])],
   }));
   const { plane, values } = maxBy(channels, (channel) => computeSpread(channel.values))!;
-  // Paper covers more of a line than ink does, so the median is paper and the mean lies between.
   const threshold = mean(values);
-  const isLighterThanInk = median(values) > threshold;
+  const isLighterThanInk =
+    values.filter((value) => value > threshold).length > values.length * MIN_LIGHT_PAPER_SHARE;
 
   function isBlankAt(offsetX: number): boolean {
     const strip = {
@@ -54,7 +56,7 @@ export function inspectPaper(pyramid: ImagePyramid, line: Box): Paper {
   }
 
   const hasSideMargins = [-1, 1].every((side) =>
-    STRIP_OFFSETS.some((offset) => isBlankAt(side * (line.width / 2 + offset * line.height))),
+    STRIP_OFFSETS.some((offset) => isBlankAt(side * offset * line.width)),
   );
   return { isLighterThanInk, hasSideMargins };
 }

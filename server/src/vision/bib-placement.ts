@@ -10,6 +10,7 @@ const NUMBER_POSITION = {
 };
 const MAX_DEVIATION_COUNT = 3;
 export const MIN_NUMBER_HEIGHT = 0.24;
+export const FULL_NUMBER_HEIGHT = 0.36;
 const TORSO_SIZE = { width: 3.3, height: 4.4 };
 
 /** The area below `face` in which its bib can be. */

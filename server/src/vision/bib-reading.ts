@@ -1,5 +1,10 @@
 import { inspectPaper } from './bib-paper.js';
-import { assignWearers, getTorsoBox, MIN_NUMBER_HEIGHT } from './bib-placement.js';
+import {
+  assignWearers,
+  FULL_NUMBER_HEIGHT,
+  getTorsoBox,
+  MIN_NUMBER_HEIGHT,
+} from './bib-placement.js';
 import {
   computeOverlap,
   containsPoint,
@@ -10,7 +15,7 @@ import {
 } from './geometry.js';
 import type { ImagePyramid } from './image-pyramid.js';
 import type { TextModels } from './models.js';
-import { CERTAIN_CONFIDENCE, readLine, type TextLine } from './number-reading.js';
+import { CERTAIN_CONFIDENCE, mayBeNumber, readLine, type TextLine } from './number-reading.js';
 import { detectTextLines, type TextScan } from './text-detection.js';
 
 export interface BibRead {
@@ -32,12 +37,14 @@ const MAX_LINE_OVERLAP = 0.3;
 const MAX_SHORT_NUMBER_LENGTH = 2;
 /** The text within this multiple of a number's box is on the same bib or sign. */
 const NEIGHBORHOOD_SCALE = 2.5;
+const MIN_CONFIDENCE_WITHOUT_FACE = 0.75;
+const YEAR_PATTERN = /^20[23]\d$/;
 
 /** Whether reading `box` could add nothing to `line`, which an overlapping scan has read. */
 function isAlreadyRead(box: Box, line: TextLine): boolean {
   const widthRatio = box.width / line.box.width;
   const isSettled =
-    line.confidence >= CERTAIN_CONFIDENCE || (!/\d/.test(line.text) && widthRatio > 0.8);
+    line.confidence >= CERTAIN_CONFIDENCE || (!mayBeNumber(line.text) && widthRatio > 0.8);
   return isSettled && widthRatio < 1.25 && computeOverlap(line.box, box) > 0.7;
 }
 
@@ -59,7 +66,7 @@ function listNeighbors({ box }: TextLine, lines: TextLine[]): TextLine[] {
 /** A year or a distance on a bib is smaller than its number, even where that is illegible. */
 function isSmallPrint(line: TextLine, lines: TextLine[]): boolean {
   return listNeighbors(line, lines).some(
-    ({ box, text }) => /\d/.test(text) && box.height > line.box.height * 1.4,
+    ({ box, text }) => mayBeNumber(text) && box.height > line.box.height * 1.4,
   );
 }
 
@@ -80,12 +87,17 @@ function isBibWithoutFace(
     (other) => other.number === null && other.box.height > box.height * 0.75,
   );
   return (
-    line.confidence >= CERTAIN_CONFIDENCE &&
+    line.confidence >= MIN_CONFIDENCE_WITHOUT_FACE &&
     !isAboveAllHeads &&
     !isPrintOnShirt &&
     !isPartOfSign &&
     inspectPaper(pyramid, box).isLighterThanInk
   );
+}
+
+/** A recent year counts as a bib only at a bib number's full size, on somebody's torso. */
+function isYear({ box, text }: TextLine, wearer: Box | undefined): boolean {
+  return YEAR_PATTERN.test(text) && !(wearer && box.height >= wearer.height * FULL_NUMBER_HEIGHT);
 }
 
 function selectBibs(pyramid: ImagePyramid, lines: TextLine[], faces: Box[]): BibRead[] {
@@ -102,12 +114,8 @@ function selectBibs(pyramid: ImagePyramid, lines: TextLine[], faces: Box[]): Bib
   );
   return numbers
     .filter((line) => wearers.has(line.box) || isBibWithoutFace(pyramid, line, lines, faces))
-    .map(({ number, box, confidence }) => ({
-      bib: number!,
-      wearer: wearers.get(box),
-      box,
-      confidence,
-    })); //DBG2
+    .filter((line) => !isYear(line, wearers.get(line.box)))
+    .map(({ number, box }) => ({ bib: number!, wearer: wearers.get(box) }));
 }
 
 /** Reads the torso below each of `faces`, then the frame for runners whose face is hidden. */

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import {
+  computeOverlap,
   containsPoint,
   convertToImagePoint,
   getImageBox,
@@ -38,13 +39,6 @@ const TILE_OVERLAP = 0.25;
 /** A face this close to a tile's edge, as a share of the tile, is cut by it. */
 const TILE_EDGE_MARGIN = 0.01;
 
-function keepBestFaces(faces: DetectedFace[]): DetectedFace[] {
-  return suppressOverlaps(
-    faces.toSorted((a, b) => b.score - a.score),
-    MAX_FACE_OVERLAP,
-  );
-}
-
 /** Finds the faces that are upright in `window`, which has the detector's aspect ratio. */
 export async function detectFacesInWindow(
   models: FaceModels,
@@ -65,7 +59,8 @@ export async function detectFacesInWindow(
     const size = { width: (right - left) * window.width, height: (bottom - top) * window.height };
     faces.push({ score, box: { ...size, center, angleRad: window.angleRad } });
   }
-  return keepBestFaces(faces);
+  faces.sort((a, b) => b.score - a.score);
+  return suppressOverlaps(faces, MAX_FACE_OVERLAP);
 }
 
 /** The smallest size with the detector's aspect ratio that contains `size`. */
@@ -149,7 +144,8 @@ export async function detectFaces(models: FaceModels, pyramid: ImagePyramid): Pr
   }
 
   const faces: DetectedFace[] = [];
-  for (const { box } of keepBestFaces(candidates).sort((a, b) => b.box.height - a.box.height)) {
+  for (const { box } of candidates.sort((a, b) => b.box.height - a.box.height)) {
+    if (faces.some((face) => computeOverlap(face.box, box) > MAX_FACE_OVERLAP)) continue;
     const face = await confirmFace(models, pyramid, box);
     if (face) faces.push(face);
     if (faces.length === MAX_FACE_COUNT) break;

@@ -17,6 +17,8 @@ const LANDMARK_INPUT_SIZE = { width: 64, height: 64 };
 /** The green channel stands in for luminance. */
 const LANDMARK_INPUT_PLANES: InputPlane[] = [{ channelIndex: 1, mean: 0, deviation: 256 }];
 const EMBEDDER_INPUT_SIZE = { width: 112, height: 112 };
+/** The embedder separates people best with slightly more of the head than the template holds. */
+const CROP_SCALE = 1.04;
 
 /** The ArcFace template: eye centres, nose tip and mouth corners, from the 68-point landmarks. */
 const ALIGNMENT_POINTS = [
@@ -87,7 +89,12 @@ export async function embedFace(
   pyramid: ImagePyramid,
   alignedFace: Box,
 ): Promise<Float32Array> {
-  const input = sampleBox(pyramid, alignedFace, EMBEDDER_INPUT_SIZE, FACE_INPUT_PLANES);
+  const input = sampleBox(
+    pyramid,
+    scaleBox(alignedFace, CROP_SCALE),
+    EMBEDDER_INPUT_SIZE,
+    FACE_INPUT_PLANES,
+  );
   const [features] = await models.embedder(input, EMBEDDER_INPUT_SIZE);
   return normalizeVector(features);
 }

@@ -27,6 +27,11 @@ export function parseBibText(text: string): string | null {
   return /^#?(?:[A-Z][ -]?)?0*([1-9]\d{0,5})$/.exec(text)?.[1] ?? null;
 }
 
+/** Whether another reading of `text` could give a bib: at least half of it is digits. */
+export function mayBeNumber(text: string): boolean {
+  return text !== '' && text.replace(/\D/g, '').length >= text.length / 2;
+}
+
 /** Returns the number with the highest mean confidence, counting 0 where a reading differs. */
 export function electNumber(readings: RecognizedText[]): LineReading | undefined {
   const votes = readings.map((reading) => ({ ...reading, number: parseBibText(reading.text) }));
@@ -46,7 +51,7 @@ function addMargin(box: Box, margin: typeof TIGHT_MARGIN): Box {
   return { ...box, width, height: box.height * (1 + margin.vertical) };
 }
 
-/** Reads `box` once if it has no digit, twice if it has, and again in a close-up if in doubt. */
+/** Reads `box` once if it is a word, twice if it may be a number, and again in a close-up if in doubt. */
 export async function readLine(
   models: TextModels,
   pyramid: ImagePyramid,
@@ -57,16 +62,8 @@ export async function readLine(
 
   const firstReading = await readCrop(box, TIGHT_MARGIN);
   const otherText = { box, text: firstReading.text, number: null, confidence: 0 };
-  if (!/\d/.test(firstReading.text)) return otherText;
+  if (!mayBeNumber(firstReading.text)) return otherText;
   const readings = [firstReading, await readCrop(box, WIDE_MARGIN)];
-  globalThis.dbg?.push({
-    toString: () =>
-      Math.round(box.height) +
-      '[' +
-      readings.map((r) => r.text + ':' + r.confidence.toFixed(2)) +
-      ']',
-    box,
-  }); //DBG
   const earlyResult = electNumber(readings);
   if (earlyResult && earlyResult.confidence >= CERTAIN_CONFIDENCE) return { ...earlyResult, box };
 

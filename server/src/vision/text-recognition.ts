@@ -42,6 +42,7 @@ export function decodeText(probabilities: Float32Array, alphabet: string[]): Rec
     text: runs
       .map(({ character }) => character)
       .join('')
+      .normalize('NFKC')
       .trim(),
     confidence: Math.min(1, ...visibleRuns.map(({ probability }) => probability)),
   };
