@@ -12,6 +12,10 @@ import type { InboxNotification } from '@/lib/notifications/queries';
 
 const TYPE_ICONS: Record<InboxNotification['type'], IconName> = {
   bibAlert: 'images',
+  order: 'receipt',
+  sale: 'cash',
+  withdrawal: 'wallet',
+  review: 'shield-checkmark',
 };
 
 export function NotificationRow({

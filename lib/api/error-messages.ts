@@ -1,6 +1,9 @@
 import { ApiError, NetworkError, UserFacingError, type ErrorCode } from './errors';
 
 export const ONE_FACE_MESSAGE = 'Show one face clearly';
+export const PAYMENTS_UNAVAILABLE_MESSAGE =
+  "Payments aren't available right now. You haven't been charged, and your cart is saved.";
+export const BILLING_UNAVAILABLE_MESSAGE = "Subscriptions aren't available right now.";
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -48,6 +51,28 @@ const API_MESSAGES: Record<ErrorCode, string> = {
 
   // Alerts
   too_many_alerts: 'You have reached the limit for alerts. Delete one to add another.',
+
+  // Orders
+  payments_unavailable: PAYMENTS_UNAVAILABLE_MESSAGE,
+  cart_changed: "A price or a photo has just changed. You haven't been charged. Check your cart.",
+  already_purchased: "You already own one of these photos, so we've taken it out of your cart.",
+  payment_in_progress:
+    "A payment for one of these photos is still being confirmed. You'll find it under Orders.",
+
+  // Withdrawals
+  below_minimum_withdrawal: 'That is below the minimum withdrawal.',
+  insufficient_balance: 'That is more than your available balance.',
+  invalid_iban: "That IBAN isn't valid. Check it for typos.",
+  bank_code_required: 'Enter your bank code, or use an IBAN.',
+  withdrawal_already_requested:
+    'Your earlier request went through. Check your withdrawals before making another.',
+
+  // Subscription
+  billing_unavailable: BILLING_UNAVAILABLE_MESSAGE,
+  pro_required: 'This needs Splitframe Pro.',
+  trial_already_used:
+    "You've already had your free trial. If you're subscribed, restore your purchase.",
+  purchase_not_found: "We couldn't find a subscription for this account.",
 };
 
 /** Returns what to tell the user about any failure. */

@@ -4,6 +4,7 @@ import { createApp } from '../src/app.js';
 import { createErrorHandler } from '../src/http/error-handler.js';
 import type { DevContext } from './dev-context.js';
 import { createAccountRouter } from './routes/accounts.js';
+import { createCommerceRouter } from './routes/commerce.js';
 import { createPushRouter } from './routes/pushes.js';
 import { createSceneRouter } from './routes/scenes.js';
 
@@ -15,6 +16,7 @@ export function createDevApp(context: DevContext, isSeeded: () => boolean): Expr
     response.sendStatus(isSeeded() ? 200 : 503);
   });
   app.use('/dev', createAccountRouter(context));
+  app.use('/dev', createCommerceRouter(context));
   app.use('/dev', createPushRouter(context));
   app.use('/dev', createSceneRouter(context));
   app.use('/dev', createErrorHandler(context.logger));

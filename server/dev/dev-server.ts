@@ -23,7 +23,10 @@ export async function startDevServer(isSeeded: () => boolean): Promise<DevServer
 
   const identityServer = new MockIdentityServer();
   await identityServer.start();
-  const context = createDevContext(identityServer);
+  const context = createDevContext([
+    identityServer.createProvider('apple', 'Apple'),
+    identityServer.createProvider('google', 'Google'),
+  ]);
   await migrateDatabase(context.database, context.logger);
 
   const server = await startHttpServer(createDevApp(context, isSeeded), context.config);

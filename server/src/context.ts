@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
+import type { BillingService } from './adapters/billing-service.js';
 import type { IdentityProvider } from './adapters/identity-provider.js';
 import type { Mailer } from './adapters/mailer.js';
+import type { PaymentService } from './adapters/payment-service.js';
 import type { PushService } from './adapters/push-service.js';
 import type { Config } from './config.js';
 import { connectDatabase, type Database } from './db/database.js';
@@ -11,6 +13,10 @@ import type { Vision } from './vision/types.js';
 /** The dependencies that differ between production, development and tests. */
 export interface Adapters {
   mailer: Mailer;
+  /** Without one, checkout responds with `payments_unavailable`. */
+  paymentService?: PaymentService;
+  /** Without one, subscribing responds with `billing_unavailable`. */
+  billingService?: BillingService;
   /** Without one, notifications reach only the in-app inbox. */
   pushService?: PushService;
   identityProviders: IdentityProvider[];

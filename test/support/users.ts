@@ -4,6 +4,7 @@ export const RUNNER = {
   displayName: 'Test Runner',
   roles: ['runner'],
   units: 'km',
+  subscription: null,
   createdAt: '2026-01-01T00:00:00.000Z',
 };
 

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { DevContext } from '../dev-context.js';
 import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
 import { seedEvents } from './events.js';
+import { seedSales, seedSubscription } from './sales.js';
 
 async function seedAccounts(context: DevContext): Promise<void> {
   for (const account of Object.values(TEST_ACCOUNTS)) await findOrCreateTestUser(context, account);
@@ -11,6 +12,8 @@ async function seedAccounts(context: DevContext): Promise<void> {
 const SEED_STEPS: Record<string, (context: DevContext) => Promise<void>> = {
   accounts: seedAccounts,
   events: seedEvents,
+  sales: seedSales,
+  subscription: seedSubscription,
 };
 
 /** Runs each seed step that this database has not completed yet. */

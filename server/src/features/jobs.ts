@@ -2,6 +2,8 @@ import type { Job } from '../jobs/job.js';
 import { notifyAlertMatchesJob } from './alerts/matches.js';
 import { deleteExpiredRowsJob } from './maintenance/jobs.js';
 import { sendPushJob } from './notifications/push.js';
+import { expireOrderJob } from './orders/cancellation.js';
+import { refundPaymentJob } from './orders/refunds.js';
 import { deletePhotoFilesJob } from './photos/files.js';
 import { failStalledPhotosJob, processPhotoJob } from './processing/jobs.js';
 import { linkFacesJob } from './search/jobs.js';
@@ -12,9 +14,11 @@ export const jobs: Job[] = [
   deleteAbandonedUploadsJob,
   deleteExpiredRowsJob,
   deletePhotoFilesJob,
+  expireOrderJob,
   failStalledPhotosJob,
   linkFacesJob,
   notifyAlertMatchesJob,
   processPhotoJob,
+  refundPaymentJob,
   sendPushJob,
 ];

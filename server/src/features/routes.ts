@@ -2,30 +2,40 @@ import type { Route } from '../http/route.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { correctionRoutes } from './corrections/routes.js';
+import { earningsRoutes } from './earnings/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { linkRoutes } from './links/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { orderRoutes } from './orders/routes.js';
 import { photoRoutes } from './photos/routes.js';
-import { searchRoutes } from './search/routes.js';
+import { purchaseRoutes } from './purchases/routes.js';
 import { runRoutes } from './runs/routes.js';
+import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
+import { subscriptionRoutes } from './subscriptions/routes.js';
 import { uploadRoutes } from './uploads/routes.js';
 import { userRoutes } from './users/routes.js';
+import { withdrawalRoutes } from './withdrawals/routes.js';
 
 /** Every route of the API, in alphabetical order of feature. */
 export const routes: Route[] = [
   ...alertRoutes,
   ...authRoutes,
   ...correctionRoutes,
+  ...earningsRoutes,
   ...eventRoutes,
   ...healthRoutes,
   ...linkRoutes,
   ...notificationRoutes,
+  ...orderRoutes,
   ...photoRoutes,
+  ...purchaseRoutes,
   ...runRoutes,
   ...searchRoutes,
   ...socialSignInRoutes,
+  ...subscriptionRoutes,
   ...uploadRoutes,
   ...userRoutes,
+  ...withdrawalRoutes,
 ];

@@ -40,6 +40,25 @@ const ERROR_STATUSES = {
   // Search
   no_face_found: 422,
   multiple_faces_found: 422,
+
+  // Orders
+  payments_unavailable: 503,
+  cart_changed: 409,
+  already_purchased: 409,
+  payment_in_progress: 409,
+
+  // Withdrawals
+  below_minimum_withdrawal: 422,
+  insufficient_balance: 422,
+  invalid_iban: 422,
+  bank_code_required: 422,
+  withdrawal_already_requested: 409,
+
+  // Subscription
+  billing_unavailable: 503,
+  pro_required: 402,
+  trial_already_used: 409,
+  purchase_not_found: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
@@ -53,6 +54,24 @@ export function acceptImage({ limitBytes }: { limitBytes: number }): RequestBody
         'unsupported_media_type',
         `Expected a body of type ${IMAGE_MEDIA_TYPES.join(' or ')}`,
       );
+    },
+  };
+}
+
+export interface RawRequest {
+  headers: IncomingHttpHeaders;
+  body: Buffer;
+}
+
+/** Reads the headers and the unparsed bytes, over which a webhook's signature is computed. */
+export function acceptRawRequest(): RequestBody<RawRequest> {
+  const parseBytes = promisify(express.raw({ type: '*/*', limit: DEFAULT_LIMIT_BYTES }));
+  return {
+    content: { '*/*': { schema: { type: 'string', format: 'binary' } } },
+    async readBody(request, response) {
+      await parseBytes(request, response);
+      if (Buffer.isBuffer(request.body)) return { headers: request.headers, body: request.body };
+      throw new ApiError('invalid_request', 'Expected a body with a Content-Type');
     },
   };
 }

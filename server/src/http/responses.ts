@@ -10,6 +10,9 @@ export interface RouteResponse<Result> {
 
 const MEDIA_CACHE_CONTROL = 'private, max-age=86400';
 
+/** MEDIA_DIRECTORY may lie below a dot directory, which Express refuses by default. */
+const SEND_FILE_OPTIONS = { dotfiles: 'allow' } as const;
+
 export function returnJson<Result>(
   schema: z.ZodType<Result>,
   { status = 200 } = {},
@@ -65,8 +68,23 @@ export function returnFile(mediaType: string): RouteResponse<string> {
     },
     sendResult(response, filePath) {
       response.type(mediaType).set('Cache-Control', MEDIA_CACHE_CONTROL);
-      // MEDIA_DIRECTORY may lie below a dot directory, which Express refuses by default.
-      response.sendFile(filePath, { dotfiles: 'allow' });
+      response.sendFile(filePath, SEND_FILE_OPTIONS);
+    },
+  };
+}
+
+export interface Download {
+  filePath: string;
+  /** Its extension sets the response's Content-Type. */
+  filename: string;
+}
+
+export function returnDownload(mediaRange: string): RouteResponse<Download> {
+  return {
+    responses: returnFile(mediaRange).responses,
+    sendResult(response, { filePath, filename }) {
+      response.attachment(filename).set('Cache-Control', 'no-store');
+      response.sendFile(filePath, SEND_FILE_OPTIONS);
     },
   };
 }

@@ -6,7 +6,9 @@ import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import { buildDatabaseUrl, createDatabase, dropDatabase } from '../../dev/databases.js';
+import { MemoryBillingService } from '../../dev/stand-ins/memory-billing-service.js';
 import { MemoryMailer } from '../../dev/stand-ins/memory-mailer.js';
+import { MemoryPaymentService } from '../../dev/stand-ins/memory-payment-service.js';
 import { MemoryPushService } from '../../dev/stand-ins/memory-push-service.js';
 import { createApp } from '../../src/app.js';
 import { configSchema, parseEnvironment } from '../../src/config.js';
@@ -45,6 +47,8 @@ export async function startTestServer(adapters = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const context = createContext(config, logger, {
     mailer: new MemoryMailer(),
+    paymentService: new MemoryPaymentService(),
+    billingService: new MemoryBillingService(),
     pushService: new MemoryPushService(),
     identityProviders: [],
     vision: new FakeVision(),

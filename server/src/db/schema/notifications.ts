@@ -4,7 +4,13 @@ import { createdAtColumn, idColumn, TIMESTAMP_OPTIONS } from '../columns.js';
 import { sessions } from './auth.js';
 import { users } from './users.js';
 
-export const notificationType = pgEnum('notification_type', ['bibAlert']);
+export const notificationType = pgEnum('notification_type', [
+  'bibAlert',
+  'order',
+  'sale',
+  'withdrawal',
+  'review',
+]);
 export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
 
 export const notifications = pgTable(

@@ -4,11 +4,12 @@ import { getSingleRow } from '../../db/database.js';
 import { getCreationSortKey, isOlderThanCursor, orderNewestFirst } from '../../db/newest-first.js';
 import { bibAlerts, type BibAlertRow } from '../../db/schema/alerts.js';
 import { events, type EventRow } from '../../db/schema/events.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { requireVisibleEvent } from '../events/access.js';
+import { lockUser } from '../users/locks.js';
 import { notifyAlertMatchesJob } from './matches.js';
 import type { AlertChanges, AlertQuery, BibAlert, NewAlert } from './schemas.js';
 
@@ -39,7 +40,7 @@ export function createAlert(
   return context.database.transaction(async (transaction) => {
     const { event } = await requireVisibleEvent(transaction, user, newAlert.eventId);
     // The lock keeps concurrent requests from exceeding MAX_ALERTS_PER_USER together.
-    await transaction.select().from(users).where(eq(users.id, user.id)).for('no key update');
+    await lockUser(transaction, user.id);
     const rows = await transaction
       .insert(bibAlerts)
       .values({ ...newAlert, userId: user.id })

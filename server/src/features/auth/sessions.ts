@@ -4,7 +4,7 @@ import type { AppContext } from '../../context.js';
 import { sessions } from '../../db/schema/auth.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { generateToken, hashToken } from '../../security/tokens.js';
-import { mapUser } from '../users/service.js';
+import { getUser } from '../users/service.js';
 import type { SignInResult } from './schemas.js';
 
 export interface Session {
@@ -25,7 +25,7 @@ export async function createSession(context: AppContext, user: UserRow): Promise
   await context.database
     .insert(sessions)
     .values({ userId: user.id, tokenHash: hashToken(token), expiresAt: computeSessionExpiry() });
-  return { token, user: mapUser(user) };
+  return { token, user: await getUser(context, user) };
 }
 
 /** Returns the live session of `token`, and extends its expiry at most once a day. */

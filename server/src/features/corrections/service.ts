@@ -72,7 +72,10 @@ export async function correctPhoto(
 }
 
 /** Takes a photo off sale for good, and deletes its bibs, faces and files. The row remains. */
-async function removePhoto(transaction: QueryExecutor, photo: PhotoReference): Promise<void> {
+export async function removePhoto(
+  transaction: QueryExecutor,
+  photo: PhotoReference,
+): Promise<void> {
   await lockPhoto(transaction, photo);
   await updatePhoto(transaction, photo, { deletedAt: new Date() });
   await replacePhotoBibs(transaction, photo, [], 'typed');

@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../../db/database.js';
+import { purchases } from '../../db/schema/orders.js';
 import type { PhotoRow } from '../../db/schema/photos.js';
 import { enqueueJob, type Job } from '../../jobs/job.js';
 
@@ -23,14 +25,24 @@ export function getRenditionKey(photo: PhotoReference, rendition: Rendition): st
   return `photos/${photo.eventId}/${rendition}s/${photo.id}.jpg`;
 }
 
+/** A reduced copy for the photo's buyers. */
+export function getUnwatermarkedKey(photo: PhotoReference, rendition: Rendition): string {
+  return `photos/${photo.eventId}/unwatermarked-${rendition}s/${photo.id}.jpg`;
+}
+
+/** The files of a purchased photo stay for its buyers. */
 export const deletePhotoFilesJob: Job<PhotoReference> = {
   name: 'delete_photo_files',
   payloadSchema: z.object({ id: z.uuid(), eventId: z.uuid() }),
-  async runJob({ mediaStore }, photo) {
+  async runJob({ database, mediaStore }, photo) {
+    if ((await database.$count(purchases, eq(purchases.photoId, photo.id))) > 0) return;
     const originalKey = getOriginalKey(photo);
     // The tus file store keeps an upload's length and metadata beside it.
     const uploadInfoKey = `${originalKey}.json`;
-    const renditionKeys = RENDITIONS.map((rendition) => getRenditionKey(photo, rendition));
+    const renditionKeys = RENDITIONS.flatMap((rendition) => [
+      getRenditionKey(photo, rendition),
+      getUnwatermarkedKey(photo, rendition),
+    ]);
     for (const key of [uploadInfoKey, originalKey, ...renditionKeys]) {
       await mediaStore.deleteFile(key);
     }

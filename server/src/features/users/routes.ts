@@ -3,7 +3,7 @@ import { acceptJson } from '../../http/request-bodies.js';
 import { returnJson } from '../../http/responses.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { userChangesSchema, userSchema } from './schemas.js';
-import { mapUser, updateUser } from './service.js';
+import { getUser, updateUser } from './service.js';
 
 export const userRoutes: Route[] = [
   defineRoute({
@@ -13,7 +13,7 @@ export const userRoutes: Route[] = [
     summary: 'Get the signed-in user',
     access: sessionAccess,
     response: returnJson(userSchema),
-    handleRequest: ({ user }) => mapUser(user),
+    handleRequest: ({ context, user }) => getUser(context, user),
   }),
   defineRoute({
     method: 'patch',

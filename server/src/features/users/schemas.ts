@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { distanceUnit, userRole } from '../../db/schema/users.js';
 import { singleLineTextSchema } from '../../http/validation.js';
+import { subscriptionSchema } from '../subscriptions/schemas.js';
 
 const roleSchema = z.enum(userRole.enumValues).meta({ id: 'Role' });
 const unitsSchema = z.enum(distanceUnit.enumValues).meta({ id: 'Units' });
@@ -20,6 +21,7 @@ export const userSchema = z
     displayName: z.string().describe('Empty until onboarding sets it'),
     roles: z.array(roleSchema),
     units: unitsSchema,
+    subscription: subscriptionSchema.nullable().describe('Null if the user has never subscribed'),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'User' });

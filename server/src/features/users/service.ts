@@ -2,15 +2,17 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getSingleRow } from '../../db/database.js';
 import { users, type UserRow } from '../../db/schema/users.js';
+import { getSubscription } from '../subscriptions/service.js';
 import type { User, UserChanges } from './schemas.js';
 
-export function mapUser(user: UserRow): User {
+export async function getUser(context: AppContext, user: UserRow): Promise<User> {
   return {
     id: user.id,
     email: user.email,
     displayName: user.displayName,
     roles: user.roles,
     units: user.units,
+    subscription: await getSubscription(context, user.id),
     createdAt: user.createdAt.toISOString(),
   };
 }
@@ -34,11 +36,11 @@ export async function updateUser(
   user: UserRow,
   changes: UserChanges,
 ): Promise<User> {
-  if (Object.keys(changes).length === 0) return mapUser(user);
+  if (Object.keys(changes).length === 0) return getUser(context, user);
   const rows = await context.database
     .update(users)
     .set(changes)
     .where(eq(users.id, user.id))
     .returning();
-  return mapUser(getSingleRow(rows));
+  return getUser(context, getSingleRow(rows));
 }

@@ -1,0 +1,4 @@
+import { runAdminProgram } from './operator/program.js';
+import { createProductionContext } from './production-context.js';
+
+await runAdminProgram(createProductionContext());

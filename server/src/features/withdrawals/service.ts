@@ -1,0 +1,137 @@
+import { and, eq } from 'drizzle-orm';
+import { isMatch } from 'es-toolkit/compat';
+import type { AppContext } from '../../context.js';
+import { getSingleRow, type QueryExecutor } from '../../db/database.js';
+import { getCreationSortKey, isOlderThanCursor, orderNewestFirst } from '../../db/newest-first.js';
+import { withdrawals, type WithdrawalRow } from '../../db/schema/ledger.js';
+import type { UserRow } from '../../db/schema/users.js';
+import { ApiError } from '../../http/api-error.js';
+import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { formatMoney } from '../../text/money.js';
+import { getLedgerBalances, recordWithdrawal } from '../earnings/ledger.js';
+import { notifyUser } from '../notifications/service.js';
+import { lockUser } from '../users/locks.js';
+import { assertValidDestination, encryptDestination, maskDestination } from './destinations.js';
+import type { NewWithdrawal, Withdrawal } from './schemas.js';
+
+export const MINIMUM_WITHDRAWAL_CENTS = 5000;
+
+function mapWithdrawal(withdrawal: WithdrawalRow): Withdrawal {
+  const { id, amountCents, currency, maskedDestination, status, rejectionReason, createdAt } =
+    withdrawal;
+  return {
+    id,
+    amountCents,
+    currency,
+    destination: maskedDestination,
+    status,
+    rejectionReason,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+async function assertWithdrawable(
+  transaction: QueryExecutor,
+  user: UserRow,
+  { amountCents, currency }: NewWithdrawal,
+): Promise<void> {
+  const balances = await getLedgerBalances(transaction, user.id);
+  const availableCents =
+    balances.find((balance) => balance.currency === currency)?.availableCents ?? 0;
+  const values = `amountCents is ${amountCents} and availableCents is ${availableCents}`;
+  if (Math.min(amountCents, availableCents) < MINIMUM_WITHDRAWAL_CENTS) {
+    throw new ApiError(
+      'below_minimum_withdrawal',
+      `The minimum is ${MINIMUM_WITHDRAWAL_CENTS} cents; ${values}`,
+    );
+  }
+  if (amountCents > availableCents) throw new ApiError('insufficient_balance', values);
+}
+
+export function requestWithdrawal(
+  context: AppContext,
+  user: UserRow,
+  request: NewWithdrawal,
+): Promise<Withdrawal> {
+  const { id, amountCents, currency, destination } = request;
+  assertValidDestination(destination);
+  const values = {
+    id,
+    photographerId: user.id,
+    amountCents,
+    currency,
+    maskedDestination: maskDestination(destination),
+  };
+
+  return context.database.transaction(async (transaction) => {
+    // The lock makes each of a user's concurrent requests see the debits of the earlier ones.
+    await lockUser(transaction, user.id);
+    const [earlierRequest] = await transaction
+      .select()
+      .from(withdrawals)
+      .where(eq(withdrawals.id, id));
+    if (earlierRequest) {
+      if (isMatch(earlierRequest, values)) return mapWithdrawal(earlierRequest);
+      throw new ApiError(
+        'withdrawal_already_requested',
+        `Withdrawal ${id} exists with other values`,
+      );
+    }
+
+    await assertWithdrawable(transaction, user, request);
+    const encryptedDestination = encryptDestination(context.config, id, destination);
+    const withdrawal = getSingleRow(
+      await transaction
+        .insert(withdrawals)
+        .values({ ...values, encryptedDestination })
+        .returning(),
+    );
+    await recordWithdrawal(transaction, withdrawal);
+    return mapWithdrawal(withdrawal);
+  });
+}
+
+export async function listWithdrawals(
+  context: AppContext,
+  user: UserRow,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Withdrawal>> {
+  const rows = await context.database
+    .select()
+    .from(withdrawals)
+    .where(and(eq(withdrawals.photographerId, user.id), isOlderThanCursor(withdrawals, cursor)))
+    .orderBy(...orderNewestFirst(withdrawals))
+    .limit(limit + 1);
+  return buildPage(rows, { limit, getSortKey: getCreationSortKey, mapRow: mapWithdrawal });
+}
+
+type WithdrawalDecision = { status: 'paid' } | { status: 'rejected'; rejectionReason: string };
+
+/** Records the operator's decision on a requested withdrawal. A rejection returns the money. */
+export function settleWithdrawal(
+  context: AppContext,
+  withdrawalId: string,
+  decision: WithdrawalDecision,
+): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    const [withdrawal] = await transaction
+      .update(withdrawals)
+      .set(decision)
+      .where(and(eq(withdrawals.id, withdrawalId), eq(withdrawals.status, 'requested')))
+      .returning();
+    if (!withdrawal)
+      throw new ApiError('not_found', `No withdrawal ${withdrawalId} has status requested`);
+
+    const isRejected = decision.status === 'rejected';
+    if (isRejected) await recordWithdrawal(transaction, withdrawal);
+    const amount = formatMoney(withdrawal.amountCents, withdrawal.currency);
+    await notifyUser(transaction, withdrawal.photographerId, {
+      type: 'withdrawal',
+      title: isRejected ? `${amount} is back in your balance` : `${amount} is on its way`,
+      body: isRejected
+        ? `Your withdrawal was rejected: ${decision.rejectionReason}`
+        : withdrawal.maskedDestination,
+      path: '/photographer/withdrawals',
+    });
+  });
+}
