@@ -6,6 +6,10 @@ const ICON_BACKGROUND = '#06140C';
 const CAMERA_PERMISSION =
   'Splitframe uses the camera for selfie search and for photos you choose to take.';
 const PHOTOS_PERMISSION = 'Splitframe opens only the photos you pick.';
+const LOCATION_PERMISSION =
+  'Splitframe uses your location only while you record a run, to measure its distance, pace and route.';
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Splitframe',
@@ -18,6 +22,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Voice cues play while the screen is locked. The expo-location plugin adds `location`.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -27,6 +33,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: ICON_BACKGROUND,
     },
+    // expo-task-manager delivers fixes through persisted jobs, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -55,6 +63,25 @@ const config: ExpoConfig = {
         granularPermissions: [],
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: googleMapsApiKey, androidGoogleMapsApiKey: googleMapsApiKey },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',
@@ -75,7 +102,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true },
-  extra: { apiUrl: process.env.SPLITFRAME_API_URL },
+  extra: { apiUrl: process.env.SPLITFRAME_API_URL, hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
 export default config;

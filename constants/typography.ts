@@ -10,6 +10,7 @@ const numerals: TextStyle = { fontFamily: fonts.bold, fontVariant: ['tabular-num
 
 export const textVariants = {
   timer: { ...numerals, fontSize: 64, lineHeight: 72, letterSpacing: -1.5 },
+  heroStat: { ...numerals, fontSize: 44, lineHeight: 50, letterSpacing: -1 },
   liveStat: { ...numerals, fontSize: 28, lineHeight: 34 },
   stat: { ...numerals, fontSize: 24, lineHeight: 30 },
   price: { ...numerals, fontSize: 17, lineHeight: 22 },

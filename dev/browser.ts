@@ -1,7 +1,9 @@
 /** The development entry in a browser: stand-ins for everything that a browser lacks. */
+import { noop } from 'es-toolkit';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
-import { createAppRuntime } from '@/lib/runtime';
+import { defineLocationTask } from '@/lib/recording/location-task';
+import { createAppRuntime, type AppRuntime } from '@/lib/runtime';
 import { devicePhotoLibrary } from '@/lib/services/device/photo-library';
 import { deviceSqlite } from '@/lib/services/device/sqlite';
 import { registerApp } from '@/register-app';
@@ -9,30 +11,41 @@ import { connectControlsToBrowser } from './controls';
 import { DEFAULT_API_PORT } from './dev-api';
 import { BrowserControls } from './panel/BrowserControls';
 import { DevPanel } from './panel/DevPanel';
+import { seedHistoryOnSignIn } from './sample-runs/seed-history';
+import { browserClock } from './stand-ins/browser-clock';
 import { browserFiles } from './stand-ins/browser-files';
 import { browserNotifications } from './stand-ins/browser-notifications';
+import { browserSpeech } from './stand-ins/browser-speech';
 import { browserStorage } from './stand-ins/browser-storage';
 import { browserSystem } from './stand-ins/browser-system';
 import { browserCamera, browserFaceDetector } from './stand-ins/BrowserCamera';
 import { switchableNetwork } from './stand-ins/network';
+import { ReplayLocation } from './stand-ins/replay-location';
 
 function startApp(): void {
   connectControlsToBrowser();
   const apiUrl =
     localStorage.getItem('api-url') ?? `http://${location.hostname}:${DEFAULT_API_PORT}`;
-  const runtime = createAppRuntime({
+  const runtime: AppRuntime = createAppRuntime({
     apiUrl,
     camera: browserCamera,
+    clock: browserClock,
     deviceStorage: browserStorage,
     faceDetector: browserFaceDetector,
     files: browserFiles,
+    keepAwake: { keepScreenOn: () => noop },
+    location: new ReplayLocation(() => runtime),
+    maps: null,
     network: switchableNetwork,
     notifications: browserNotifications,
     photoLibrary: devicePhotoLibrary,
     secureStorage: browserStorage,
+    speech: browserSpeech,
     sqlite: deviceSqlite,
     system: browserSystem,
   });
+  defineLocationTask(runtime);
+  seedHistoryOnSignIn(runtime);
   registerApp(runtime, createElement(DevPanel, null, createElement(BrowserControls)));
 }
 

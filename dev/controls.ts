@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { LocationAccess } from '@/lib/services/location';
 
 /** The behaviour of the stand-ins, set in the dev panel or by a Playwright flow. */
 export interface DevControls {
@@ -7,6 +8,14 @@ export interface DevControls {
 
   isAirplaneMode: boolean;
   isNotificationsDenied: boolean;
+
+  locationAccess: LocationAccess;
+  /** The name of a generated run, or the URI of a track file. */
+  replaySource: string;
+  isReplayFast: boolean;
+  /** The second of the run from which a fast replay goes on in real time. */
+  fastReplayLimitS: number | null;
+  isGpsLost: boolean;
 
   isCameraDenied: boolean;
   /** `webcam`, the name of a drawn portrait, or the URI of a picked file. */
@@ -18,6 +27,12 @@ export const useDevControls = create<DevControls>(() => ({
 
   isAirplaneMode: false,
   isNotificationsDenied: false,
+
+  locationAccess: 'granted',
+  replaySource: '5.2 km at 5:00/km',
+  isReplayFast: true,
+  fastReplayLimitS: null,
+  isGpsLost: false,
 
   isCameraDenied: false,
   cameraSource: 'runner',

@@ -1,11 +1,13 @@
 /** The development entry on a phone: the device's own services, against the dev server. */
 import Constants from 'expo-constants';
 import { createElement } from 'react';
+import { defineLocationTask } from '@/lib/recording/location-task';
 import { createAppRuntime } from '@/lib/runtime';
 import { createDeviceServices } from '@/lib/services/device/device-services';
 import { registerApp } from '@/register-app';
 import { DEFAULT_API_PORT } from './dev-api';
 import { DevPanel } from './panel/DevPanel';
+import { seedHistoryOnSignIn } from './sample-runs/seed-history';
 import { switchableNetwork } from './stand-ins/network';
 
 /** The API runs on the computer that serves the bundle. */
@@ -16,4 +18,6 @@ const runtime = createAppRuntime({
   ...createDeviceServices(apiUrl),
   network: switchableNetwork,
 });
+defineLocationTask(runtime);
+seedHistoryOnSignIn(runtime);
 registerApp(runtime, createElement(DevPanel));

@@ -34,7 +34,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   function getAccount(userId: string): Promise<Account> {
     let account = accounts.get(userId);
     if (!account) {
-      account = openAccount(services, session, userId);
+      account = openAccount(services, session, settings, userId);
       accounts.set(userId, account);
       // A failure is not cached, so that the caller can retry.
       account.catch(() => accounts.delete(userId));

@@ -1,6 +1,8 @@
 import { usePendingLinkNavigation } from '@/lib/navigation/pending-link';
 import { usePushListeners, usePushRegistration } from '@/lib/notifications/push';
 import { useUserRefresh } from '@/lib/profile/queries';
+import { useRecordingEffects } from '@/lib/recording/hooks';
+import { useRunSync } from '@/lib/runs/queries';
 import { useUploadQueueRunner } from '@/lib/uploads/queries';
 
 /** The work that runs on every screen while a user is signed in. */
@@ -10,5 +12,7 @@ export function AccountEffects(): null {
   usePushRegistration();
   useUploadQueueRunner();
   useUserRefresh();
+  useRecordingEffects();
+  useRunSync();
   return null;
 }

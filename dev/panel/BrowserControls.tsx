@@ -3,11 +3,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { CameraControls } from './CameraControls';
 import { ControlSwitch } from './ControlSwitch';
+import { LocationControls } from './LocationControls';
 
 /** The controls of the stand-ins that only the browser entry uses. */
 export function BrowserControls(): ReactNode {
   return (
     <>
+      <LocationControls />
       <CameraControls />
       <Section title="Permissions" variant="overline">
         <RowGroup>

@@ -3,7 +3,7 @@ import type { Recording } from '@/lib/database/schema/runs';
 import { encodeRoute } from '@/lib/runs/route';
 import type { Run } from '@/lib/runs/run-repository';
 import { UNIT_DISTANCES_M } from '@/lib/runs/units';
-import { computeRunSummary } from './run-summary';
+import { analyseTrack } from './run-summary';
 import type { TrackPoint } from './track';
 
 function getDefaultTitle(localTime: string): string {
@@ -16,28 +16,17 @@ function getDefaultTitle(localTime: string): string {
 export function buildRun(recording: Recording, finishedAtMs: number, points: TrackPoint[]): Run {
   const { pauses, startedAtMs, isAutopauseEnabled } = recording;
   const track = { points, pauses, startedAtMs, finishedAtMs };
-  const summary = computeRunSummary(track, { isAutopauseEnabled });
-  const mileSummary = computeRunSummary(track, {
-    isAutopauseEnabled,
-    splitDistanceM: UNIT_DISTANCES_M.mi,
-  });
+  const { metrics, route, computeSplitTable } = analyseTrack(track, isAutopauseEnabled);
   return {
     ...pick(recording, ['id', 'source', 'timeZone', 'localDate', 'localTime']),
-    ...pick(summary, [
-      'distanceM',
-      'durationS',
-      'elapsedS',
-      'elevGainM',
-      'bestEffortsS',
-      'elevationProfileM',
-    ]),
+    ...metrics,
     title: getDefaultTitle(recording.localTime),
     notes: '',
     startedAt: new Date(startedAtMs).toISOString(),
-    polylines: encodeRoute(summary.route),
+    polylines: encodeRoute(route),
     splitTables: {
-      km: pick(summary, ['splits', 'partialSplit']),
-      mi: pick(mileSummary, ['splits', 'partialSplit']),
+      km: computeSplitTable(UNIT_DISTANCES_M.km),
+      mi: computeSplitTable(UNIT_DISTANCES_M.mi),
     },
   };
 }

@@ -1,4 +1,4 @@
-import { clamp, range, round, sumBy } from 'es-toolkit';
+import { clamp, flatten, range, round, sumBy } from 'es-toolkit';
 import { createInterpolator } from './interpolation';
 import type { RouteSample } from './track';
 
@@ -67,7 +67,7 @@ export function computeElevation(segments: RouteSample[][]): {
   elevations: ElevationSample[];
 } {
   const rawSegments = segments.map((samples) => samples.filter(hasAltitude));
-  const noiseM = measureNoiseM(rawSegments.flat());
+  const noiseM = measureNoiseM(flatten(rawSegments));
   const weight = clamp(
     (noiseM - CLEAN_FILTER.noiseM) / (NOISY_FILTER.noiseM - CLEAN_FILTER.noiseM),
     0,
@@ -79,14 +79,23 @@ export function computeElevation(segments: RouteSample[][]): {
   const smoothed = rawSegments.map((samples) => smoothAltitudes(samples, blendSetting('windowS')));
   return {
     ascentM: sumBy(smoothed, (samples) => sumAscentM(samples, blendSetting('hysteresisM'))),
-    elevations: smoothed.flat(),
+    elevations: flatten(smoothed),
   };
+}
+
+export function createAltitudeInterpolator(
+  elevations: ElevationSample[],
+): (distanceM: number) => number {
+  return createInterpolator(
+    elevations.map(({ distanceM }) => distanceM),
+    elevations.map(({ altM }) => altM),
+  );
 }
 
 /** Returns altitudes at equal distances from the start to `distanceM`, or none without data. */
 export function buildElevationProfile(elevations: ElevationSample[], distanceM: number): number[] {
   if (elevations.length === 0 || distanceM === 0) return [];
-  const getAltitudeM = createInterpolator(elevations, ({ altM }) => altM);
+  const getAltitudeM = createAltitudeInterpolator(elevations);
   return range(PROFILE_POINT_COUNT).map((index) =>
     round(getAltitudeM((distanceM * index) / (PROFILE_POINT_COUNT - 1)), 1),
   );

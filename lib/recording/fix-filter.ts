@@ -1,12 +1,14 @@
 import { median } from 'es-toolkit';
-import { getImpliedSpeedMps } from './geometry';
+import { getImpliedSpeedMps, getIntervalS } from './geometry';
 import type { TrackPoint } from './track';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 const MAX_SPEED_MPS = 12;
 /** This many consecutive rejected fixes that agree with each other outvote the last accepted one. */
 const REANCHOR_FIX_COUNT = 5;
 const RECENT_SPEED_COUNT = 15;
+/** A first fix that no other follows within this time is a cached position, not a GPS lock. */
+const FIRST_FIX_TIMEOUT_S = 30;
 
 /**
  * `speedLimitMps` is set on the first fix after a position jump. Part of the step to that fix is
@@ -14,23 +16,32 @@ const RECENT_SPEED_COUNT = 15;
  */
 type FixListener = (fix: TrackPoint, speedLimitMps?: number) => void;
 
+export function isAccurateFix({ accM }: TrackPoint): boolean {
+  return (accM ?? 0) <= MAX_ACCURACY_M;
+}
+
 /** Drops repeated, inaccurate and impossibly fast fixes, and passes the rest to `listener`. */
 export class FixFilter {
   private latestTimeMs = -Infinity;
   private acceptedFix: TrackPoint | undefined;
+  private acceptedFixCount = 0;
   private rejectedFixes: TrackPoint[] = [];
   private readonly recentSpeedsMps: number[] = [];
 
   constructor(private readonly listener: FixListener) {}
 
   addFix(fix: TrackPoint): void {
-    if (fix.t <= this.latestTimeMs || (fix.accM ?? 0) > MAX_ACCURACY_M) return;
+    if (fix.t <= this.latestTimeMs || !isAccurateFix(fix)) return;
     this.latestTimeMs = fix.t;
     if (!this.acceptedFix) return this.acceptFix(fix);
 
     const speedMps = getImpliedSpeedMps(this.acceptedFix, fix);
     if (speedMps > MAX_SPEED_MPS) return this.rejectFix(fix);
-    if (this.rejectedFixes.length > 0) return this.acceptFix(fix, this.getRecentSpeedMps() ?? 0);
+    const followsCachedFix =
+      this.acceptedFixCount === 1 && getIntervalS(this.acceptedFix, fix) > FIRST_FIX_TIMEOUT_S;
+    if (followsCachedFix || this.rejectedFixes.length > 0) {
+      return this.acceptFix(fix, this.getRecentSpeedMps());
+    }
 
     this.recentSpeedsMps.push(speedMps);
     if (this.recentSpeedsMps.length > RECENT_SPEED_COUNT) this.recentSpeedsMps.shift();
@@ -39,6 +50,7 @@ export class FixFilter {
 
   private acceptFix(fix: TrackPoint, speedLimitMps?: number): void {
     this.acceptedFix = fix;
+    this.acceptedFixCount += 1;
     this.rejectedFixes = [];
     this.listener(fix, speedLimitMps);
   }
@@ -51,11 +63,11 @@ export class FixFilter {
 
     const [firstFix, ...laterFixes] = this.rejectedFixes;
     if (!firstFix || this.rejectedFixes.length < REANCHOR_FIX_COUNT) return;
-    this.acceptFix(firstFix, this.getRecentSpeedMps() ?? getImpliedSpeedMps(firstFix, fix));
+    this.acceptFix(firstFix, this.getRecentSpeedMps());
     for (const laterFix of laterFixes) this.acceptFix(laterFix);
   }
 
-  private getRecentSpeedMps(): number | undefined {
-    return this.recentSpeedsMps.length > 0 ? median(this.recentSpeedsMps) : undefined;
+  private getRecentSpeedMps(): number {
+    return this.recentSpeedsMps.length > 0 ? median(this.recentSpeedsMps) : 0;
   }
 }

@@ -108,14 +108,17 @@ describe('delivery', () => {
 });
 
 describe('GPS errors', () => {
-  it.each([-60, -1, 0])('ignores a first fix that is 500 m off at second %i', (second) => {
-    const points = [createFix(second, 0, { eastM: 500, accM: 20 }), ...BASE_FIXES];
+  it.each([-300, -60, -20, -1, 0])(
+    'ignores a first fix that is 500 m off at second %i',
+    (second) => {
+      const points = [createFix(second, 0, { eastM: 500, accM: 20 }), ...BASE_FIXES];
 
-    const summary = computeRunSummary({ points, pauses: [], startedAtMs: START_MS });
+      const summary = summariseFixes(points);
 
-    expectWithin(summary.distanceM, 5200, 10);
-    expect(summary.bestEffortsS['5k']).toBe(1500);
-  });
+      expectWithin(summary.distanceM, 5200, 10);
+      expect(summary.bestEffortsS['5k']).toBe(1500);
+    },
+  );
 
   it.each([40, 100])('does not count 30 fixes displaced %i m sideways', (eastM) => {
     const fixes = range(1561).map((second) =>
@@ -185,6 +188,14 @@ describe('autopause', () => {
     const fixes = createSteadyFixes(0, 600, 1.4).map((fix) => ({ ...fix, speedMps }));
 
     expect(summariseFixes(fixes)).toMatchObject({ distanceM: 840, durationS: 600 });
+  });
+
+  it('keeps a corner just before a stop', () => {
+    const fixes = range(130).map((second) =>
+      createFix(second, 6 * Math.min(second, 100), { eastM: second > 100 ? 6 : 0 }),
+    );
+
+    expect(summariseFixes(fixes)).toMatchObject({ distanceM: 606, durationS: 101 });
   });
 
   it('does not pause at a turnaround', () => {

@@ -1,16 +1,11 @@
-import { round } from 'es-toolkit';
+import { flatten, round } from 'es-toolkit';
 import { findBestEfforts, type BestEfforts } from './best-efforts';
 import { buildElevationProfile, computeElevation } from './elevation';
 import { RunTracker } from './run-tracker';
 import { computeSplits, type SplitTable } from './splits';
 import type { Route, Track } from './track';
 
-export interface SummaryOptions {
-  isAutopauseEnabled?: boolean;
-  splitDistanceM?: number;
-}
-
-export interface RunSummary extends SplitTable {
+interface RunMetrics {
   distanceM: number;
   /** Moving time: without manual pauses and autopauses. */
   durationS: number;
@@ -20,34 +15,49 @@ export interface RunSummary extends SplitTable {
   bestEffortsS: BestEfforts;
   /** Altitudes at equal distances from start to finish. */
   elevationProfileM: number[];
-  route: Route;
 }
 
-export function computeRunSummary(
+interface TrackAnalysis {
+  metrics: RunMetrics;
+  route: Route;
+  computeSplitTable(splitDistanceM: number): SplitTable;
+}
+
+export function analyseTrack(
   {
     points,
     pauses,
     startedAtMs = points.reduce((minMs, { t }) => Math.min(minMs, t), points[0]?.t ?? 0),
     finishedAtMs = points.reduce((maxMs, { t }) => Math.max(maxMs, t), startedAtMs),
   }: Track,
-  { isAutopauseEnabled = true, splitDistanceM = 1000 }: SummaryOptions = {},
-): RunSummary {
+  isAutopauseEnabled: boolean,
+): TrackAnalysis {
   const tracker = new RunTracker(startedAtMs, pauses, isAutopauseEnabled);
   tracker.endSegment(finishedAtMs);
   tracker.addFixes(points);
 
   const { distanceM, durationS } = tracker.getProgress(finishedAtMs);
   const segments = tracker.getSamples();
-  const samples = segments.flat();
+  const samples = flatten(segments);
   const { ascentM, elevations } = computeElevation(segments);
   return {
-    distanceM: round(distanceM, 1),
-    durationS: round(durationS, 1),
-    elapsedS: round((finishedAtMs - startedAtMs) / 1000, 1),
-    elevGainM: round(ascentM, 1),
-    ...computeSplits(samples, splitDistanceM, elevations),
-    bestEffortsS: findBestEfforts(samples),
-    elevationProfileM: buildElevationProfile(elevations, distanceM),
+    metrics: {
+      distanceM: round(distanceM, 1),
+      durationS: round(durationS, 1),
+      elapsedS: round((finishedAtMs - startedAtMs) / 1000, 1),
+      elevGainM: round(ascentM, 1),
+      bestEffortsS: findBestEfforts(samples),
+      elevationProfileM: buildElevationProfile(elevations, distanceM),
+    },
     route: segments,
+    computeSplitTable: (splitDistanceM) => computeSplits(samples, splitDistanceM, elevations),
   };
+}
+
+export function computeRunSummary(
+  track: Track,
+  { isAutopauseEnabled = true, splitDistanceM = 1000 } = {},
+): RunMetrics & SplitTable & { route: Route } {
+  const { metrics, route, computeSplitTable } = analyseTrack(track, isAutopauseEnabled);
+  return { ...metrics, ...computeSplitTable(splitDistanceM), route };
 }

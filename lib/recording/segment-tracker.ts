@@ -93,21 +93,37 @@ export class SegmentTracker {
   }
 
   /**
-   * A stop is detected late, after drift has been counted. This replaces the samples around
-   * `centre` with a straight approach to it at the speed that the runner had before.
+   * Returns the index of the last sample that still closes in on `centre`, or -1 if the runner has
+   * not left its drift radius in this segment.
+   */
+  private findApproachIndex(centre: Position, radiusM: number): number {
+    const entryIndex = this.samples.findLastIndex(
+      (sample) => getDistanceM(sample, centre) > radiusM,
+    );
+    if (entryIndex < 0) return entryIndex;
+    const stepCount = this.samples.slice(entryIndex).findIndex((sample, index, samples) => {
+      const next = samples[index + 1] ?? sample;
+      const approachM = getDistanceM(sample, centre) - getDistanceM(next, centre);
+      return approachM <= STOP_SPEED_MPS * getIntervalS(sample, next);
+    });
+    return entryIndex + stepCount;
+  }
+
+  /**
+   * A stop is detected late, after drift has been counted. This replaces the drift with one last
+   * step to `centre` at the speed that the runner had before.
    */
   private backdateArrival(centre: Position, fix: TrackPoint): void {
-    const radiusM = getDriftRadiusM(fix);
-    const index = this.samples.findLastIndex((sample) => getDistanceM(sample, centre) > radiusM);
-    const approachStart = this.samples[index];
+    const index = this.findApproachIndex(centre, getDriftRadiusM(fix));
+    const lastSample = this.samples[index];
     this.samples.length = Math.max(index + 1, 1);
-    if (!approachStart) return;
+    if (!lastSample) return;
 
     const speedMps = Math.max(STOP_SPEED_MPS, this.getRecentSpeedMps(STOP_WINDOW_S));
-    const maxStepM = speedMps * getIntervalS(approachStart, fix);
-    const stepM = Math.min(getDistanceM(approachStart, centre), maxStepM);
-    const t = approachStart.t + (stepM / speedMps) * 1000;
-    this.samples.push(advanceSample(approachStart, { ...fix, ...centre, t }, stepM));
+    const maxStepM = speedMps * getIntervalS(lastSample, fix);
+    const stepM = Math.min(getDistanceM(lastSample, centre), maxStepM);
+    const t = lastSample.t + (stepM / speedMps) * 1000;
+    this.samples.push(advanceSample(lastSample, { ...fix, ...centre, t }, stepM));
   }
 
   /** A departure is detected late too, so the clock restarts when the runner must have left. */

@@ -1,5 +1,5 @@
 import { range, round } from 'es-toolkit';
-import type { ElevationSample } from './elevation';
+import { createAltitudeInterpolator, type ElevationSample } from './elevation';
 import { createInterpolator } from './interpolation';
 import { DISTANCE_TOLERANCE_M, type DistanceSample } from './track';
 
@@ -30,8 +30,11 @@ export function computeSplits(
   elevations: ElevationSample[] = [],
 ): SplitTable {
   const totalM = samples.at(-1)?.distanceM ?? 0;
-  const getMovingS = createInterpolator(samples, ({ movingS }) => movingS);
-  const getAltitudeM = createInterpolator(elevations, ({ altM }) => altM);
+  const getMovingS = createInterpolator(
+    samples.map(({ distanceM }) => distanceM),
+    samples.map(({ movingS }) => movingS),
+  );
+  const getAltitudeM = createAltitudeInterpolator(elevations);
 
   function measureSplit(startM: number, endM: number): Split {
     // The first split includes the wait for the first fix, so that the splits add up to the run.

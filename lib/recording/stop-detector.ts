@@ -1,4 +1,4 @@
-import { meanBy, medianBy } from 'es-toolkit';
+import { clamp, medianBy } from 'es-toolkit';
 import {
   getDistanceM,
   getImpliedSpeedMps,
@@ -14,16 +14,22 @@ export const STOP_WINDOW_S = 10;
 const RESUME_SPEED_MPS = 1;
 const RESUME_FIX_COUNT = 3;
 const MIN_DRIFT_RADIUS_M = 15;
-const DRIFT_RADIUS_ACCURACY_FACTOR = 3;
+const MAX_DRIFT_RADIUS_M = 60;
+/** Accuracy is about one standard deviation, and minutes of standing reach beyond three. */
+const DRIFT_RADIUS_ACCURACY_FACTOR = 4;
 
 /** Returns how far the fixes of a standing runner can drift at the accuracy of `fix`. */
 export function getDriftRadiusM(fix: TrackPoint): number {
-  return Math.max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_ACCURACY_FACTOR * (fix.accM ?? 0));
+  return clamp(
+    DRIFT_RADIUS_ACCURACY_FACTOR * (fix.accM ?? 0),
+    MIN_DRIFT_RADIUS_M,
+    MAX_DRIFT_RADIUS_M,
+  );
 }
 
 /** Decides from the last `STOP_WINDOW_S` seconds of fixes whether the runner stands still. */
 export class StopDetector {
-  /** The mean position of the current stop, or null while the runner moves. */
+  /** The average position of the current stop, or null while the runner moves. */
   stopCentre: Position | null = null;
   private stopFixCount = 0;
   private readonly window: TrackPoint[] = [];
@@ -74,8 +80,8 @@ export class StopDetector {
     const offsets = this.window.map((windowFix) => projectPosition(fix, windowFix));
     this.stopFixCount = offsets.length;
     this.stopCentre = unprojectPoint(fix, {
-      x: meanBy(offsets, ({ x }) => x),
-      y: meanBy(offsets, ({ y }) => y),
+      x: medianBy(offsets, ({ x }) => x),
+      y: medianBy(offsets, ({ y }) => y),
     });
   }
 

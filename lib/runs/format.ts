@@ -1,5 +1,6 @@
-import type { RecordDistance } from '@/lib/recording/best-efforts';
+import { RECORD_DISTANCES_M, type RecordDistance } from '@/lib/recording/best-efforts';
 import { DISTANCE_TOLERANCE_M } from '@/lib/recording/track';
+import { formatLocalDate, type LocalDateTime } from './calendar';
 import { ELEVATION_UNITS, UNIT_DISTANCES_M, type Units } from './units';
 
 /** A formatted number and its unit, which a screen can draw in different sizes. */
@@ -64,6 +65,16 @@ export function formatPace(
   const paceS = (durationS / distanceM) * UNIT_DISTANCES_M[units];
   const value = paceS > 0 && paceS <= MAX_PACE_S ? formatDuration(paceS) : PACE_PLACEHOLDER;
   return { value, unit: `/${units}` };
+}
+
+export function formatEffortPace(distance: RecordDistance, timeS: number, units: Units): string {
+  return joinMeasure(
+    formatPace({ distanceM: RECORD_DISTANCES_M[distance], durationS: timeS }, units),
+  );
+}
+
+export function formatRunStart({ localDate, localTime }: LocalDateTime): string {
+  return `${formatLocalDate(localDate, 'EEEE d MMMM yyyy')} at ${localTime}`;
 }
 
 export function formatElevation(elevationM: number | null, units: Units): Measure {

@@ -104,6 +104,15 @@ it('lets a deletion on another phone win over an edit', async () => {
   expect(await findRun(phone.database, run.id)).toBeUndefined();
 });
 
+it('sends later runs when the server fails on an earlier one', async () => {
+  const laterRun = await createSavedRun(phone.database, { dayOffset: 1 });
+  interceptNextRequest(() => createErrorResponse(500, 'internal_error'));
+
+  await expect(phone.runSync.syncRuns()).rejects.toMatchObject({ status: 500 });
+
+  expect([...server.runs.keys()]).toEqual([laterRun.id]);
+});
+
 describe('a refused run', () => {
   beforeEach(() => interceptNextRequest(() => createErrorResponse(422, 'impossible_run')));
 

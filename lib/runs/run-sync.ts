@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { eq, isNull } from 'drizzle-orm';
+import { gzipSync, strToU8 } from 'fflate';
 import { readData, type ApiClient } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { hasErrorCode, type ErrorCode } from '@/lib/api/errors';
@@ -23,6 +24,17 @@ const REFUSAL_CODES: ErrorCode[] = [
   'run_deleted',
 ];
 
+/** A marathon's track is over a megabyte of JSON, which would time out on a weak signal. */
+const GZIP_BODY_OPTIONS = {
+  headers: { 'Content-Encoding': 'gzip' },
+  bodySerializer: (body: unknown): Uint8Array =>
+    gzipSync(strToU8(JSON.stringify(body)), { level: 1 }),
+};
+
+function isRefusal(error: unknown): boolean {
+  return REFUSAL_CODES.some((code) => hasErrorCode(error, code));
+}
+
 /** Exchanges one account's run changes with the server. Every step is safe to repeat. */
 export class RunSync {
   private readonly mutex = new Mutex();
@@ -35,8 +47,9 @@ export class RunSync {
   /** Rejects if the server is unavailable. Whatever was not sent stays in the outbox. */
   syncRuns(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.pushChanges();
+      const serverErrors = await this.pushChanges();
       await this.pullChanges();
+      if (serverErrors.length > 0) throw serverErrors[0];
     });
   }
 
@@ -48,8 +61,10 @@ export class RunSync {
       .where(eq(runOutbox.runId, runId));
   }
 
-  private async pushChanges(): Promise<void> {
+  /** Returns internal server errors instead of throwing, so that one run cannot block the rest. */
+  private async pushChanges(): Promise<unknown[]> {
     const { database } = this;
+    const serverErrors: unknown[] = [];
     const changes = await database
       .select()
       .from(runOutbox)
@@ -60,13 +75,16 @@ export class RunSync {
         await this.pushRun(runId);
         await database.delete(runOutbox).where(eq(runOutbox.id, id));
       } catch (error) {
-        if (!REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
-        await database
-          .update(runOutbox)
-          .set({ refusalMessage: getErrorMessage(error) })
-          .where(eq(runOutbox.id, id));
+        if (hasErrorCode(error, 'internal_error')) serverErrors.push(error);
+        else if (isRefusal(error)) await this.recordRefusal(id, getErrorMessage(error));
+        else throw error;
       }
     }
+    return serverErrors;
+  }
+
+  private async recordRefusal(changeId: number, refusalMessage: string): Promise<void> {
+    await this.database.update(runOutbox).set({ refusalMessage }).where(eq(runOutbox.id, changeId));
   }
 
   private async pushRun(runId: string): Promise<void> {
@@ -81,7 +99,11 @@ export class RunSync {
     if (!run) {
       await api.DELETE('/runs/{id}', { params });
     } else if (recording) {
-      await api.PUT('/runs/{id}', { params, body: { ...run, points, pauses: recording.pauses } });
+      await api.PUT('/runs/{id}', {
+        params,
+        body: { ...run, points, pauses: recording.pauses },
+        ...GZIP_BODY_OPTIONS,
+      });
       await deleteRecording(database, runId);
     } else {
       await api.PATCH('/runs/{id}', { params, body: { title: run.title, notes: run.notes } });

@@ -1,7 +1,12 @@
 import type { CameraService, FaceDetector } from './camera';
+import type { Clock } from './clock';
 import type { FileService, PhotoLibrary } from './files';
+import type { KeepAwakeService } from './keep-awake';
+import type { LocationService } from './location';
+import type { MapService } from './maps';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { SpeechService } from './speech';
 import type { KeyValueStorage, SqliteService } from './storage';
 import type { SystemService } from './system';
 
@@ -10,13 +15,19 @@ export interface AppServices {
   /** The API's address, without a trailing slash. */
   apiUrl: string;
   camera: CameraService;
+  clock: Clock;
   deviceStorage: KeyValueStorage;
   faceDetector: FaceDetector;
   files: FileService;
+  keepAwake: KeepAwakeService;
+  location: LocationService;
+  /** Null in a build without a Google Maps key. */
+  maps: MapService | null;
   network: NetworkService;
   notifications: NotificationService;
   photoLibrary: PhotoLibrary;
   secureStorage: KeyValueStorage;
+  speech: SpeechService;
   sqlite: SqliteService;
   system: SystemService;
 }

@@ -1,9 +1,12 @@
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import { openAccountDatabase, type LocalDatabase } from '@/lib/database/database';
+import { openRecorder } from '@/lib/recording/open-recorder';
+import type { Recorder } from '@/lib/recording/recorder';
 import { RunSync } from '@/lib/runs/run-sync';
 import type { AppServices } from '@/lib/services/app-services';
 import { UploadQueue } from '@/lib/uploads/upload-queue';
+import type { SettingsStore } from '@/lib/settings/settings-store';
 import type { Session } from './session';
 
 /** The long-lived objects of one account on this phone, shared by screens and background tasks. */
@@ -11,6 +14,7 @@ export interface Account {
   userId: string;
   api: ApiClient;
   database: LocalDatabase;
+  recorder: Recorder;
   runSync: RunSync;
   uploadQueue: UploadQueue;
 }
@@ -34,6 +38,7 @@ export function createAccountApiClient(
 export async function openAccount(
   services: AppServices,
   session: Session,
+  settings: SettingsStore,
   userId: string,
 ): Promise<Account> {
   const api = createAccountApiClient(services, session, userId);
@@ -42,6 +47,7 @@ export async function openAccount(
     userId,
     api,
     database,
+    recorder: await openRecorder({ services, session, settings, database, userId }),
     runSync: new RunSync(api, database),
     uploadQueue: new UploadQueue(services, api, database),
   };

@@ -17,6 +17,8 @@ const USER_KEY = 'session-user';
 /** Who is signed in. The user is cached beside the token, so that the app opens offline. */
 export class Session {
   readonly store = createStore<SessionState>(() => ({ credentials: null, hasExpired: false }));
+  private readonly deferringUserIds = new Set<string>();
+  private rejectedToken: string | null = null;
 
   constructor(private readonly services: Pick<AppServices, 'secureStorage' | 'deviceStorage'>) {}
 
@@ -58,6 +60,19 @@ export class Session {
 
   /** Ends the session after a 401, unless `token` belongs to an earlier one. */
   async expireToken(token: string): Promise<void> {
-    if (this.getCredentials()?.token === token) await this.clearCredentials({ hasExpired: true });
+    const credentials = this.getCredentials();
+    if (credentials?.token !== token) return;
+    if (this.deferringUserIds.has(credentials.user.id)) this.rejectedToken = token;
+    else await this.clearCredentials({ hasExpired: true });
+  }
+
+  /** While `isDeferred`, a 401 does not sign `userId` out. It takes effect when the deferral ends. */
+  async setExpiryDeferred(userId: string, isDeferred: boolean): Promise<void> {
+    if (isDeferred) {
+      this.deferringUserIds.add(userId);
+      return;
+    }
+    this.deferringUserIds.delete(userId);
+    if (this.rejectedToken) await this.expireToken(this.rejectedToken);
   }
 }

@@ -37,6 +37,8 @@ export async function revokePendingTokens(runtime: AppRuntime): Promise<void> {
 export async function signOut(runtime: AppRuntime): Promise<void> {
   const credentials = runtime.session.getCredentials();
   if (!credentials) return;
+  // This stops location updates. The run's summary opens at the user's next sign-in.
+  await (await runtime.getAccount(credentials.user.id)).recorder.finishRecording();
   await writePendingTokens(runtime, [...(await readPendingTokens(runtime)), credentials.token]);
   await runtime.session.clearCredentials();
   void revokePendingTokens(runtime);

@@ -7,6 +7,9 @@ import type { KeyValueStorage } from '@/lib/services/storage';
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
   preferredMode: Schemas['Role'];
+  areVoiceCuesEnabled: boolean;
+  isAutopauseEnabled: boolean;
+  isKeepAwakeEnabled: boolean;
 }
 
 export type SettingsStore = Mutate<StoreApi<Settings>, [['zustand/persist', unknown]]>;
@@ -14,6 +17,9 @@ export type SettingsStore = Mutate<StoreApi<Settings>, [['zustand/persist', unkn
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   preferredMode: 'runner',
+  areVoiceCuesEnabled: true,
+  isAutopauseEnabled: true,
+  isKeepAwakeEnabled: false,
 };
 
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {

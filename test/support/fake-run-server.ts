@@ -1,7 +1,13 @@
+import { gunzipSync } from 'node:zlib';
 import { omit } from 'es-toolkit';
 import { createErrorResponse } from './fake-api';
 
 const PAGE_SIZE = 2;
+
+async function readBody(request) {
+  if (!request.headers.has('Content-Encoding')) return request.json();
+  return JSON.parse(gunzipSync(await request.arrayBuffer()));
+}
 
 /**
  * A `NetworkService` with the run routes of one user. `runs` maps each id to its run, or to null
@@ -26,7 +32,7 @@ export function createFakeRunServer() {
     const id = pathname.split('/').at(-1);
     if (request.method === 'DELETE') runs.set(id, null);
     else if (runs.get(id) === null) return createErrorResponse(410, 'run_deleted');
-    else runs.set(id, { ...runs.get(id), ...omit(await request.json(), ['points', 'pauses']) });
+    else runs.set(id, { ...runs.get(id), ...omit(await readBody(request), ['points', 'pauses']) });
     changedIds.push(id);
     return new Response(null, { status: 204 });
   }

@@ -1,5 +1,6 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { defineLocationTask } from '@/lib/recording/location-task';
 import { createAppRuntime } from '@/lib/runtime';
 import { createFakeNetwork } from './fake-api';
 import { createTestServices } from './services';
@@ -16,9 +17,14 @@ export async function renderApp({
   services: overrides,
   prepareAccount,
 } = {}) {
-  const network = createFakeNetwork({ 'GET /me': user, ...responses });
+  const network = createFakeNetwork({
+    'GET /me': user,
+    'GET /runs/changes': { items: [], nextCursor: null, syncCursor: null },
+    ...responses,
+  });
   const services = createTestServices({ network, ...overrides });
   const runtime = createAppRuntime(services);
+  defineLocationTask(runtime);
   if (user) await runtime.session.saveCredentials({ token: 'test-token', user });
   await prepareAccount?.(await runtime.getAccount(user.id), runtime);
 

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { createFakeNetwork } from './fake-api';
+import { createRecordingServices } from './recording-services';
 import { createMemorySqlite } from './sqlite';
 
 function createMemoryStorage() {
@@ -73,6 +74,7 @@ export function createTestServices(overrides = {}) {
     secureStorage: createMemoryStorage(),
     sqlite: createMemorySqlite(),
     system: { openSettings: async () => {}, shareText: async () => {} },
+    ...createRecordingServices(),
     ...overrides,
   };
 }

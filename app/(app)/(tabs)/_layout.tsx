@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { RecordingBarHost } from '@/components/recording/RecordingBar';
 import { TabBar } from '@/components/shell/TabBar';
 import type { IconName } from '@/components/ui/Icon';
 import { TAB_BAR } from '@/constants/layout';
@@ -25,44 +26,46 @@ export default function TabLayout(): ReactNode {
   const bottomInset = useBottomInset() + TAB_BAR.bottomMargin + TAB_BAR.height;
   return (
     <BottomInsetContext value={bottomInset}>
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        <Tabs.Protected guard={mode === 'runner'}>
+      <RecordingBarHost>
+        <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+          <Tabs.Protected guard={mode === 'runner'}>
+            <Tabs.Screen
+              name="index"
+              options={createTabOptions('Runs', 'footsteps', 'footsteps-outline')}
+            />
+            <Tabs.Screen
+              name="photos"
+              options={createTabOptions('Photos', 'images', 'images-outline')}
+            />
+            <Tabs.Screen
+              name="train"
+              options={createTabOptions('Train', 'stopwatch', 'stopwatch-outline')}
+            />
+            <Tabs.Screen
+              name="community"
+              options={createTabOptions('Community', 'people', 'people-outline')}
+            />
+          </Tabs.Protected>
+          <Tabs.Protected guard={mode === 'photographer'}>
+            <Tabs.Screen
+              name="my-events"
+              options={createTabOptions('My events', 'calendar', 'calendar-outline')}
+            />
+            <Tabs.Screen
+              name="tether"
+              options={createTabOptions('Tether', 'camera', 'camera-outline')}
+            />
+            <Tabs.Screen
+              name="earnings"
+              options={createTabOptions('Earnings', 'wallet', 'wallet-outline')}
+            />
+          </Tabs.Protected>
           <Tabs.Screen
-            name="index"
-            options={createTabOptions('Runs', 'footsteps', 'footsteps-outline')}
+            name="profile"
+            options={createTabOptions('Profile', 'person', 'person-outline')}
           />
-          <Tabs.Screen
-            name="photos"
-            options={createTabOptions('Photos', 'images', 'images-outline')}
-          />
-          <Tabs.Screen
-            name="train"
-            options={createTabOptions('Train', 'stopwatch', 'stopwatch-outline')}
-          />
-          <Tabs.Screen
-            name="community"
-            options={createTabOptions('Community', 'people', 'people-outline')}
-          />
-        </Tabs.Protected>
-        <Tabs.Protected guard={mode === 'photographer'}>
-          <Tabs.Screen
-            name="my-events"
-            options={createTabOptions('My events', 'calendar', 'calendar-outline')}
-          />
-          <Tabs.Screen
-            name="tether"
-            options={createTabOptions('Tether', 'camera', 'camera-outline')}
-          />
-          <Tabs.Screen
-            name="earnings"
-            options={createTabOptions('Earnings', 'wallet', 'wallet-outline')}
-          />
-        </Tabs.Protected>
-        <Tabs.Screen
-          name="profile"
-          options={createTabOptions('Profile', 'person', 'person-outline')}
-        />
-      </Tabs>
+        </Tabs>
+      </RecordingBarHost>
     </BottomInsetContext>
   );
 }

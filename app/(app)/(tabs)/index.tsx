@@ -1,27 +1,27 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoRuns } from '@/components/runs/NoRuns';
+import { RunHistory } from '@/components/runs/RunHistory';
+import { RunsOverview, RunsSkeleton } from '@/components/runs/RunsOverview';
 import { TabHeader } from '@/components/ui/Headers';
+import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useRunHistory, useRunSync } from '@/lib/runs/queries';
 
 export default function RunsScreen(): ReactNode {
+  const historyQuery = useRunHistory();
+  const { refetch: syncRuns } = useRunSync();
   return (
     <Screen header={<TabHeader title="Runs" />}>
-      <ScrollContent>
-        <EmptyState
-          icon="footsteps-outline"
-          title="No runs yet"
-          message="Your runs, splits and personal records are kept here."
-        >
-          <Button
-            label="Find your race photos"
-            variant="outlined"
-            onPress={() => router.navigate('/photos')}
-          />
-        </EmptyState>
-      </ScrollContent>
+      {historyQuery.data?.length ? (
+        <RunHistory query={historyQuery} header={<RunsOverview />} onRefresh={syncRuns} />
+      ) : (
+        <ScrollContent onRefresh={syncRuns}>
+          <QueryState query={historyQuery} skeleton={<RunsSkeleton />}>
+            {() => <NoRuns />}
+          </QueryState>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

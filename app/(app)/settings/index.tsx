@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ThemeSection, UnitsSection } from '@/components/profile/DisplaySections';
+import { RecordingSection } from '@/components/recording/RecordingSection';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -9,6 +10,7 @@ export default function SettingsScreen(): ReactNode {
     <Screen header={<StackHeader title="Settings" />}>
       <ScrollContent>
         <UnitsSection />
+        <RecordingSection />
         <ThemeSection />
       </ScrollContent>
     </Screen>

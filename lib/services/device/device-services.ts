@@ -1,11 +1,15 @@
 import Constants from 'expo-constants';
 import type { AppServices } from '../app-services';
 import { deviceCamera } from './DeviceCamera';
+import { deviceMaps } from './DeviceMaps';
 import { deviceFaceDetector } from './face-detector';
 import { deviceFiles } from './files';
+import { deviceKeepAwake } from './keep-awake';
+import { deviceLocation } from './location';
 import { deviceNetwork } from './network';
 import { deviceNotifications } from './notifications';
 import { devicePhotoLibrary } from './photo-library';
+import { deviceSpeech } from './speech';
 import { deviceSqlite } from './sqlite';
 import { deviceStorage, secureStorage } from './storage';
 import { deviceSystem } from './system';
@@ -20,13 +24,19 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): AppService
   return {
     apiUrl,
     camera: deviceCamera,
+    clock: { getTimeMs: Date.now },
     deviceStorage,
     faceDetector: deviceFaceDetector,
     files: deviceFiles,
+    keepAwake: deviceKeepAwake,
+    location: deviceLocation,
+    // Without a key, the Google Maps SDK crashes when its view is mounted.
+    maps: Constants.expoConfig?.extra?.hasGoogleMapsKey ? deviceMaps : null,
     network: deviceNetwork,
     notifications: deviceNotifications,
     photoLibrary: devicePhotoLibrary,
     secureStorage,
+    speech: deviceSpeech,
     sqlite: deviceSqlite,
     system: deviceSystem,
   };

@@ -1,0 +1,73 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullScreenModal } from '@/components/ui/FullScreenModal';
+import { IconButton } from '@/components/ui/IconButton';
+import { radii } from '@/constants/layout';
+import { useServices } from '@/contexts/RuntimeContext';
+import type { Route } from '@/lib/recording/track';
+import { decodeRoute } from '@/lib/runs/route';
+import { BlankMap } from './BlankMap';
+
+export const RUN_MAP_HEIGHT = 220;
+
+/** The plain route covers the map until its tiles have loaded, which offline is never. */
+function LayeredMap({ route, isInteractive }: { route: Route; isInteractive: boolean }): ReactNode {
+  const { maps } = useServices();
+  const [haveTilesLoaded, setHaveTilesLoaded] = useState(false);
+  return (
+    <View style={[StyleSheet.absoluteFill, { pointerEvents: isInteractive ? 'auto' : 'none' }]}>
+      {maps && route.length > 0 && (
+        <maps.RouteMap
+          route={route}
+          isInteractive={isInteractive}
+          onTilesLoaded={() => setHaveTilesLoaded(true)}
+        />
+      )}
+      {!haveTilesLoaded && (
+        <BlankMap route={route} emptyMessage="No route: there was no GPS signal." />
+      )}
+    </View>
+  );
+}
+
+export function RunMap({ polylines }: { polylines: string[] }): ReactNode {
+  const route = useMemo(() => decodeRoute(polylines), [polylines]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const topInset = useSafeAreaInsets().top;
+  return (
+    <View style={styles.card}>
+      <LayeredMap route={route} isInteractive={false} />
+      {route.length > 0 && (
+        <View style={styles.corner}>
+          <IconButton
+            icon="expand-outline"
+            variant="overlay"
+            accessibilityLabel="Enlarge the map"
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
+      )}
+      {isExpanded && (
+        <FullScreenModal onClose={() => setIsExpanded(false)}>
+          <StatusBar style="light" />
+          <LayeredMap route={route} isInteractive />
+          <View style={[styles.corner, { marginTop: topInset }]}>
+            <IconButton
+              icon="close"
+              variant="overlay"
+              accessibilityLabel="Close"
+              onPress={() => setIsExpanded(false)}
+            />
+          </View>
+        </FullScreenModal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { height: RUN_MAP_HEIGHT, borderRadius: radii.panel, overflow: 'hidden' },
+  corner: { position: 'absolute', top: 8, right: 8 },
+});
