@@ -7,19 +7,19 @@ import type { FaceModels } from './models.js';
 import type { RgbImage, SelfieAnalysis } from './types.js';
 import { averageVectors } from './vectors.js';
 
-/** The faces of a selfie as seen at one of its four rotations. */
+/** The faces of a selfie as seen at one rotation and scale. */
 interface SelfieView {
   subject: Box;
   otherFaces: Box[];
-  uprightScore: number;
+  /** How surely `subject` is an upright face. Positive. */
+  evidence: number;
 }
 
-/** The detector misses a face that fills its whole input. */
-const WINDOW_SCALE = 1.4;
-/** The landmark drift that a tenfold drop in the detector's doubt makes up for. */
-const DRIFT_PER_CERTAINTY_DECADE = 0.05;
-/** Nearly every selfie arrives upright, so that rotation wins a close call. */
-const UNROTATED_BONUS = 0.05;
+/** The detector's window in image sizes: the second finds a face that fills the image. */
+const WINDOW_SCALES = [1.2, 2.8];
+/** The landmark drift allowed for any face, and per tenfold drop in the detector's doubt. */
+const BASE_DRIFT_ALLOWANCE = 0.3;
+const DRIFT_ALLOWANCE_PER_DECADE = 0.1;
 /** A face under half the height of the subject's is over twice as far from the camera. */
 const BACKGROUND_HEIGHT_RATIO = 0.5;
 const MAX_OTHER_PROMINENCE_RATIO = 0.5;
@@ -43,6 +43,7 @@ async function detectView(
   models: FaceModels,
   pyramid: ImagePyramid,
   quarterTurnCount: number,
+  windowScale: number,
 ): Promise<SelfieView | null> {
   const [image] = pyramid;
   const size = quarterTurnCount % 2 === 0 ? image : { width: image.height, height: image.width };
@@ -51,25 +52,36 @@ async function detectView(
     ...getEnclosingWindowSize(size),
     angleRad: (quarterTurnCount * Math.PI) / 2,
   };
-  const faces = await detectFacesInWindow(models, pyramid, scaleBox(window, WINDOW_SCALE));
+  const faces = await detectFacesInWindow(models, pyramid, scaleBox(window, windowScale));
   const subject = maxBy(faces, ({ box }) => computeProminence(box, image));
   if (!subject) return null;
 
   // The detector also scores sideways faces near 1, so its score alone cannot find the rotation.
   const certaintyDecades = -Math.log10(Math.max(1 - subject.score, 1e-5));
   const drift = await measureLandmarkDrift(models, pyramid, subject.box);
-  const bonus = quarterTurnCount === 0 ? UNROTATED_BONUS : 0;
-  return {
-    subject: subject.box,
-    otherFaces: faces.filter((face) => face !== subject).map(({ box }) => box),
-    uprightScore: certaintyDecades * DRIFT_PER_CERTAINTY_DECADE - drift + bonus,
-  };
+  const evidence = BASE_DRIFT_ALLOWANCE + certaintyDecades * DRIFT_ALLOWANCE_PER_DECADE - drift;
+  const otherFaces = faces.filter((face) => face !== subject).map(({ box }) => box);
+  return evidence > 0 ? { subject: subject.box, otherFaces, evidence } : null;
+}
+
+/** Returns the closest view at the rotation with the most evidence of an upright face. */
+async function findUprightView(
+  models: FaceModels,
+  pyramid: ImagePyramid,
+): Promise<SelfieView | undefined> {
+  const rotations: SelfieView[][] = [];
+  for (const quarterTurnCount of [0, 1, 2, 3]) {
+    const views = WINDOW_SCALES.map((scale) =>
+      detectView(models, pyramid, quarterTurnCount, scale),
+    );
+    rotations.push(compact(await Promise.all(views)));
+  }
+  return maxBy(rotations, (views) => sumBy(views, ({ evidence }) => evidence))?.[0];
 }
 
 export async function analyzeSelfie(models: FaceModels, image: RgbImage): Promise<SelfieAnalysis> {
   const pyramid = await buildPyramid(image);
-  const views = await Promise.all([0, 1, 2, 3].map((count) => detectView(models, pyramid, count)));
-  const view = maxBy(compact(views), ({ uprightScore }) => uprightScore);
+  const view = await findUprightView(models, pyramid);
   if (!view) return { outcome: 'no_face' };
   if (!isSoleSubject(view.subject, view.otherFaces, image)) return { outcome: 'multiple_faces' };
 

@@ -1,40 +1,26 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 /** A component of a unit embedding stays within ±0.25, which this factor maps to the int8 range. */
-export const QUANTIZATION_SCALE = 508;
+const QUANTIZATION_SCALE = 508;
 
 export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let sum = 0;
-  for (let index = 0; index < first.length; index++) sum += first[index]! * second[index]!;
-  return sum;
-}
-
-/** Adds `vector` times `factor` to `target`, and returns `target`. */
-export function addScaledVector(
-  target: Float32Array,
-  vector: Float32Array | Int8Array,
-  factor: number,
-): Float32Array {
-  for (let index = 0; index < target.length; index++) target[index]! += vector[index]! * factor;
-  return target;
+  return first.reduce((sum, component, index) => sum + component * second[index]!, 0);
 }
 
 export function normalizeVector(vector: Float32Array | Int8Array): Float32Array {
   const components = new Float32Array(vector);
   const length = Math.sqrt(computeDotProduct(components, components));
-  return addScaledVector(new Float32Array(vector.length), components, 1 / length);
+  return components.map((component) => component / length);
 }
 
 /** The unit vector in the mean direction of `vectors`. */
 export function averageVectors(vectors: [Float32Array, ...Float32Array[]]): Float32Array {
-  const sum = new Float32Array(vectors[0].length);
-  for (const vector of vectors) addScaledVector(sum, vector, 1);
-  return normalizeVector(sum);
+  return normalizeVector(vectors[0].map((_, index) => sumBy(vectors, (vector) => vector[index]!)));
 }
 
 /** `normalizeVector` reverses it. */
 export function quantizeVector(unitVector: Float32Array): Int8Array {
-  return Int8Array.from(unitVector, (component) =>
-    clamp(Math.round(component * QUANTIZATION_SCALE), -127, 127),
+  return new Int8Array(
+    unitVector.map((component) => clamp(Math.round(component * QUANTIZATION_SCALE), -127, 127)),
   );
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { EMBEDDING_DIMENSIONS } from '../../src/vision/types.js';
-import { addScaledVector, computeDotProduct, normalizeVector } from '../../src/vision/vectors.js';
+import { computeDotProduct, normalizeVector } from '../../src/vision/vectors.js';
 
 let variationCount = 0;
 
@@ -21,9 +21,8 @@ export function createFace(personName, bib = null) {
 export function createSimilarFace(personName, cosine, bib = null) {
   const person = createEmbedding(personName);
   const noise = createEmbedding(`variation ${variationCount++}`);
-  const orthogonal = normalizeVector(
-    addScaledVector(noise, person, -computeDotProduct(noise, person)),
-  );
+  const overlap = computeDotProduct(noise, person);
+  const orthogonal = normalizeVector(noise.map((value, index) => value - overlap * person[index]));
   const sine = Math.sqrt(1 - cosine ** 2);
   return {
     embedding: person.map((value, index) => value * cosine + orthogonal[index] * sine),

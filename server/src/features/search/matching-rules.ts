@@ -11,6 +11,29 @@ const BASE_FACE_COUNT = 2000;
 const THRESHOLD_STEP_PER_DECADE = 0.055;
 const STRONG_MARGIN = 0.08;
 
+/** For a typical face, the nearest 1.5% of strangers are above a cosine of 0.23. */
+const NEAR_STRANGER_SHARE = 0.015;
+const TYPICAL_NEAR_STRANGER_COSINE = 0.23;
+/** With this many strangers, the measured bias counts by half. */
+const HALF_WEIGHT_STRANGER_COUNT = 50;
+
+/**
+ * How much more than a typical face the query resembles the strangers of its event, as a face in
+ * sunglasses does in a race full of them. `neighborCosines` are its highest among `faceCount`.
+ */
+export function computeCrowdBias(neighborCosines: number[], faceCount: number): number {
+  const strangerCosines = new Float32Array(
+    neighborCosines.filter((cosine) => cosine < BASE_THRESHOLD),
+  )
+    .sort()
+    .reverse();
+  const strangerCount = faceCount - (neighborCosines.length - strangerCosines.length);
+  const nearCosine = strangerCosines[Math.floor(strangerCount * NEAR_STRANGER_SHARE)];
+  if (nearCosine === undefined) return 0;
+  const weight = strangerCount / (strangerCount + HALF_WEIGHT_STRANGER_COUNT);
+  return (nearCosine - TYPICAL_NEAR_STRANGER_COSINE) * weight;
+}
+
 /** The thresholds rise with `faceCount` so that the strangers per search do not. */
 export function getFaceThresholds(faceCount: number): FaceThresholds {
   const decadeCount = Math.log10(Math.max(1, faceCount / BASE_FACE_COUNT));

@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import { compact, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, intersection, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context.js';
 import { faces } from '../../db/schema/faces.js';
 import { averageVectors, computeDotProduct } from '../../vision/vectors.js';
@@ -19,6 +19,10 @@ const MIN_BIB_EVIDENCE_RATIO = 2;
 const MIN_RESEMBLANCE = 0.15;
 /** A mean of several faces is closer to every face, so its matches need this much more. */
 const EXPANSION_MARGIN = 0.03;
+
+function getPhotoIds(matches: FaceMatch[]): string[] {
+  return matches.map(({ photoId }) => photoId);
+}
 
 /** Returns the most similar face of each photo that has one of `minSimilarity`, best first. */
 async function findFaceMatches(
@@ -81,24 +85,29 @@ export async function matchSelfie(
   const thresholds = getFaceThresholds(await countFaces(context.database, eventId));
   const matches = await findFaceMatches(context, eventId, selfie, thresholds.match);
   const bestSimilarity = matches[0]?.similarity ?? 0;
-  const isStrong = ({ similarity }: FaceMatch): boolean =>
-    similarity >= Math.max(thresholds.strong, bestSimilarity - MAX_GAP_TO_BEST_MATCH);
-
-  const bib = electBib(matches.filter(isStrong), thresholds);
-  const hasBib = bib !== undefined && (await isBibOfPerson(context, eventId, bib, selfie));
-  const agreesWithBib = (face: IndexedFace): boolean => !hasBib || !wearsOtherBib(face, bib);
-  const suggestedPhotoIds = hasBib ? await listPhotoIdsWithBib(context, eventId, bib) : [];
-
-  // The strong matches show how the person looked on race day, which the selfie does not.
-  const raceDayFaces = matches.filter((face) => isStrong(face) && agreesWithBib(face));
-  if (raceDayFaces.length > 0) {
-    const query = averageVectors([selfie, ...raceDayFaces.map(({ embedding }) => embedding)]);
-    const minSimilarity = thresholds.match + EXPANSION_MARGIN;
-    const furtherMatches = await findFaceMatches(context, eventId, query, minSimilarity);
-    suggestedPhotoIds.push(...furtherMatches.filter(agreesWithBib).map(({ photoId }) => photoId));
+  const minStrongSimilarity = Math.max(thresholds.strong, bestSimilarity - MAX_GAP_TO_BEST_MATCH);
+  const strongMatches = matches.filter(({ similarity }) => similarity >= minStrongSimilarity);
+  if (strongMatches.length === 0) {
+    return { directMatchType: 'face', directPhotoIds: getPhotoIds(matches), suggestedPhotoIds: [] };
   }
 
-  const directMatches = matches.filter((face) => isStrong(face) || agreesWithBib(face));
-  const directPhotoIds = directMatches.map(({ photoId }) => photoId);
+  const bib = electBib(strongMatches, thresholds);
+  const agreesWithBib = (face: IndexedFace): boolean => !bib || !wearsOtherBib(face, bib);
+  const isBibConfirmed = bib && (await isBibOfPerson(context, eventId, bib, selfie));
+  const bibPhotoIds = isBibConfirmed ? await listPhotoIdsWithBib(context, eventId, bib) : [];
+
+  // The strong matches show how the person looked on race day, which the selfie does not.
+  const raceDayEmbeddings = strongMatches.filter(agreesWithBib).map(({ embedding }) => embedding);
+  const raceDayMatches = await findFaceMatches(
+    context,
+    eventId,
+    averageVectors([selfie, ...raceDayEmbeddings]),
+    thresholds.match + EXPANSION_MARGIN,
+  );
+  const suggestedPhotoIds = [...bibPhotoIds, ...getPhotoIds(raceDayMatches.filter(agreesWithBib))];
+
+  // A weak match remains only if the bib or the race-day faces confirm it.
+  const confirmedPhotoIds = intersection(getPhotoIds(matches), suggestedPhotoIds);
+  const directPhotoIds = [...getPhotoIds(strongMatches), ...confirmedPhotoIds];
   return { directMatchType: 'face', directPhotoIds, suggestedPhotoIds };
 }
