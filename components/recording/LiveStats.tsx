@@ -23,10 +23,8 @@ export function LiveStats({ progress, status, altitudeM }: LiveStatsProps): Reac
   const { units } = useUser();
   const { distanceM, durationS } = progress;
   const isClockStopped = status === 'paused' || status === 'interrupted' || progress.isAutopaused;
-  const currentPace = formatPace(
-    { distanceM: status === 'recording' ? progress.currentSpeedMps : 0, durationS: 1 },
-    units,
-  );
+  const speedMps = status === 'recording' ? progress.currentSpeedMps : 0;
+  const currentPace = formatPace({ distanceM: speedMps, durationS: 1 }, units);
   const averagePace = formatPace(
     { distanceM: distanceM < MIN_AVERAGE_PACE_DISTANCE_M ? 0 : distanceM, durationS },
     units,
@@ -54,7 +52,7 @@ export function LiveStats({ progress, status, altitudeM }: LiveStatsProps): Reac
             label="Current pace"
             align="center"
             variant="heroStat"
-            color="pace"
+            color={speedMps > 0 ? 'pace' : 'mutedText'}
             {...currentPace}
           />
         </Row>

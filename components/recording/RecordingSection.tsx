@@ -27,9 +27,7 @@ export function RecordingSection(): ReactNode {
           icon="pause-circle-outline"
           title="Auto-pause"
           subtitle={
-            hasUnsavedRun
-              ? 'A change applies from your next run'
-              : 'Stop the clock when you stop moving'
+            hasUnsavedRun ? 'A change applies from your next run' : 'The clock stops when you do'
           }
           isOn={isAutopauseEnabled}
           onChange={setIsAutopauseEnabled}

@@ -37,7 +37,7 @@ export function BlankMap({
           <RouteDrawing
             route={route}
             {...size}
-            padding={Math.min(ROUTE_PADDING, size.height / 7)}
+            padding={Math.min(ROUTE_PADDING, size.height / 5)}
             hasMarkers
           />
         )}

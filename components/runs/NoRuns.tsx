@@ -8,7 +8,7 @@ import { useRunSync } from '@/lib/runs/queries';
 /** Until a sync has succeeded, the account may have runs that this phone has not seen. */
 function useEmptyMessage(): string {
   const { isSuccess, isError, isPaused } = useRunSync();
-  if (isSuccess) return 'Your runs, splits and personal records are kept here.';
+  if (isSuccess) return 'Your runs, splits and records are kept here.';
   if (isError || isPaused)
     return 'You can record without a connection. Runs from another phone appear once you sync.';
   return 'Checking for runs you saved on another phone…';

@@ -9,9 +9,7 @@ test('acceptance check 1: a new account has the empty state and no sample runs',
 
   await signUp(app);
 
-  await expect(
-    app.getByText('Your runs, splits and personal records are kept here.'),
-  ).toBeVisible();
+  await expect(app.getByText('Your runs, splits and records are kept here.')).toBeVisible();
   await expect(app.getByRole('button', 'Record your first run')).toBeVisible();
   await expect(app.getByRole('button', 'Find your race photos')).toBeVisible();
 });
@@ -108,6 +106,16 @@ test('runs: a run survives a restart, both while recording and before it is save
   await app.page.goto('/');
 
   await expect(getByLabel(app, /^Kilometre 1: 5:00/)).toBeVisible();
+});
+
+test('runs: a completed kilometre is spoken', async ({ app }) => {
+  await app.launchSignedIn('/');
+  const consoleTexts = [];
+  app.page.on('console', (message) => consoleTexts.push(message.text()));
+
+  await startShortRun(app);
+
+  expect(consoleTexts).toContain('Voice cue: Kilometre 1 in 5 minutes.');
 });
 
 test('runs: a discarded run leaves nothing', async ({ app }) => {

@@ -15,18 +15,20 @@ const PROFILE_POINT_COUNT = 120;
 
 /** Returns the centred moving average of the altitude over `windowS` seconds. */
 function smoothAltitudes(samples: ElevationSample[], windowS: number): ElevationSample[] {
+  const smoothed: ElevationSample[] = [];
   let startIndex = 0;
   let endIndex = 0;
   let sumM = 0;
-  return samples.map(({ movingS, distanceM }) => {
-    for (; (samples[endIndex]?.movingS ?? Infinity) <= movingS + windowS / 2; endIndex += 1) {
-      sumM += samples[endIndex]?.altM ?? 0;
+  for (const { movingS, distanceM } of samples) {
+    while (endIndex < samples.length && samples[endIndex]!.movingS <= movingS + windowS / 2) {
+      sumM += samples[endIndex++]!.altM;
     }
-    for (; (samples[startIndex]?.movingS ?? Infinity) < movingS - windowS / 2; startIndex += 1) {
-      sumM -= samples[startIndex]?.altM ?? 0;
+    while (samples[startIndex]!.movingS < movingS - windowS / 2) {
+      sumM -= samples[startIndex++]!.altM;
     }
-    return { movingS, distanceM, altM: sumM / (endIndex - startIndex) };
-  });
+    smoothed.push({ movingS, distanceM, altM: sumM / (endIndex - startIndex) });
+  }
+  return smoothed;
 }
 
 /** Terrain is smooth over a few seconds, so the mean deviation from a short average is noise. */

@@ -9,6 +9,8 @@ const REANCHOR_FIX_COUNT = 5;
 const RECENT_SPEED_COUNT = 15;
 /** A first fix that no other follows within this time is a cached position, not a GPS lock. */
 const FIRST_FIX_TIMEOUT_S = 30;
+/** More consecutive rejected fixes than this are a ride in a vehicle, not a GPS error. */
+const MAX_BRIDGED_REJECTION_COUNT = 45;
 
 /**
  * `speedLimitMps` is set on the first fix after a position jump. Part of the step to that fix is
@@ -25,6 +27,8 @@ export class FixFilter {
   private latestTimeMs = -Infinity;
   private acceptedFix: TrackPoint | undefined;
   private acceptedFixCount = 0;
+  private rejectionCount = 0;
+  /** The latest rejected fixes that agree with each other. */
   private rejectedFixes: TrackPoint[] = [];
   private readonly recentSpeedsMps: number[] = [];
 
@@ -40,7 +44,7 @@ export class FixFilter {
     const followsCachedFix =
       this.acceptedFixCount === 1 && getIntervalS(this.acceptedFix, fix) > FIRST_FIX_TIMEOUT_S;
     if (followsCachedFix || this.rejectedFixes.length > 0) {
-      return this.acceptFix(fix, this.getRecentSpeedMps());
+      return this.acceptFix(fix, this.getSpeedLimitMps());
     }
 
     this.recentSpeedsMps.push(speedMps);
@@ -51,11 +55,13 @@ export class FixFilter {
   private acceptFix(fix: TrackPoint, speedLimitMps?: number): void {
     this.acceptedFix = fix;
     this.acceptedFixCount += 1;
+    this.rejectionCount = 0;
     this.rejectedFixes = [];
     this.listener(fix, speedLimitMps);
   }
 
   private rejectFix(fix: TrackPoint): void {
+    this.rejectionCount += 1;
     const previousFix = this.rejectedFixes.at(-1);
     if (previousFix && getImpliedSpeedMps(previousFix, fix) > MAX_SPEED_MPS)
       this.rejectedFixes = [];
@@ -63,11 +69,13 @@ export class FixFilter {
 
     const [firstFix, ...laterFixes] = this.rejectedFixes;
     if (!firstFix || this.rejectedFixes.length < REANCHOR_FIX_COUNT) return;
-    this.acceptFix(firstFix, this.getRecentSpeedMps());
+    this.acceptFix(firstFix, this.getSpeedLimitMps());
     for (const laterFix of laterFixes) this.acceptFix(laterFix);
   }
 
-  private getRecentSpeedMps(): number {
-    return this.recentSpeedsMps.length > 0 ? median(this.recentSpeedsMps) : 0;
+  private getSpeedLimitMps(): number {
+    const wasRunning =
+      this.recentSpeedsMps.length > 0 && this.rejectionCount <= MAX_BRIDGED_REJECTION_COUNT;
+    return wasRunning ? median(this.recentSpeedsMps) : 0;
   }
 }

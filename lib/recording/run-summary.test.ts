@@ -141,6 +141,12 @@ describe('GPS errors', () => {
     expect(summariseFixes(fixes).distanceM).toBe(5200);
   });
 
+  it('does not count five minutes in a vehicle', () => {
+    const fixes = createInterruptedFixes(600, 300, 6000);
+
+    expectWithin(summariseFixes(fixes).distanceM, 5200, 10);
+  });
+
   it('bridges 90 s without fixes as running', () => {
     expect(summariseFixes(BASE_FIXES.toSpliced(600, 90))).toMatchObject({
       distanceM: 5200,

@@ -60,7 +60,8 @@ export const deviceLocation: LocationService = {
         // An error means that no fix is available, which the live screen shows as a weak signal.
         if (error) return;
         await handleBatch({
-          fixes: data.locations.map(mapLocation),
+          // iOS marks an invalid position with a negative accuracy.
+          fixes: data.locations.map(mapLocation).filter(({ accM }) => (accM ?? 0) >= 0),
           isAppInBackground: AppState.currentState === 'background',
         });
       },
