@@ -10,15 +10,17 @@ import { registerApp } from '@/register-app';
 import { connectControlsToBrowser } from './controls';
 import { DEFAULT_API_PORT } from './dev-api';
 import { BrowserControls } from './panel/BrowserControls';
-import { DevPanel } from './panel/DevPanel';
+import { DevOverlay } from './panel/DevOverlay';
 import { seedHistoryOnSignIn } from './sample-runs/seed-history';
 import { browserClock } from './stand-ins/browser-clock';
 import { browserFiles } from './stand-ins/browser-files';
+import { browserGallery } from './stand-ins/browser-gallery';
 import { browserNotifications } from './stand-ins/browser-notifications';
 import { browserSpeech } from './stand-ins/browser-speech';
 import { browserStorage } from './stand-ins/browser-storage';
 import { browserSystem } from './stand-ins/browser-system';
 import { browserCamera, browserFaceDetector } from './stand-ins/BrowserCamera';
+import { createTestPaymentSheet, testSubscriptionStore } from './stand-ins/commerce';
 import { switchableNetwork } from './stand-ins/network';
 import { ReplayLocation } from './stand-ins/replay-location';
 
@@ -33,20 +35,23 @@ function startApp(): void {
     deviceStorage: browserStorage,
     faceDetector: browserFaceDetector,
     files: browserFiles,
+    gallery: browserGallery,
     keepAwake: { keepScreenOn: () => noop },
     location: new ReplayLocation(() => runtime),
     maps: null,
     network: switchableNetwork,
     notifications: browserNotifications,
+    paymentSheet: createTestPaymentSheet(apiUrl),
     photoLibrary: devicePhotoLibrary,
     secureStorage: browserStorage,
     speech: browserSpeech,
     sqlite: deviceSqlite,
+    subscriptionStore: testSubscriptionStore,
     system: browserSystem,
   });
   defineLocationTask(runtime);
   seedHistoryOnSignIn(runtime);
-  registerApp(runtime, createElement(DevPanel, null, createElement(BrowserControls)));
+  registerApp(runtime, createElement(DevOverlay, null, createElement(BrowserControls)));
 }
 
 // The social sign-in popup loads this page only to pass its result to the window that opened it.

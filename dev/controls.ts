@@ -8,6 +8,7 @@ export interface DevControls {
 
   isAirplaneMode: boolean;
   isNotificationsDenied: boolean;
+  isGalleryDenied: boolean;
 
   locationAccess: LocationAccess;
   /** The name of a generated run, or the URI of a track file. */
@@ -27,6 +28,7 @@ export const useDevControls = create<DevControls>(() => ({
 
   isAirplaneMode: false,
   isNotificationsDenied: false,
+  isGalleryDenied: false,
 
   locationAccess: 'granted',
   replaySource: '5.2 km at 5:00/km',

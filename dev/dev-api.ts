@@ -11,10 +11,10 @@ export async function callDevApi<Result>(url: string, init?: RequestInit): Promi
   throw new ApiError(response.status, code, message);
 }
 
-export function postDevJson<Result>(url: string, body: unknown): Promise<Result> {
+export function postDevJson<Result>(url: string, body: unknown, token = ''): Promise<Result> {
   return callDevApi(url, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
     body: JSON.stringify(body),
   });
 }

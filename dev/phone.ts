@@ -6,8 +6,9 @@ import { createAppRuntime } from '@/lib/runtime';
 import { createDeviceServices } from '@/lib/services/device/device-services';
 import { registerApp } from '@/register-app';
 import { DEFAULT_API_PORT } from './dev-api';
-import { DevPanel } from './panel/DevPanel';
+import { DevOverlay } from './panel/DevOverlay';
 import { seedHistoryOnSignIn } from './sample-runs/seed-history';
+import { createTestPaymentSheet, testSubscriptionStore } from './stand-ins/commerce';
 import { switchableNetwork } from './stand-ins/network';
 
 /** The API runs on the computer that serves the bundle. */
@@ -17,7 +18,9 @@ const apiUrl = `http://${bundlerHost}:${DEFAULT_API_PORT}`;
 const runtime = createAppRuntime({
   ...createDeviceServices(apiUrl),
   network: switchableNetwork,
+  paymentSheet: createTestPaymentSheet(apiUrl),
+  subscriptionStore: testSubscriptionStore,
 });
 defineLocationTask(runtime);
 seedHistoryOnSignIn(runtime);
-registerApp(runtime, createElement(DevPanel));
+registerApp(runtime, createElement(DevOverlay));

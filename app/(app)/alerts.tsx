@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AlertCard } from '@/components/alerts/AlertCard';
+import { FindPhotosButton } from '@/components/events/FindPhotosButton';
 import { NotificationsOffRow } from '@/components/notifications/NotificationsOffRow';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
 import { PagedList } from '@/components/ui/List';
@@ -36,11 +35,7 @@ export default function AlertsScreen(): ReactNode {
             title="No alerts yet"
             message="Open your race and turn on “Alert me” to hear as soon as photos of your bib arrive."
           >
-            <Button
-              label="Find your race"
-              icon="search"
-              onPress={() => router.dismissTo('/photos')}
-            />
+            <FindPhotosButton />
           </EmptyState>
         }
       />

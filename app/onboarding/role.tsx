@@ -7,17 +7,11 @@ import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { gutters } from '@/constants/layout';
-import { playHaptic } from '@/lib/feedback/haptics';
 import { useSwitchMode, type Mode } from '@/lib/profile/mode';
 
 export default function RoleScreen(): ReactNode {
   const [mode, setMode] = useState<Mode>('runner');
   const switchMode = useSwitchMode();
-
-  function selectMode(nextMode: Mode): void {
-    playHaptic('selection');
-    setMode(nextMode);
-  }
 
   return (
     <Screen
@@ -42,14 +36,14 @@ export default function RoleScreen(): ReactNode {
             title="I run"
             description="Find my race photos, record runs and train."
             isSelected={mode === 'runner'}
-            onPress={() => selectMode('runner')}
+            onPress={() => setMode('runner')}
           />
           <RoleCard
             icon="camera"
             title="I take photos"
             description="Sell race photos straight off my camera."
             isSelected={mode === 'photographer'}
-            onPress={() => selectMode('photographer')}
+            onPress={() => setMode('photographer')}
           />
         </Column>
       </ScrollContent>

@@ -22,6 +22,8 @@ interface PhotoViewerProps<Photo> {
   timeZone: string;
   /** One icon button, opposite the close button. */
   renderHeaderAction: (photo: Photo) => ReactNode;
+  /** The main action, below the photo. */
+  renderActions: (photo: Photo) => ReactNode;
   onClose: () => void;
 }
 
@@ -31,6 +33,7 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
   initialIndex,
   timeZone,
   renderHeaderAction,
+  renderActions,
   onClose,
 }: PhotoViewerProps<Photo>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -101,6 +104,7 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
                 onPress={() => galleryRef.current?.setIndex(index + 1)}
               />
             </Row>
+            {renderActions(photo)}
           </Column>
           <CurrentBanner />
         </View>

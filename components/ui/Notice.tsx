@@ -13,6 +13,7 @@ interface NoticeProps {
   message: string;
   icon?: IconName;
   color?: ColorName;
+  action?: ReactNode;
 }
 
 /** A tinted line of information inside a screen or sheet. */
@@ -20,11 +21,15 @@ export function Notice({
   message,
   icon = 'information-circle',
   color = 'accent',
+  action,
 }: NoticeProps): ReactNode {
   return (
     <Row gap={10} style={[styles.notice, createTint(useColors()[color])]}>
       <Icon name={icon} color={color} />
-      <Text variant="row">{message}</Text>
+      <Text variant="row" style={styles.message}>
+        {message}
+      </Text>
+      {action}
     </Row>
   );
 }
@@ -38,4 +43,5 @@ export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { padding: 12, borderRadius: radii.row, borderWidth: 1 },
+  message: { flexGrow: 1 },
 });

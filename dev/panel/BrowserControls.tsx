@@ -14,6 +14,7 @@ export function BrowserControls(): ReactNode {
       <Section title="Permissions" variant="overline">
         <RowGroup>
           <ControlSwitch name="isCameraDenied" icon="camera-outline" title="Deny the camera" />
+          <ControlSwitch name="isGalleryDenied" icon="images-outline" title="Deny saving photos" />
           <ControlSwitch
             name="isNotificationsDenied"
             icon="notifications-outline"

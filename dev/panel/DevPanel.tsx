@@ -12,6 +12,7 @@ import { useSessionUser } from '@/lib/session/use-session';
 import { useDevControls } from '../controls';
 import { ControlSwitch } from './ControlSwitch';
 import { PutMeInRace } from './PutMeInRace';
+import { SubscriptionControls } from './SubscriptionControls';
 import { TestLogins } from './TestLogins';
 
 /** Test logins and the stand-ins' controls. `children` are the controls of one entry point. */
@@ -29,6 +30,7 @@ export function DevPanel({ children }: { children?: ReactNode }): ReactNode {
         <TestLogins onSignedIn={closePanel} />
         <PutMeInRace />
         {children}
+        <SubscriptionControls />
         <Section title="Network" variant="overline">
           <RowGroup>
             <ControlSwitch name="isAirplaneMode" icon="airplane-outline" title="Airplane mode" />

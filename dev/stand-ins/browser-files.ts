@@ -1,4 +1,7 @@
 import type { FileService } from '@/lib/services/files';
+import { switchableNetwork } from './network';
+
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /** The object URL of each stored file that this page has opened, by key. */
 const storedFileUris = new Map<string, string>();
@@ -19,6 +22,17 @@ export const browserFiles: FileService = {
     const blob = await readBlob(uri);
     const part = range ? blob.slice(range.offset, range.offset + range.length) : blob;
     return new Uint8Array(await part.arrayBuffer());
+  },
+
+  async downloadFile(url, _filename, onProgress) {
+    const response = await switchableNetwork.sendRequest(
+      new Request(url),
+      AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+    );
+    if (!response.ok) throw new Error(`The download responded with ${response.status}`);
+    const uri = URL.createObjectURL(await response.blob());
+    onProgress?.(1);
+    return uri;
   },
 
   async deleteFile(uri) {

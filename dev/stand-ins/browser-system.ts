@@ -1,5 +1,6 @@
 import { showSuccessBanner } from '@/lib/feedback/banners';
 import type { SystemService } from '@/lib/services/system';
+import { saveToDownloads } from './browser-gallery';
 
 export const browserSystem: SystemService = {
   async openSettings() {
@@ -9,4 +10,6 @@ export const browserSystem: SystemService = {
   async shareText(message) {
     showSuccessBanner(`Shared: ${message}`);
   },
+
+  shareFile: saveToDownloads,
 };

@@ -8,6 +8,7 @@ function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 const FORMATS = {
   full: createFormat({ weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' }),
   medium: createFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+  dayAndMonth: createFormat({ day: 'numeric', month: 'short' }),
   monthAndYear: createFormat({ month: 'long', year: 'numeric' }),
   month: createFormat({ month: 'short' }),
   day: createFormat({ day: 'numeric' }),

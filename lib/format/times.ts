@@ -11,6 +11,11 @@ export function formatClockTime(timestamp: string, timeZone: string): string {
   return getClockFormat(timeZone).format(new Date(timestamp));
 }
 
+/** Returns the date of the ISO `timestamp` in the phone's time zone. */
+export function formatDate(timestamp: string): string {
+  return formatCalendarDate(getCalendarDate(new Date(timestamp)), 'medium');
+}
+
 /** Returns `5 min ago` or the like for the past week, and the date for anything older. */
 export function formatTimeAgo(timestamp: string, nowMs = Date.now()): string {
   const minutes = Math.floor((nowMs - Date.parse(timestamp)) / 60_000);
@@ -20,5 +25,5 @@ export function formatTimeAgo(timestamp: string, nowMs = Date.now()): string {
   if (hours < 1) return `${minutes} min ago`;
   if (days < 1) return `${hours} h ago`;
   if (days < 7) return `${days} d ago`;
-  return formatCalendarDate(getCalendarDate(new Date(timestamp)), 'medium');
+  return formatDate(timestamp);
 }

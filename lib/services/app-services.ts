@@ -1,6 +1,7 @@
 import type { CameraService, FaceDetector } from './camera';
 import type { Clock } from './clock';
-import type { FileService, PhotoLibrary } from './files';
+import type { PaymentSheet, SubscriptionStore } from './commerce';
+import type { FileService, Gallery, PhotoLibrary } from './files';
 import type { KeepAwakeService } from './keep-awake';
 import type { LocationService } from './location';
 import type { MapService } from './maps';
@@ -19,15 +20,20 @@ export interface AppServices {
   deviceStorage: KeyValueStorage;
   faceDetector: FaceDetector;
   files: FileService;
+  gallery: Gallery;
   keepAwake: KeepAwakeService;
   location: LocationService;
   /** Null in a build without a Google Maps key. */
   maps: MapService | null;
   network: NetworkService;
   notifications: NotificationService;
+  /** Without one, checkout explains that payments are unavailable. */
+  paymentSheet?: PaymentSheet;
   photoLibrary: PhotoLibrary;
   secureStorage: KeyValueStorage;
   speech: SpeechService;
   sqlite: SqliteService;
+  /** Without one, the paywall explains that subscriptions are unavailable. */
+  subscriptionStore?: SubscriptionStore;
   system: SystemService;
 }

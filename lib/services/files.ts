@@ -17,6 +17,12 @@ export interface FileService {
   getSizeBytes(uri: string): Promise<number>;
   /** Reads `range`, or the whole file. */
   readBytes(uri: string, range?: ByteRange): Promise<Uint8Array<ArrayBuffer>>;
+  /** Returns the URI of a temporary file named `filename`. Progress runs from 0 to 1. */
+  downloadFile(
+    url: string,
+    filename: string,
+    onProgress?: (fraction: number) => void,
+  ): Promise<string>;
   /** Does nothing if the file is missing. */
   deleteFile(uri: string): Promise<void>;
   /** Moves a temporary file to storage that the system never clears, under the file name `key`. */
@@ -28,4 +34,10 @@ export interface FileService {
 export interface PhotoLibrary {
   /** Opens the system picker and returns temporary copies; none if the user cancels. */
   pickPhotos(options: { maxCount: number }): Promise<PickedPhoto[]>;
+}
+
+/** Adds to the phone's photos, without access to those already there. */
+export interface Gallery {
+  requestPermission(): Promise<boolean>;
+  saveImage(uri: string): Promise<void>;
 }

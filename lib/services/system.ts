@@ -3,4 +3,5 @@ export interface SystemService {
   openSettings(): Promise<void>;
   /** Opens the share sheet. */
   shareText(message: string): Promise<void>;
+  shareFile(uri: string): Promise<void>;
 }

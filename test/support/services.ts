@@ -21,6 +21,10 @@ function createMemoryFiles() {
     getSizeBytes: async (uri) => contents.get(uri).length,
     readBytes: async (uri, { offset, length } = { offset: 0, length: Infinity }) =>
       contents.get(uri).slice(offset, offset + length),
+    async downloadFile(_url, filename) {
+      contents.set(`temporary:${filename}`, Uint8Array.of(1));
+      return `temporary:${filename}`;
+    },
     deleteFile: async (uri) => void contents.delete(uri),
     async storeFile(temporaryUri, key) {
       contents.set(`stored:${key}`, contents.get(temporaryUri));
@@ -68,12 +72,14 @@ export function createTestServices(overrides = {}) {
     deviceStorage: createMemoryStorage(),
     faceDetector: { detectFaceWidths: async () => [400] },
     files,
+    gallery: { requestPermission: async () => true, saveImage: async () => {} },
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     photoLibrary: { pickPhotos: async () => [] },
     secureStorage: createMemoryStorage(),
     sqlite: createMemorySqlite(),
-    system: { openSettings: async () => {}, shareText: async () => {} },
+    subscriptionStore: { presentPurchase: async () => 'receipt' },
+    system: { openSettings: async () => {}, shareText: async () => {}, shareFile: async () => {} },
     ...createRecordingServices(),
     ...overrides,
   };

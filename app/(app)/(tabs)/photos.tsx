@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { CartButton } from '@/components/cart/CartButton';
 import { EventCard, EventCardSkeletons } from '@/components/events/EventCard';
 import { EventFilterChips } from '@/components/events/EventFilterChips';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -18,6 +20,20 @@ import { buildSearchParams, NO_EVENT_FILTERS, type EventFilters } from '@/lib/ev
 import { getCalendarDate } from '@/lib/format/calendar-dates';
 
 const SEARCH_DEBOUNCE_MS = 250;
+
+function HeaderActions(): ReactNode {
+  return (
+    <>
+      <IconButton
+        icon="bag-check-outline"
+        accessibilityLabel="Purchases"
+        onPress={() => router.push('/purchases')}
+      />
+      <CartButton />
+      <InboxButton />
+    </>
+  );
+}
 
 export default function PhotosScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -56,7 +72,7 @@ export default function PhotosScreen(): ReactNode {
 
   return (
     <Screen
-      header={<TabHeader title="Photos" subtitle="Find your race" actions={<InboxButton />} />}
+      header={<TabHeader title="Photos" subtitle="Find your race" actions={<HeaderActions />} />}
     >
       <View style={{ paddingHorizontal: gutters.list, paddingBottom: 6 }}>
         <SearchField label="Search by race or city" value={searchText} onChange={setSearchText} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ModeSection } from '@/components/profile/ModeSection';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { SignOutRow } from '@/components/profile/SignOutRow';
+import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { TabHeader } from '@/components/ui/Headers';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -20,6 +21,14 @@ export default function ProfileScreen(): ReactNode {
         <ModeSection />
         <Section title="Account" variant="overline">
           <RowGroup>
+            <SubscriptionRow />
+            {mode === 'runner' && (
+              <ListRow
+                icon="bag-check-outline"
+                title="Purchases"
+                onPress={() => router.push('/purchases')}
+              />
+            )}
             {mode === 'runner' && (
               <ListRow
                 icon="notifications-outline"

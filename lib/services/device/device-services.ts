@@ -4,6 +4,7 @@ import { deviceCamera } from './DeviceCamera';
 import { deviceMaps } from './DeviceMaps';
 import { deviceFaceDetector } from './face-detector';
 import { deviceFiles } from './files';
+import { deviceGallery } from './gallery';
 import { deviceKeepAwake } from './keep-awake';
 import { deviceLocation } from './location';
 import { deviceNetwork } from './network';
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): AppService
     deviceStorage,
     faceDetector: deviceFaceDetector,
     files: deviceFiles,
+    gallery: deviceGallery,
     keepAwake: deviceKeepAwake,
     location: deviceLocation,
     // Without a key, the Google Maps SDK crashes when its view is mounted.

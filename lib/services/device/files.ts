@@ -20,6 +20,15 @@ export const deviceFiles: FileService = {
     }
   },
 
+  async downloadFile(url, filename, onProgress) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, filename), {
+      idempotent: true,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
+    return file.uri;
+  },
+
   async deleteFile(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();

@@ -1,3 +1,4 @@
+import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import type { SystemService } from '../system';
 
@@ -7,4 +8,6 @@ export const deviceSystem: SystemService = {
   async shareText(message) {
     await Share.share({ message });
   },
+
+  shareFile: (uri) => shareAsync(uri),
 };

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MatchGrid } from '@/components/photos/MatchGrid';
+import { MatchResults } from '@/components/photos/MatchResults';
 import { NoMatches } from '@/components/photos/NoMatches';
 import { PhotoRowSkeletons } from '@/components/photos/PhotoRow';
 import { Button } from '@/components/ui/Button';
@@ -28,26 +28,25 @@ export default function BibResultsScreen(): ReactNode {
       />
     );
   }
+  if (matches.length > 0) {
+    return <MatchResults title={title} event={event} matches={matches} query={matchQuery} />;
+  }
   return (
     <Screen header={<StackHeader title={title} subtitle={event.name} />}>
-      {matches.length > 0 ? (
-        <MatchGrid event={event} matches={matches} query={matchQuery} />
-      ) : (
-        <ScrollContent onRefresh={matchQuery.refetch}>
-          <NoMatches
-            eventId={id}
-            bib={bib}
-            message={`We haven't seen bib ${bib} at this race so far. If it was covered, a selfie can still find you.`}
-          >
-            <Button
-              label="Search by selfie"
-              icon="scan-outline"
-              variant="outlined"
-              onPress={() => router.replace(`/events/${id}/selfie`)}
-            />
-          </NoMatches>
-        </ScrollContent>
-      )}
+      <ScrollContent onRefresh={matchQuery.refetch}>
+        <NoMatches
+          eventId={id}
+          bib={bib}
+          message={`We haven't seen bib ${bib} at this race so far. If it was covered, a selfie can still find you.`}
+        >
+          <Button
+            label="Search by selfie"
+            icon="scan-outline"
+            variant="outlined"
+            onPress={() => router.replace(`/events/${id}/selfie`)}
+          />
+        </NoMatches>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MatchGrid } from '@/components/photos/MatchGrid';
+import { MatchResults } from '@/components/photos/MatchResults';
 import { NoMatches } from '@/components/photos/NoMatches';
 import { PhotoRowSkeletons } from '@/components/photos/PhotoRow';
 import { Button } from '@/components/ui/Button';
@@ -24,27 +24,26 @@ export default function SelfieResultsScreen(): ReactNode {
     return <FallbackScreen title={title} query={eventQuery} skeleton={<PhotoRowSkeletons />} />;
 
   const notice = <Notice icon="shield-checkmark" message="Your selfie has been discarded." />;
+  if (matches.length > 0) {
+    return <MatchResults title={title} event={event} matches={matches} notice={notice} />;
+  }
   return (
     <Screen header={<StackHeader title={title} subtitle={event.name} />}>
-      {matches.length > 0 ? (
-        <MatchGrid event={event} matches={matches} notice={notice} />
-      ) : (
-        <ScrollContent gap={0}>
-          {notice}
-          <NoMatches
-            eventId={id}
-            bib={null}
-            message="We didn't find your face at this race so far. Good light and no sunglasses help."
-          >
-            <Button
-              label="Try another selfie"
-              icon="scan-outline"
-              variant="outlined"
-              onPress={() => router.replace(`/events/${id}/selfie`)}
-            />
-          </NoMatches>
-        </ScrollContent>
-      )}
+      <ScrollContent gap={0}>
+        {notice}
+        <NoMatches
+          eventId={id}
+          bib={null}
+          message="We didn't find your face at this race so far. Good light and no sunglasses help."
+        >
+          <Button
+            label="Try another selfie"
+            icon="scan-outline"
+            variant="outlined"
+            onPress={() => router.replace(`/events/${id}/selfie`)}
+          />
+        </NoMatches>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -4,17 +4,17 @@ import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatClockTime } from '@/lib/format/times';
-import type { PhotoMatch } from '@/lib/photos/queries';
+import type { Schemas } from '@/lib/api/types';
 
-interface MatchTileProps {
-  match: PhotoMatch;
+interface PhotoTileProps {
+  photo: Schemas['PhotoPreview'];
   timeZone: string;
   onPress: () => void;
 }
 
 /** Fills one cell of a `PhotoRow`. */
-export function MatchTile({ match, timeZone, onPress }: MatchTileProps): ReactNode {
-  const clockTime = formatClockTime(match.takenAt, timeZone);
+export function PhotoTile({ photo, timeZone, onPress }: PhotoTileProps): ReactNode {
+  const clockTime = formatClockTime(photo.takenAt, timeZone);
   return (
     <Touchable
       aria-label={`Photo taken at ${clockTime}`}
@@ -22,8 +22,8 @@ export function MatchTile({ match, timeZone, onPress }: MatchTileProps): ReactNo
       style={StyleSheet.absoluteFill}
     >
       <RemoteImage
-        url={match.thumbnailUrl}
-        thumbhash={match.thumbhash}
+        url={photo.thumbnailUrl}
+        thumbhash={photo.thumbhash}
         style={StyleSheet.absoluteFill}
       />
       <PhotoLabel text={clockTime} style={styles.time} />

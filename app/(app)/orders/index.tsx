@@ -1,0 +1,60 @@
+import { sumBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { FindPhotosButton } from '@/components/events/FindPhotosButton';
+import { getOrderOutcome } from '@/components/orders/order-outcomes';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Headers';
+import { PagedList } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { RowSkeletons } from '@/components/ui/Skeleton';
+import { StatusAmount } from '@/components/ui/StatusAmount';
+import { formatCount } from '@/lib/format/counts';
+import { formatDate } from '@/lib/format/times';
+import { useOrders, type Order } from '@/lib/orders/queries';
+
+function renderOrder(order: Order): ReactElement {
+  const { label, color } = getOrderOutcome(order);
+  const photoCount = sumBy(order.lines, (line) => line.photoIds.length);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="receipt-outline"
+        title={order.lines.map((line) => line.eventName).join(', ')}
+        subtitle={`${formatCount(photoCount, 'photo')} · ${formatDate(order.createdAt)}`}
+        trailing={
+          <StatusAmount
+            amountCents={order.totalCents}
+            currency={order.currency}
+            badge={{ label, color }}
+          />
+        }
+        onPress={() => router.push(`/orders/${order.id}`)}
+      />
+    </RowGroup>
+  );
+}
+
+export default function OrdersScreen(): ReactNode {
+  const query = useOrders();
+  return (
+    <Screen header={<StackHeader title="Orders" />}>
+      <PagedList
+        query={query}
+        skeleton={<RowSkeletons />}
+        renderItem={({ item }) => renderOrder(item)}
+        emptyState={
+          <EmptyState
+            icon="receipt-outline"
+            title="No orders yet"
+            message="The receipt for every photo you buy is kept here."
+          >
+            <FindPhotosButton />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryFallback } from '@/components/ui/QueryState';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { BlockSkeletons } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useDayTotals, useEventTotals, useSales } from '@/lib/earnings/queries';
+import { formatCount } from '@/lib/format/counts';
+import { formatMoney } from '@/lib/format/money';
+import { SaleRow } from './SaleRow';
+import { SalesChartCard } from './SalesChartCard';
+
+const RECENT_SALE_COUNT = 4;
+
+export function SalesOverview({ currency }: { currency: string }): ReactNode {
+  const dayQuery = useDayTotals(currency);
+  const saleQuery = useSales(currency);
+  const eventQuery = useEventTotals();
+  if (!dayQuery.data || !saleQuery.data || !eventQuery.data) {
+    const query = [saleQuery, eventQuery].find(({ data }) => !data) ?? dayQuery;
+    return <QueryFallback query={query} skeleton={<BlockSkeletons heights={[240, 160]} />} />;
+  }
+
+  return (
+    <>
+      <SalesChartCard key={currency} days={dayQuery.data} currency={currency} />
+      <Section title="Recent sales">
+        <RowGroup>
+          {saleQuery.data.slice(0, RECENT_SALE_COUNT).map((sale) => (
+            <SaleRow key={sale.id} sale={sale} />
+          ))}
+          <Button
+            label="See all sales"
+            variant="text"
+            size="small"
+            onPress={() => router.push(`/photographer/sales?currency=${currency}`)}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="By event">
+        <RowGroup>
+          {eventQuery.data
+            .filter((total) => total.currency === currency)
+            .map((total) => (
+              <ListRow
+                key={total.eventId}
+                icon="flag-outline"
+                title={total.eventName}
+                subtitle={`${formatCount(total.saleCount, 'photo')} sold`}
+                trailing={
+                  <Text variant="price" color="accent">
+                    {formatMoney(total.netCents, currency)}
+                  </Text>
+                }
+              />
+            ))}
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import type { BadgeProps } from '@/components/ui/Badge';
+import { formatDate } from '@/lib/format/times';
+import type { Subscription } from '@/lib/subscription/queries';
+
+export const SUBSCRIPTION_BADGES: Record<Subscription['status'], BadgeProps> = {
+  trial: { label: 'Free trial', color: 'distance' },
+  active: { label: 'Active', color: 'accent' },
+  grace: { label: 'Payment due', color: 'danger' },
+  expired: { label: 'Ended', color: 'secondaryText' },
+};
+
+export function describeSubscription({ status, expiresAt, isRenewing }: Subscription): string {
+  const date = formatDate(expiresAt);
+  if (status === 'expired') return `Ended on ${date}. Everything you made with Pro is kept.`;
+  if (status === 'grace')
+    return `Your renewal failed. Update your payment method by ${date} to keep Pro.`;
+  if (!isRenewing) return `Ends on ${date}.`;
+  return status === 'trial' ? `Your first payment is on ${date}.` : `Renews on ${date}.`;
+}
