@@ -8,16 +8,17 @@ import { gutters } from '@/constants/layout';
 import { mapColors, ROUTE_PADDING } from '@/constants/map-style';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Route } from '@/lib/recording/track';
+import type { DistanceMarker } from '@/lib/runs/distance-markers';
 import { RouteDrawing } from './RouteDrawing';
 
-/** Fills its parent with `route` on the map's land colour, or with `emptyMessage` if there is none. */
-export function BlankMap({
-  route,
-  emptyMessage,
-}: {
+interface BlankMapProps {
   route: Route;
+  distanceMarkers?: DistanceMarker[];
   emptyMessage: string;
-}): ReactNode {
+}
+
+/** Fills its parent with `route` on the map's land colour, or with `emptyMessage` if there is none. */
+export function BlankMap({ route, distanceMarkers, emptyMessage }: BlankMapProps): ReactNode {
   if (route.length === 0) {
     return (
       <ThemeContext value="dark">
@@ -38,7 +39,8 @@ export function BlankMap({
             route={route}
             {...size}
             padding={Math.min(ROUTE_PADDING, size.height / 5)}
-            hasMarkers
+            distanceMarkers={distanceMarkers}
+            hasEndMarkers
           />
         )}
       </MeasuredView>

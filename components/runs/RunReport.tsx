@@ -15,7 +15,7 @@ export function RunReport({ run, children }: { run: Run; children: ReactNode }):
   return (
     <>
       <Column gap={14}>
-        <RunMap polylines={run.polylines} />
+        <RunMap run={run} />
         {children}
         <RunStats run={run} />
         <RecordBanner run={run} />

@@ -1,7 +1,9 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 import { GOOGLE_MAP_STYLE, mapColors, ROUTE_PADDING, ROUTE_WIDTH } from '@/constants/map-style';
+import { fonts } from '@/constants/typography';
+import type { Position } from '@/lib/recording/track';
 import type { MapService, RouteMapProps } from '../maps';
 
 const EDGE_PADDING = {
@@ -11,21 +13,30 @@ const EDGE_PADDING = {
   left: ROUTE_PADDING,
 };
 
+const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+
+function mapPosition({ lat, lng }: Position): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
 function RouteMarker({ coordinate, color }: { coordinate?: LatLng; color: string }): ReactNode {
   return (
     coordinate && (
-      <Marker coordinate={coordinate} anchor={{ x: 0.5, y: 0.5 }}>
+      <Marker coordinate={coordinate} anchor={CENTRE_ANCHOR}>
         <View style={[styles.marker, { backgroundColor: color }]} />
       </Marker>
     )
   );
 }
 
-function RouteMap({ route, isInteractive, onTilesLoaded }: RouteMapProps): ReactNode {
+function RouteMap({
+  route,
+  distanceMarkers,
+  isInteractive,
+  onTilesLoaded,
+}: RouteMapProps): ReactNode {
   const mapRef = useRef<MapView>(null);
-  const segments = route.map((positions) =>
-    positions.map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
-  );
+  const segments = route.map((positions) => positions.map(mapPosition));
   const coordinates = segments.flat();
   return (
     <MapView
@@ -55,6 +66,15 @@ function RouteMap({ route, isInteractive, onTilesLoaded }: RouteMapProps): React
           strokeWidth={ROUTE_WIDTH}
         />
       ))}
+      {distanceMarkers.map((marker) => (
+        <Marker key={marker.label} coordinate={mapPosition(marker)} anchor={CENTRE_ANCHOR}>
+          <View style={styles.distanceMarker}>
+            <Text allowFontScaling={false} style={styles.distanceLabel}>
+              {marker.label}
+            </Text>
+          </View>
+        </Marker>
+      ))}
       <RouteMarker coordinate={coordinates[0]} color={mapColors.start} />
       <RouteMarker coordinate={coordinates.at(-1)} color={mapColors.finish} />
     </MapView>
@@ -65,4 +85,15 @@ export const deviceMaps: MapService = { RouteMap };
 
 const styles = StyleSheet.create({
   marker: { width: 16, height: 16, borderRadius: 8, borderWidth: 3, borderColor: mapColors.land },
+  distanceMarker: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    borderWidth: 1.5,
+    borderColor: mapColors.route,
+    backgroundColor: mapColors.land,
+  },
+  distanceLabel: { fontFamily: fonts.bold, fontSize: 10, color: mapColors.finish },
 });
