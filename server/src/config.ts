@@ -38,6 +38,7 @@ export const configSchema = databaseConfigSchema.extend({
   APP_REDIRECT_URIS: jsonTextSchema.pipe(z.array(z.url())).default(['splitframe://auth-callback']),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(2),
+  INFERENCE_PROCESS_COUNT: z.coerce.number().int().min(1).default(1),
   FACE_CACHE_MB: z.coerce.number().int().min(5).default(400),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

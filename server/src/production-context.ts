@@ -17,7 +17,7 @@ export function createProductionContext(): AppContext {
     identityProviders: config.OIDC_PROVIDERS.map((provider) => createIdentityProvider(provider)),
     vision: createVision({
       faceModelDirectory: FACE_MODEL_DIRECTORY,
-      maxProcessCount: config.WORKER_CONCURRENCY,
+      maxProcessCount: config.INFERENCE_PROCESS_COUNT,
     }),
   });
 }

@@ -1,9 +1,9 @@
-import { maxBy, mean, meanBy, range } from 'es-toolkit';
+import { chunk, maxBy, mean, meanBy, range } from 'es-toolkit';
 import { convertToImagePoint, scaleBox, type Box } from './geometry.js';
 import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
 
 /** What a number is printed on. */
-export interface Paper {
+interface Paper {
   isLighterThanInk: boolean;
   /** Whether blank paper follows both ends of the number. */
   hasSideMargins: boolean;
@@ -15,16 +15,17 @@ const PLANES: InputPlane[] = [
   { channelIndex: 2, mean: 0, deviation: 1 },
 ];
 const LINE_SAMPLE_SIZE = { width: 48, height: 24 };
-/** The share of a detected line that certainly lies on the paper. */
-const LINE_SCALE = 0.9;
-/** Bold dark digits leave about half of a line light; light digits on a dark ground about 30%. */
-const MIN_LIGHT_PAPER_SHARE = 0.42;
+/** The share of a detected line that holds only digits and paper. */
+const CORE_SCALE = 0.75;
+/** Light paper shows as an unbroken row above or below the digits. Lit digits leave gaps. */
+const MIN_LIGHT_ROW_SHARE = 0.75;
+
 const STRIP_SAMPLE_SIZE = { width: 4, height: 12 };
-/** In line heights. */
+/** The size of a side margin, in line heights. */
 const STRIP = { width: 0.1, height: 0.5 };
-/** Where a margin is sought, in line widths from the centre. */
+/** Where a side margin is sought, in line widths from the centre. */
 const STRIP_OFFSETS = range(12, 32).map((step) => step * 0.02);
-const MIN_BLANK_SHARE = 0.95;
+const MIN_BLANK_STRIP_SHARE = 0.95;
 
 function computeSpread(values: number[]): number {
   const meanValue = mean(values);
@@ -34,12 +35,19 @@ function computeSpread(values: number[]): number {
 export function inspectPaper(pyramid: ImagePyramid, line: Box): Paper {
   const channels = PLANES.map((plane) => ({
     plane,
-    values: [...sampleBox(pyramid, scaleBox(line, LINE_SCALE), LINE_SAMPLE_SIZE, [plane])],
+    values: [...sampleBox(pyramid, scaleBox(line, CORE_SCALE), LINE_SAMPLE_SIZE, [plane])],
   }));
   const { plane, values } = maxBy(channels, (channel) => computeSpread(channel.values))!;
   const threshold = mean(values);
-  const isLighterThanInk =
-    values.filter((value) => value > threshold).length > values.length * MIN_LIGHT_PAPER_SHARE;
+  const computeLightShare = (samples: number[]): number =>
+    meanBy(samples, (value) => Number(value > threshold));
+
+  const band = { ...line, width: line.width * CORE_SCALE };
+  const rows = chunk(
+    [...sampleBox(pyramid, band, LINE_SAMPLE_SIZE, [plane])],
+    LINE_SAMPLE_SIZE.width,
+  );
+  const isLighterThanInk = rows.some((row) => computeLightShare(row) >= MIN_LIGHT_ROW_SHARE);
 
   function isBlankAt(offsetX: number): boolean {
     const strip = {
@@ -48,11 +56,10 @@ export function inspectPaper(pyramid: ImagePyramid, line: Box): Paper {
       height: STRIP.height * line.height,
       angleRad: line.angleRad,
     };
-    const samples = sampleBox(pyramid, strip, STRIP_SAMPLE_SIZE, [plane]);
-    const paperSamples = samples.filter((value) =>
-      isLighterThanInk ? value > threshold : value < threshold,
-    );
-    return paperSamples.length >= samples.length * MIN_BLANK_SHARE;
+    const lightShare = computeLightShare([
+      ...sampleBox(pyramid, strip, STRIP_SAMPLE_SIZE, [plane]),
+    ]);
+    return (isLighterThanInk ? lightShare : 1 - lightShare) >= MIN_BLANK_STRIP_SHARE;
   }
 
   const hasSideMargins = [-1, 1].every((side) =>

@@ -9,7 +9,9 @@ const NUMBER_POSITION = {
   logHeight: { typical: Math.log(0.52), deviation: 0.26 },
 };
 const MAX_DEVIATION_COUNT = 3;
+/** Below this, a number is print on a shirt. */
 export const MIN_NUMBER_HEIGHT = 0.24;
+/** Nearly every bib number is taller than this, and no small print is. */
 export const FULL_NUMBER_HEIGHT = 0.36;
 const TORSO_SIZE = { width: 3.3, height: 4.4 };
 

@@ -4,6 +4,7 @@ import {
   containsPoint,
   convertToImagePoint,
   getImageBox,
+  getLongSide,
   scaleBox,
   suppressOverlaps,
   type Box,
@@ -31,7 +32,8 @@ const MAX_FACE_COUNT = 60;
 /** The sizes at which the detector sees the image in tiles. It finds faces from about 14 px. */
 const COARSE_LONG_SIDE_PX = 720;
 const FINE_LONG_SIDE_PX = 1280;
-/** A face this small in the coarse tiles suggests a crowd with smaller ones behind it. */
+/** Fine tiles are for a wide shot: one in which this share of the faces is this small. */
+const MIN_SMALL_FACE_SHARE = 0.5;
 const SMALL_FACE_HEIGHT_PX = 28;
 /** The height of the window that confirms a face, in face heights. */
 const CLOSE_UP_HEIGHT = 3.75;
@@ -76,7 +78,7 @@ function listTileCenters(imageLength: number, tileLength: number): number[] {
   return range(stepCount + 1).map((index) => tileLength / 2 + index * step);
 }
 
-export function listTiles(image: Size, longSidePx: number): Box[] {
+function listTiles(image: Size, longSidePx: number): Box[] {
   const scale = Math.max(image.width, image.height) / longSidePx;
   const width = INPUT_SIZE.width * scale;
   const height = INPUT_SIZE.height * scale;
@@ -116,39 +118,44 @@ async function detectFacesInTiles(
   return faces;
 }
 
-/** Detects `candidate` again in a close-up, where fists and knees no longer pass for faces. */
-async function confirmFace(
+/**
+ * Returns `knownFaces` and the further `candidates` that the detector finds again in a close-up,
+ * where fists and knees no longer pass for faces.
+ */
+async function addConfirmedFaces(
   models: FaceModels,
   pyramid: ImagePyramid,
-  candidate: Box,
-): Promise<DetectedFace | undefined> {
-  const closeUp = scaleBox({ ...candidate, ...getEnclosingWindowSize(candidate) }, CLOSE_UP_HEIGHT);
-  const faces = await detectFacesInWindow(models, pyramid, closeUp);
-  return faces.find(({ box }) => containsPoint(box, candidate.center));
+  knownFaces: Box[],
+  candidates: DetectedFace[],
+): Promise<Box[]> {
+  const faces = [...knownFaces];
+  const isNew = (box: Box): boolean =>
+    faces.every((face) => computeOverlap(face, box) <= MAX_FACE_OVERLAP);
+  for (const { box } of candidates.toSorted((a, b) => b.box.height - a.box.height)) {
+    if (faces.length === MAX_FACE_COUNT || !isNew(box)) continue;
+    const closeUp = scaleBox({ ...box, ...getEnclosingWindowSize(box) }, CLOSE_UP_HEIGHT);
+    const closeUpFaces = await detectFacesInWindow(models, pyramid, closeUp);
+    const face = closeUpFaces.find((other) => containsPoint(other.box, box.center));
+    if (face && isNew(face.box)) faces.push(face.box);
+  }
+  return faces;
 }
 
-/** Finds large faces in the whole frame and small ones in tiles. Returns the largest first. */
+/** Finds large faces in the whole frame, then smaller ones in tiles. */
 export async function detectFaces(models: FaceModels, pyramid: ImagePyramid): Promise<Box[]> {
   const [image] = pyramid;
-  const imageLongSidePx = Math.max(image.width, image.height);
+  const imageLongSidePx = getLongSide(image);
   const frame = { ...getImageBox(image), ...getEnclosingWindowSize(image) };
   const candidates = await detectFacesInWindow(models, pyramid, frame);
   if (imageLongSidePx > INPUT_SIZE.width) {
     candidates.push(...(await detectFacesInTiles(models, pyramid, COARSE_LONG_SIDE_PX)));
   }
-  const smallFaceHeight = (SMALL_FACE_HEIGHT_PX * imageLongSidePx) / COARSE_LONG_SIDE_PX;
-  const mayHaveSmallerFaces =
-    candidates.length === 0 || candidates.some(({ box }) => box.height < smallFaceHeight);
-  if (imageLongSidePx >= FINE_LONG_SIDE_PX && mayHaveSmallerFaces) {
-    candidates.push(...(await detectFacesInTiles(models, pyramid, FINE_LONG_SIDE_PX)));
-  }
+  const faces = await addConfirmedFaces(models, pyramid, [], candidates);
 
-  const faces: DetectedFace[] = [];
-  for (const { box } of candidates.sort((a, b) => b.box.height - a.box.height)) {
-    if (faces.some((face) => computeOverlap(face.box, box) > MAX_FACE_OVERLAP)) continue;
-    const face = await confirmFace(models, pyramid, box);
-    if (face) faces.push(face);
-    if (faces.length === MAX_FACE_COUNT) break;
-  }
-  return suppressOverlaps(faces, MAX_FACE_OVERLAP).map(({ box }) => box);
+  const smallFaceHeight = (SMALL_FACE_HEIGHT_PX * imageLongSidePx) / COARSE_LONG_SIDE_PX;
+  const smallFaceCount = faces.filter(({ height }) => height < smallFaceHeight).length;
+  const mayHaveSmallerFaces = smallFaceCount >= faces.length * MIN_SMALL_FACE_SHARE;
+  if (imageLongSidePx < FINE_LONG_SIDE_PX || !mayHaveSmallerFaces) return faces;
+  const smallCandidates = await detectFacesInTiles(models, pyramid, FINE_LONG_SIDE_PX);
+  return addConfirmedFaces(models, pyramid, faces, smallCandidates);
 }

@@ -16,12 +16,27 @@ export interface Box extends Size {
   angleRad: number;
 }
 
+/** What is added to a box's width and height in total, in box heights. */
+export interface Margin {
+  horizontal: number;
+  vertical: number;
+}
+
+export function getLongSide({ width, height }: Size): number {
+  return Math.max(width, height);
+}
+
 export function getImageBox({ width, height }: Size): Box {
   return { center: { x: width / 2, y: height / 2 }, width, height, angleRad: 0 };
 }
 
 export function scaleBox(box: Box, factor: number): Box {
   return { ...box, width: box.width * factor, height: box.height * factor };
+}
+
+export function addMargin(box: Box, margin: Margin): Box {
+  const width = box.width + margin.horizontal * box.height;
+  return { ...box, width, height: box.height * (1 + margin.vertical) };
 }
 
 export function computeDistance(first: Point, second: Point): number {

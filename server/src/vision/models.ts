@@ -40,6 +40,8 @@ async function loadModel(modelPath: string): Promise<Model> {
   // One thread uses the least CPU per image; parallelism comes from the number of processes.
   const session = await InferenceSession.create(modelPath, {
     intraOpNumThreads: 1,
+    // Inputs vary in size, and a memory plan per size only costs memory.
+    enableMemPattern: false,
     logSeverityLevel: 3,
   });
   return async (input, { width, height }) => {

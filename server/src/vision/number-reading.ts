@@ -1,5 +1,5 @@
 import { maxBy, meanBy } from 'es-toolkit';
-import { computeOverlap, type Box } from './geometry.js';
+import { addMargin, computeOverlap, type Box, type Margin } from './geometry.js';
 import type { ImagePyramid } from './image-pyramid.js';
 import type { TextModels } from './models.js';
 import { detectTextLines } from './text-detection.js';
@@ -14,11 +14,12 @@ export interface TextLine extends LineReading {
   box: Box;
 }
 
-/** Margins in line heights. A tight crop can lose a final 1; a wide one can read an edge as 1. */
+/** A tight crop can lose a final 1; a wide one can read an edge as 1. */
 const TIGHT_MARGIN = { horizontal: 0.3, vertical: 0 };
 const WIDE_MARGIN = { horizontal: 0.7, vertical: 0.25 };
 const CLOSE_UP_SCAN = { longSidePx: 256, minProbability: 0.2, minLineHeightPx: 19 };
 const CLOSE_UP_MARGIN = { horizontal: 2.5, vertical: 1.6 };
+const MIN_CLOSE_UP_OVERLAP = 0.5;
 export const CERTAIN_CONFIDENCE = 0.9;
 const MIN_CONFIDENCE = 0.45;
 
@@ -46,18 +47,13 @@ export function electNumber(readings: RecognizedText[]): LineReading | undefined
   return maxBy(candidates, ({ confidence }) => confidence);
 }
 
-function addMargin(box: Box, margin: typeof TIGHT_MARGIN): Box {
-  const width = box.width + margin.horizontal * box.height;
-  return { ...box, width, height: box.height * (1 + margin.vertical) };
-}
-
-/** Reads `box` once if it is a word, twice if it may be a number, and again in a close-up if in doubt. */
+/** Reads a word once, and a number twice; if that leaves doubt, twice more in a close-up. */
 export async function readLine(
   models: TextModels,
   pyramid: ImagePyramid,
   box: Box,
 ): Promise<TextLine> {
-  const readCrop = (line: Box, margin: typeof TIGHT_MARGIN): Promise<RecognizedText> =>
+  const readCrop = (line: Box, margin: Margin): Promise<RecognizedText> =>
     recognizeText(models, pyramid, addMargin(line, margin));
 
   const firstReading = await readCrop(box, TIGHT_MARGIN);
@@ -74,7 +70,7 @@ export async function readLine(
     CLOSE_UP_SCAN,
   );
   const closeUpBox = maxBy(
-    closeUpBoxes.filter((other) => computeOverlap(box, other) > 0.5),
+    closeUpBoxes.filter((other) => computeOverlap(box, other) > MIN_CLOSE_UP_OVERLAP),
     ({ height }) => height,
   );
   if (closeUpBox) {

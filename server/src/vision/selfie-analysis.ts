@@ -20,6 +20,8 @@ const WINDOW_SCALES = [1.2, 2.8];
 /** The landmark drift allowed for any face, and per tenfold drop in the detector's doubt. */
 const BASE_DRIFT_ALLOWANCE = 0.3;
 const DRIFT_ALLOWANCE_PER_DECADE = 0.1;
+/** Most upright portraits reach this over both windows, and hardly any other rotation does. */
+const CONCLUSIVE_EVIDENCE = 1.2;
 /** A face under half the height of the subject's is over twice as far from the camera. */
 const BACKGROUND_HEIGHT_RATIO = 0.5;
 const MAX_OTHER_PROMINENCE_RATIO = 0.5;
@@ -69,14 +71,17 @@ async function findUprightView(
   models: FaceModels,
   pyramid: ImagePyramid,
 ): Promise<SelfieView | undefined> {
+  const sumEvidence = (views: SelfieView[]): number => sumBy(views, ({ evidence }) => evidence);
   const rotations: SelfieView[][] = [];
   for (const quarterTurnCount of [0, 1, 2, 3]) {
-    const views = WINDOW_SCALES.map((scale) =>
+    const detections = WINDOW_SCALES.map((scale) =>
       detectView(models, pyramid, quarterTurnCount, scale),
     );
-    rotations.push(compact(await Promise.all(views)));
+    const views = compact(await Promise.all(detections));
+    if (sumEvidence(views) >= CONCLUSIVE_EVIDENCE) return views[0];
+    rotations.push(views);
   }
-  return maxBy(rotations, (views) => sumBy(views, ({ evidence }) => evidence))?.[0];
+  return maxBy(rotations, sumEvidence)?.[0];
 }
 
 export async function analyzeSelfie(models: FaceModels, image: RgbImage): Promise<SelfieAnalysis> {

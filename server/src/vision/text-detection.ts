@@ -1,5 +1,12 @@
 import { minBy, range } from 'es-toolkit';
-import { convertToImagePoint, rotatePoint, type Box, type Point, type Size } from './geometry.js';
+import {
+  convertToImagePoint,
+  getLongSide,
+  rotatePoint,
+  type Box,
+  type Point,
+  type Size,
+} from './geometry.js';
 import { sampleBox, type ImagePyramid, type InputPlane } from './image-pyramid.js';
 import type { TextModels } from './models.js';
 
@@ -25,7 +32,7 @@ const UNCLIP_RATIO = 1.6;
 const TEXT_ANGLES_RAD = range(-40, 41, 4).map((degrees) => (degrees * Math.PI) / 180);
 
 /** Returns the pixels of each 4-connected region of `probabilities` that is text. */
-export function findTextRegions(
+function findTextRegions(
   probabilities: Float32Array,
   { width, height }: Size,
   minProbability: number,
@@ -72,7 +79,7 @@ function enclosePixels(pixels: Point[], angleRad: number): Box {
 }
 
 /** Returns the smallest box around `pixels` at an angle that text on a bib can have. */
-export function fitTextBox(pixels: Point[]): Box {
+function fitTextBox(pixels: Point[]): Box {
   const boxes = TEXT_ANGLES_RAD.map((angleRad) => enclosePixels(pixels, angleRad));
   return minBy(boxes, ({ width, height }) => width * height)!;
 }
@@ -83,7 +90,7 @@ export async function detectTextLines(
   area: Box,
   { longSidePx, minProbability, minLineHeightPx }: TextScan,
 ): Promise<Box[]> {
-  const scale = Math.max(area.width, area.height) / longSidePx;
+  const scale = getLongSide(area) / longSidePx;
   const getInputSide = (length: number): number =>
     Math.ceil(Math.max(1, Math.round(length / scale)) / INPUT_SIDE_MULTIPLE) * INPUT_SIDE_MULTIPLE;
   const size = { width: getInputSide(area.width), height: getInputSide(area.height) };

@@ -19,7 +19,7 @@ const MIN_INPUT_WIDTH_PX = 16;
 const MAX_INPUT_WIDTH_PX = 320;
 
 /** Greedy CTC decoding of `probabilities`, which has one row of `alphabet.length` per step. */
-export function decodeText(probabilities: Float32Array, alphabet: string[]): RecognizedText {
+function decodeText(probabilities: Float32Array, alphabet: string[]): RecognizedText {
   const runs: { character: string; probability: number }[] = [];
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
     let bestIndex = offset;

@@ -20,7 +20,6 @@ export interface AnalyzedFace {
 export interface PhotoAnalysis {
   /** Distinct numbers of 1 to 6 digits, without leading zeros. */
   bibs: string[];
-  /** Largest first. */
   faces: AnalyzedFace[];
 }
 

@@ -22,6 +22,9 @@ interface DecodedPhoto {
   exif: Buffer | undefined;
 }
 
+// No image is decoded twice, and the operation cache would hold selfies after their request.
+sharp.cache(false);
+
 const SUPPORTED_SIGNATURES = ['\xff\xd8\xff', '\x89PNG'];
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
 
