@@ -10,13 +10,16 @@ export interface PlanePoint {
   y: number;
 }
 
-/** Returns the haversine distance. */
+function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Treats the ground as flat, which over a few kilometres is within a centimetre of the sphere. */
 export function getDistanceM(from: Position, to: Position): number {
-  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const lngSine = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
-  const cosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const haversine = latSine * latSine + cosines * lngSine * lngSine;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+  const lngScale = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
+  const eastDegrees = wrapLongitude(to.lng - from.lng) * lngScale;
+  const northDegrees = to.lat - from.lat;
+  return Math.sqrt(eastDegrees * eastDegrees + northDegrees * northDegrees) * METRES_PER_DEGREE;
 }
 
 export function getIntervalS(from: { t: number }, to: { t: number }): number {
@@ -25,10 +28,6 @@ export function getIntervalS(from: { t: number }, to: { t: number }): number {
 
 export function getImpliedSpeedMps(from: TrackPoint, to: TrackPoint): number {
   return getDistanceM(from, to) / getIntervalS(from, to);
-}
-
-function wrapLongitude(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
 }
 
 /** An equirectangular projection, which keeps proportions over the extent of a run. */

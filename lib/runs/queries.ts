@@ -27,7 +27,7 @@ import { deleteRun, findRun, updateRunText, type Run, type RunText } from './run
 
 const SYNC_RETRY_INTERVAL_MS = 30_000;
 
-export const runKeys = {
+const runKeys = {
   /** The prefix of every query over the phone's runs. Each local change and sync invalidates it. */
   local: ['runs'] as const,
   sync: ['run-sync'] as const,
