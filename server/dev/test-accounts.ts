@@ -29,7 +29,7 @@ export const TEST_ACCOUNTS = {
     email: 'photographer@splitframe.test',
     displayName: 'Race Photographer',
     roles: ['photographer'],
-    description: 'Owns the sample events',
+    description: 'Owns the sample events, with sales, presets and Pro',
   },
 } satisfies Record<string, TestAccount>;
 

@@ -1,5 +1,6 @@
 /** A tus client for the seed, tests and benchmarks. */
 import { setTimeout as delay } from 'node:timers/promises';
+import { Metadata } from '@tus/server';
 import { chunk } from 'es-toolkit';
 import { photoListSchema, type Photo } from '../src/features/photos/schemas.js';
 
@@ -32,13 +33,14 @@ export async function uploadPhoto(
   eventId: string,
   contents: Uint8Array,
   filename = 'IMG_0001.JPG',
+  presetId?: string,
 ): Promise<string> {
   const creation = await sendRequest(session, `/events/${eventId}/photos`, {
     method: 'POST',
     headers: {
       'Tus-Resumable': '1.0.0',
       'Upload-Length': String(contents.length),
-      'Upload-Metadata': `filename ${Buffer.from(filename).toString('base64')}`,
+      'Upload-Metadata': Metadata.stringify({ filename, ...(presetId && { presetId }) }),
     },
   });
   const photoId = creation.headers.get('Location')?.split('/').at(-1);

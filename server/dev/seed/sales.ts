@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { chunk, range, sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { BillingStatus } from '../../src/adapters/billing-service.js';
 import { events } from '../../src/db/schema/events.js';
@@ -17,7 +17,7 @@ import { TEST_RECEIPT } from '../stand-ins/memory-billing-service.js';
 import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
 
 /** The photos sold on each day after a race. The pattern repeats for an older race. */
-const DAILY_PHOTO_COUNTS = [3, 2, 3, 1, 2, 0, 1, 2, 1, 0, 1];
+const DAILY_PHOTO_COUNTS = [6, 4, 5, 3, 2, 1, 3, 2, 1, 0, 1, 2, 4];
 
 /** Has `buyer` pay for photos of one currency through the real checkout, `daysAgo` days ago. */
 export async function sellPhotos(
@@ -72,11 +72,11 @@ export async function seedSales(context: DevContext): Promise<void> {
 
     for (let dayIndex = 0; dayIndex <= ageDays; dayIndex++) {
       const photoCount = DAILY_PHOTO_COUNTS[dayIndex % DAILY_PHOTO_COUNTS.length]!;
-      const photoIds = eventPhotos
-        .filter((_photo, index) => (index + dayIndex) % eventPhotos.length < photoCount)
-        .map(({ id }) => id);
-      const buyer = await findOrCreateUser(context, `buyer-${dayIndex}@splitframe.test`);
-      await sellPhotos(context, buyer, photoIds, ageDays - dayIndex);
+      const photoIds = range(photoCount).flatMap((index) => eventPhotos[(dayIndex + index) % eventPhotos.length]?.id ?? []);
+      for (const [orderIndex, orderPhotoIds] of chunk(photoIds, 2).entries()) {
+        const buyer = await findOrCreateUser(context, `buyer-${dayIndex}-${orderIndex}@splitframe.test`);
+        await sellPhotos(context, buyer, orderPhotoIds, ageDays - dayIndex);
+      }
     }
   }
   await markNotificationsRead(context, photographer, undefined);

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { DevContext } from '../dev-context.js';
 import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
 import { seedEvents } from './events.js';
+import { seedPresets } from './presets.js';
 import { seedSales, seedSubscription } from './sales.js';
 
 async function seedAccounts(context: DevContext): Promise<void> {
@@ -14,6 +15,7 @@ const SEED_STEPS: Record<string, (context: DevContext) => Promise<void>> = {
   events: seedEvents,
   sales: seedSales,
   subscription: seedSubscription,
+  presets: seedPresets,
 };
 
 /** Runs each seed step that this database has not completed yet. */

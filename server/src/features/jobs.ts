@@ -5,6 +5,7 @@ import { sendPushJob } from './notifications/push.js';
 import { expireOrderJob } from './orders/cancellation.js';
 import { refundPaymentJob } from './orders/refunds.js';
 import { deletePhotoFilesJob } from './photos/files.js';
+import { purgeDeletedPresetsJob } from './presets/jobs.js';
 import { failStalledPhotosJob, processPhotoJob } from './processing/jobs.js';
 import { linkFacesJob } from './search/jobs.js';
 import { deleteAbandonedUploadsJob } from './uploads/jobs.js';
@@ -19,6 +20,7 @@ export const jobs: Job[] = [
   linkFacesJob,
   notifyAlertMatchesJob,
   processPhotoJob,
+  purgeDeletedPresetsJob,
   refundPaymentJob,
   sendPushJob,
 ];

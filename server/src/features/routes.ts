@@ -9,11 +9,13 @@ import { linkRoutes } from './links/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { photoRoutes } from './photos/routes.js';
+import { presetRoutes } from './presets/routes.js';
 import { purchaseRoutes } from './purchases/routes.js';
 import { runRoutes } from './runs/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
 import { subscriptionRoutes } from './subscriptions/routes.js';
+import { teamRoutes } from './teams/routes.js';
 import { uploadRoutes } from './uploads/routes.js';
 import { userRoutes } from './users/routes.js';
 import { withdrawalRoutes } from './withdrawals/routes.js';
@@ -30,11 +32,13 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...orderRoutes,
   ...photoRoutes,
+  ...presetRoutes,
   ...purchaseRoutes,
   ...runRoutes,
   ...searchRoutes,
   ...socialSignInRoutes,
   ...subscriptionRoutes,
+  ...teamRoutes,
   ...uploadRoutes,
   ...userRoutes,
   ...withdrawalRoutes,

@@ -25,6 +25,16 @@ const ERROR_STATUSES = {
   photographer_role_required: 403,
   event_closed: 409,
   currency_locked: 409,
+  invalid_join_code: 422,
+
+  // Presets
+  preset_unsupported_type: 422,
+  preset_too_large: 422,
+  preset_malformed: 422,
+  preset_not_develop: 422,
+  preset_no_effect: 422,
+  preset_not_found: 422,
+  too_many_presets: 409,
 
   // Runs
   impossible_run: 422,

@@ -40,22 +40,26 @@ export function acceptForm<Body>(schema: z.ZodType<Body>): RequestBody<Body> {
   };
 }
 
-/** Reads a raw image body into memory. Nothing is written to disk. */
-export function acceptImage({ limitBytes }: { limitBytes: number }): RequestBody<Buffer> {
-  const parseBytes = promisify(express.raw({ type: IMAGE_MEDIA_TYPES, limit: limitBytes }));
+/** Reads a raw body into memory. Nothing is written to disk. */
+export function acceptBytes(mediaTypes: string[], { limitBytes }: { limitBytes: number }): RequestBody<Buffer> {
+  const parseBytes = promisify(express.raw({ type: mediaTypes, limit: limitBytes }));
   return {
     content: Object.fromEntries(
-      IMAGE_MEDIA_TYPES.map((type) => [type, { schema: { type: 'string', format: 'binary' } }]),
+      mediaTypes.map((type) => [type, { schema: { type: 'string', format: 'binary' } }]),
     ),
     async readBody(request, response) {
       await parseBytes(request, response);
       if (Buffer.isBuffer(request.body)) return request.body;
       throw new ApiError(
         'unsupported_media_type',
-        `Expected a body of type ${IMAGE_MEDIA_TYPES.join(' or ')}`,
+        `Expected a body of type ${mediaTypes.join(' or ')}`,
       );
     },
   };
+}
+
+export function acceptImage(options: { limitBytes: number }): RequestBody<Buffer> {
+  return acceptBytes(IMAGE_MEDIA_TYPES, options);
 }
 
 export interface RawRequest {

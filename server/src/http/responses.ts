@@ -73,6 +73,16 @@ export function returnFile(mediaType: string): RouteResponse<string> {
   };
 }
 
+/** The handler returns media that it has just rendered. */
+export function returnBytes(mediaType: string): RouteResponse<Buffer> {
+  return {
+    responses: returnFile(mediaType).responses,
+    sendResult(response, bytes) {
+      response.type(mediaType).set('Cache-Control', MEDIA_CACHE_CONTROL).send(bytes);
+    },
+  };
+}
+
 export interface Download {
   filePath: string;
   /** Its extension sets the response's Content-Type. */

@@ -35,6 +35,8 @@ export const events = pgTable(
     coverId: uuid(),
     /** The number of photos on sale, updated in the transaction that changes it. */
     photoCount: integer().notNull().default(0),
+    /** Lets other photographers join. Created when the owner first asks for it. */
+    joinCode: text().unique('events_join_code_unique'),
     /** Once set, `currency` is locked. */
     firstSaleAt: timestamp(TIMESTAMP_OPTIONS),
     ...createdAtColumn,

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -53,6 +54,10 @@ export const photos = pgTable(
     contentHash: text(),
     /** The first copy of the same bytes in this event, if `status` is `duplicate`. */
     duplicateOfPhotoId: uuid().references((): AnyPgColumn => photos.id),
+    /** The preset requested at upload. It has no foreign key, since presets are purged. */
+    presetId: uuid(),
+    /** Processing has written a styled copy, from which previews and downloads come. */
+    isStyled: boolean().notNull().default(false),
     /** The upright original's size in pixels; 0 until processing sets it. */
     width: integer().notNull().default(0),
     height: integer().notNull().default(0),
@@ -68,7 +73,7 @@ export const photos = pgTable(
   },
   (table) => [
     index().on(table.eventId, table.createdAt, table.id),
-    index().on(table.photographerId),
+    index().on(table.photographerId, table.createdAt),
     index()
       .on(table.duplicateOfPhotoId)
       .where(sql`${table.duplicateOfPhotoId} is not null`),

@@ -12,6 +12,12 @@ export interface EventWithMembership {
   membership: Membership;
 }
 
+export function assertPhotographerRole(user: UserRow): void {
+  if (!user.roles.includes('photographer')) {
+    throw new ApiError('photographer_role_required', 'The caller lacks the photographer role');
+  }
+}
+
 /** The relation of `user` to the `events` row of the enclosing query. */
 export function selectMembership(executor: QueryExecutor, user: UserRow): SQL<Membership> {
   const photographerRow = executor

@@ -7,7 +7,7 @@ import { ApiError } from '../../http/api-error.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { normalizeSearchText } from '../../text/search-text.js';
-import { lockEditableEvent, requireVisibleEvent, type EventWithMembership } from './access.js';
+import { assertPhotographerRole, lockEditableEvent, requireVisibleEvent, type EventWithMembership } from './access.js';
 import type { EventChanges, NewEvent, RaceEvent } from './schemas.js';
 
 const CREATION_LIMIT_PER_USER: RateLimit = {
@@ -57,9 +57,7 @@ export async function createEvent(
   user: UserRow,
   newEvent: NewEvent,
 ): Promise<RaceEvent> {
-  if (!user.roles.includes('photographer')) {
-    throw new ApiError('photographer_role_required', 'The caller lacks the photographer role');
-  }
+  assertPhotographerRole(user);
   await enforceRateLimit(context, CREATION_LIMIT_PER_USER, user.id);
 
   return context.database.transaction(async (transaction) => {

@@ -21,6 +21,11 @@ export function getOriginalKey(photo: PhotoReference): string {
   return `${getOriginalsDirectoryKey(photo.eventId)}/${photo.id}`;
 }
 
+/** The full-size JPEG with the photographer's preset applied. */
+export function getStyledKey(photo: PhotoReference): string {
+  return `photos/${photo.eventId}/styled/${photo.id}.jpg`;
+}
+
 export function getRenditionKey(photo: PhotoReference, rendition: Rendition): string {
   return `photos/${photo.eventId}/${rendition}s/${photo.id}.jpg`;
 }
@@ -43,7 +48,7 @@ export const deletePhotoFilesJob: Job<PhotoReference> = {
       getRenditionKey(photo, rendition),
       getUnwatermarkedKey(photo, rendition),
     ]);
-    for (const key of [uploadInfoKey, originalKey, ...renditionKeys]) {
+    for (const key of [uploadInfoKey, originalKey, getStyledKey(photo), ...renditionKeys]) {
       await mediaStore.deleteFile(key);
     }
   },

@@ -10,8 +10,10 @@ import {
   enqueueFileDeletion,
   getOriginalKey,
   getRenditionKey,
+  getStyledKey,
   RENDITIONS,
 } from '../photos/files.js';
+import { stylePhoto } from '../presets/styling.js';
 import { indexFaces } from '../search/indexing.js';
 import { readCaptureTime } from './capture-time.js';
 import { decodePhoto, type FailureReason } from './decoding.js';
@@ -25,9 +27,13 @@ export async function processPhoto(context: AppContext, photo: PhotoRow): Promis
   );
   const original = await readFile(mediaStore.getPath(getOriginalKey(photo)));
   const { image, originalSize, exif } = await decodePhoto(original);
+  const styledCopy = await stylePhoto(context, photo, original);
+  if (styledCopy) await mediaStore.writeFile(getStyledKey(photo), styledCopy);
+  // Bibs and faces are read from the untouched upload; buyers see the styled copy.
+  const displayImage = styledCopy ? (await decodePhoto(styledCopy)).image : image;
   const [analysis, renditions] = await Promise.all([
     vision.analyzePhoto(image),
-    renderRenditions(image),
+    renderRenditions(displayImage),
   ]);
   for (const rendition of RENDITIONS) {
     await mediaStore.writeFile(getRenditionKey(photo, rendition), renditions[rendition]);
@@ -41,6 +47,7 @@ export async function processPhoto(context: AppContext, photo: PhotoRow): Promis
     await updatePhoto(transaction, photo, {
       ...originalSize,
       status: 'onSale',
+      isStyled: styledCopy !== null,
       thumbhash: renditions.thumbhash,
       takenAt: readCaptureTime(exif, event.timeZone),
     });

@@ -12,7 +12,7 @@ import type { Download } from '../../http/responses.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { selectMembership } from '../events/access.js';
 import { mapEvent } from '../events/service.js';
-import { getOriginalKey, getUnwatermarkedKey, type Rendition } from '../photos/files.js';
+import { getOriginalKey, getStyledKey, getUnwatermarkedKey, type Rendition } from '../photos/files.js';
 import { mapPhotoPreview, photoPreviewColumns } from '../photos/previews.js';
 import { renderUnwatermarkedCopy } from './rendering.js';
 import type { Purchase, PurchasedEvent } from './schemas.js';
@@ -22,8 +22,9 @@ function signRenditionUrl(context: AppContext, purchaseId: string, rendition: Re
 }
 
 /** Holds none of the photographer's own file name but its format. */
-function getDownloadFilename(photo: Pick<PhotoRow, 'id' | 'filename'>): string {
-  return `splitframe-${photo.id.slice(0, 8)}.${/\.png$/i.test(photo.filename) ? 'png' : 'jpg'}`;
+function getDownloadFilename(photo: Pick<PhotoRow, 'id' | 'filename' | 'isStyled'>): string {
+  const isPng = !photo.isStyled && /\.png$/i.test(photo.filename);
+  return `splitframe-${photo.id.slice(0, 8)}.${isPng ? 'png' : 'jpg'}`;
 }
 
 /** Returns the events in which `user` owns photos, the latest purchase first. */
@@ -57,7 +58,7 @@ export async function listEventPurchases(
   eventId: string,
 ): Promise<Purchase[]> {
   const rows = await context.database
-    .select({ ...photoPreviewColumns, filename: photos.filename, purchaseId: purchases.id })
+    .select({ ...photoPreviewColumns, filename: photos.filename, isStyled: photos.isStyled, purchaseId: purchases.id })
     .from(purchases)
     .innerJoin(photos, eq(photos.id, purchases.photoId))
     .innerJoin(users, eq(users.id, photos.photographerId))
@@ -91,7 +92,7 @@ async function requirePurchasedPhoto(
 }
 
 function getFullResolutionPath(context: AppContext, photo: PhotoRow): string {
-  return context.mediaStore.getPath(getOriginalKey(photo));
+  return context.mediaStore.getPath(photo.isStyled ? getStyledKey(photo) : getOriginalKey(photo));
 }
 
 export async function getPurchaseDownload(

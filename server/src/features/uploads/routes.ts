@@ -17,7 +17,7 @@ export const uploadRoutes: Route[] = [
     response: returnTusResponse(201, ['Location']),
     async handleRequest({ context, user, params, headers }) {
       const photo = await createUpload(context, user, params.id, {
-        filename: headers['upload-metadata'].filename,
+        ...headers['upload-metadata'],
         sizeBytes: headers['upload-length'],
       });
       return createTusServer(context, photo);

@@ -1,6 +1,6 @@
 import { Metadata, TUS_RESUMABLE } from '@tus/server';
 import { z } from 'zod';
-import { singleLineTextSchema } from '../../http/validation.js';
+import { idSchema, singleLineTextSchema } from '../../http/validation.js';
 
 export const CHUNK_MEDIA_TYPE = 'application/offset+octet-stream';
 
@@ -19,13 +19,13 @@ const metadataSchema = z
       return z.NEVER;
     }
   })
-  .pipe(z.object({ filename: singleLineTextSchema.min(1).max(255) }));
+  .pipe(z.object({ filename: singleLineTextSchema.min(1).max(255), presetId: idSchema.optional() }));
 
 export const tusHeadersSchema = z.object({ 'tus-resumable': z.literal(TUS_RESUMABLE) });
 
 export const creationHeadersSchema = tusHeadersSchema.extend({
   'upload-length': byteCountSchema,
-  'upload-metadata': metadataSchema.describe('`filename`, a space and the name in base64'),
+  'upload-metadata': metadataSchema.describe('`filename` and optionally `presetId`, each with its value in base64'),
 });
 
 export const chunkHeadersSchema = tusHeadersSchema.extend({ 'upload-offset': byteCountSchema });

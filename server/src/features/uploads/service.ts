@@ -12,6 +12,7 @@ import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { requireEventPhotographer } from '../events/access.js';
 import { lockPhoto, updatePhoto } from '../photos/changes.js';
 import { enqueueFileDeletion, getOriginalKey } from '../photos/files.js';
+import { assertPresetUsable } from '../presets/service.js';
 import { enqueueProcessing } from '../processing/jobs.js';
 
 const MAX_PHOTO_BYTES = 60_000_000;
@@ -39,7 +40,7 @@ export async function createUpload(
   context: AppContext,
   user: UserRow,
   eventId: string,
-  { filename, sizeBytes }: { filename: string; sizeBytes: number },
+  { filename, sizeBytes, presetId }: { filename: string; sizeBytes: number; presetId?: string },
 ): Promise<PhotoRow> {
   await requireOpenEvent(context, user, eventId);
   if (sizeBytes > MAX_PHOTO_BYTES) {
@@ -49,9 +50,10 @@ export async function createUpload(
     );
   }
   await enforceRateLimit(context, UPLOAD_LIMIT_PER_USER, user.id);
+  if (presetId) await assertPresetUsable(context, user, presetId);
   const rows = await context.database
     .insert(photos)
-    .values({ eventId, photographerId: user.id, filename, status: 'uploading' })
+    .values({ eventId, photographerId: user.id, filename, presetId, status: 'uploading' })
     .returning();
   return getSingleRow(rows);
 }
