@@ -28,7 +28,10 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const accounts = new Map<string, Promise<Account>>();
 
   session.store.subscribe(({ credentials }, { credentials: previous }) => {
-    if (previous && previous.user.id !== credentials?.user.id) queryClient.clear();
+    if (!previous || previous.user.id === credentials?.user.id) return;
+    queryClient.clear();
+    // A preset belongs to one account.
+    settings.setState({ stylePresetId: null });
   });
 
   function getAccount(userId: string): Promise<Account> {

@@ -9,7 +9,7 @@ import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { fixedColors } from '@/constants/colors';
+import { applyOpacity, fixedColors } from '@/constants/colors';
 import { gutters } from '@/constants/layout';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Schemas } from '@/lib/api/types';
@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
     right: 0,
     paddingHorizontal: gutters.list,
     paddingVertical: 12,
-    backgroundColor: fixedColors.scrim,
+    backgroundColor: applyOpacity(fixedColors.black, 0.82),
   },
 });

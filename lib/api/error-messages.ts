@@ -4,6 +4,8 @@ export const ONE_FACE_MESSAGE = 'Show one face clearly';
 export const PAYMENTS_UNAVAILABLE_MESSAGE =
   "Payments aren't available right now. You haven't been charged, and your cart is saved.";
 export const BILLING_UNAVAILABLE_MESSAGE = "Subscriptions aren't available right now.";
+export const PRESET_TOO_LARGE_MESSAGE =
+  'This file is too large. A preset can have 2 MB, and a LUT 65 points and 12 MB.';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -36,6 +38,17 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   photographer_role_required: 'Switch to photographer mode in Profile first.',
   event_closed: 'This event is closed.',
   currency_locked: "The currency can't change after the first sale.",
+  invalid_join_code: "That code doesn't match an event. Ask its owner for the current one.",
+
+  // Presets
+  preset_unsupported_type: 'Choose a Lightroom preset (.xmp or .lrtemplate) or a .cube LUT.',
+  preset_too_large: PRESET_TOO_LARGE_MESSAGE,
+  preset_malformed: 'This file is damaged or incomplete. Export the preset again.',
+  preset_not_develop: "This isn't a develop preset. Export one from Lightroom's Presets panel.",
+  preset_no_effect:
+    "None of this preset's settings can be applied. Camera profiles, masks and grain aren't supported.",
+  preset_not_found: 'That preset has been deleted.',
+  too_many_presets: 'You can keep 50 presets. Delete one to import another.',
 
   // Runs
   impossible_run: "Its date, distance or time isn't possible for a run.",

@@ -6,6 +6,8 @@ import type { KeyValueStorage } from '@/lib/services/storage';
 /** Preferences that belong to this phone. Those that follow the account are on the server. */
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
+  /** The preset for photos from the camera; null while Style is off. */
+  stylePresetId: string | null;
   preferredMode: Schemas['Role'];
   areVoiceCuesEnabled: boolean;
   isAutopauseEnabled: boolean;
@@ -16,6 +18,7 @@ export type SettingsStore = Mutate<StoreApi<Settings>, [['zustand/persist', unkn
 
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
+  stylePresetId: null,
   preferredMode: 'runner',
   areVoiceCuesEnabled: true,
   isAutopauseEnabled: true,

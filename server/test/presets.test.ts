@@ -15,7 +15,11 @@ const RED_PHOTO = await createSolidImage({ background: '#c03020' }).jpeg().toBuf
 const GRAYSCALE_PRESET = buildXmpPreset({ ConvertToGrayscale: 'True', GrainAmount: 20 });
 
 function importPreset(user, text = GRAYSCALE_PRESET) {
-  return user.api.post('/presets').query({ filename: 'Race mono.xmp' }).type('application/octet-stream').send(Buffer.from(text));
+  return user.api
+    .post('/presets')
+    .query({ filename: 'Race mono.xmp' })
+    .type('application/octet-stream')
+    .send(Buffer.from(text));
 }
 
 async function createStudio() {
@@ -25,7 +29,13 @@ async function createStudio() {
 }
 
 async function publishStyledPhoto({ photographer, event, preset }) {
-  const id = await uploadPhoto({ apiUrl: server.url, token: photographer.token }, event.id, RED_PHOTO, 'IMG_0001.JPG', preset.id);
+  const id = await uploadPhoto(
+    { apiUrl: server.url, token: photographer.token },
+    event.id,
+    RED_PHOTO,
+    'IMG_0001.JPG',
+    preset.id,
+  );
   await server.runDueJobs();
   return { id, eventId: event.id };
 }
@@ -37,7 +47,11 @@ async function isGray(request) {
 
 describe('presets', () => {
   it('are named after their file and list what is ignored', async () => {
-    expect((await createStudio()).preset).toMatchObject({ name: 'Race mono', ignoredSettings: ['Grain'], preview: null });
+    expect((await createStudio()).preset).toMatchObject({
+      name: 'Race mono',
+      ignoredSettings: ['Grain'],
+      preview: null,
+    });
   });
 
   it('need Pro', async () => {
@@ -47,7 +61,9 @@ describe('presets', () => {
   it('are refused with the cause', async () => {
     const { photographer } = await createStudio();
 
-    expect((await importPreset(photographer, buildXmpPreset({}))).body.code).toBe('preset_not_develop');
+    expect((await importPreset(photographer, buildXmpPreset({}))).body.code).toBe(
+      'preset_not_develop',
+    );
   });
 
   it('are hidden by expiry and return with a new subscription', async () => {
@@ -74,7 +90,9 @@ describe('presets', () => {
     const { photographer, preset } = await createStudio();
     const otherPhoto = await publishStyledPhoto(await createStudio());
 
-    expect((await photographer.api.get(`/presets/${preset.id}/previews/${otherPhoto.id}/before`)).status).toBe(404);
+    expect(
+      (await photographer.api.get(`/presets/${preset.id}/previews/${otherPhoto.id}/before`)).status,
+    ).toBe(404);
   });
 });
 
@@ -99,12 +117,16 @@ describe('an upload with a preset', () => {
   it('keeps the untouched file', async () => {
     const photo = await publishStyledPhoto(await createStudio());
 
-    expect(await readFile(server.context.mediaStore.getPath(getOriginalKey(photo)))).toEqual(RED_PHOTO);
+    expect(await readFile(server.context.mediaStore.getPath(getOriginalKey(photo)))).toEqual(
+      RED_PHOTO,
+    );
   });
 
   it('is analysed without the style', async () => {
     const studio = await createStudio();
-    vi.spyOn(server.context.vision, 'analyzePhoto').mockImplementationOnce(async ({ data: [red, green] }) => ({ bibs: red > green + 50 ? ['77'] : [], faces: [] }));
+    vi.spyOn(server.context.vision, 'analyzePhoto').mockImplementationOnce(
+      async ({ data: [red, green] }) => ({ bibs: red > green + 50 ? ['77'] : [], faces: [] }),
+    );
 
     const photo = await publishStyledPhoto(studio);
 
@@ -123,7 +145,9 @@ describe('an upload with a preset', () => {
   it('is refused with another user’s preset', async () => {
     const { preset } = await createStudio();
 
-    await expect(publishStyledPhoto({ ...(await createStudio()), preset })).rejects.toThrow('preset_not_found');
+    await expect(publishStyledPhoto({ ...(await createStudio()), preset })).rejects.toThrow(
+      'preset_not_found',
+    );
   });
 
   it('is refused after Pro has expired', async () => {

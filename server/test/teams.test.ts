@@ -26,7 +26,10 @@ function removeMember({ owner, member, teamPath }) {
 it('accepts a code as people type it', async () => {
   const { joinCode, event } = await createTeam();
 
-  const response = await joinEvent(await createPhotographer(server), ` ${joinCode.slice(0, 4)}-${joinCode.slice(4)}\n`.toLowerCase().replaceAll('0', 'o'));
+  const response = await joinEvent(
+    await createPhotographer(server),
+    ` ${joinCode.slice(0, 4)}-${joinCode.slice(4)}\n`.toLowerCase().replaceAll('0', 'o'),
+  );
 
   expect(response.body).toMatchObject({ id: event.id, membership: 'photographer' });
 });
@@ -34,14 +37,19 @@ it('accepts a code as people type it', async () => {
 it('shows the code to the owner only', async () => {
   const { member, teamPath } = await createTeam();
 
-  expect((await member.api.get(teamPath)).body).toMatchObject({ joinCode: null, members: [{ isOwner: true }, { isOwner: false }] });
+  expect((await member.api.get(teamPath)).body).toMatchObject({
+    joinCode: null,
+    members: [{ isOwner: true }, { isOwner: false }],
+  });
 });
 
 it('refuses to join a closed event', async () => {
   const { owner, event, joinCode } = await createTeam();
   await owner.api.patch(`/events/${event.id}`).send({ status: 'closed' });
 
-  expect((await joinEvent(await createPhotographer(server), joinCode)).body.code).toBe('event_closed');
+  expect((await joinEvent(await createPhotographer(server), joinCode)).body.code).toBe(
+    'event_closed',
+  );
 });
 
 it('replaces the code when a photographer is removed', async () => {

@@ -13,6 +13,11 @@ export default {
     expectedText: 'Create event',
   },
   '(app)/photographer/events/[id]/index': { ...options, url, expectedText: '1234' },
+  '(app)/photographer/events/[id]/team': {
+    ...options,
+    url: `${url}/team`,
+    expectedText: 'ABCD-1234',
+  },
   '(app)/photographer/events/[id]/edit': {
     ...options,
     url: `${url}/edit`,

@@ -52,5 +52,9 @@ export const EVENT_RESPONSES = {
   [`GET /events/${EVENT.id}`]: EVENT,
   [`GET /events/${EVENT.id}/gallery`]: createPage([PHOTO]),
   [`GET /events/${EVENT.id}/photos`]: createPage([MATCH]),
+  [`GET /events/${EVENT.id}/team`]: {
+    joinCode: 'ABCD1234',
+    members: [{ userId: 'member', displayName: 'Second Shooter', isOwner: false, photoCount: 3 }],
+  },
   [`GET /photos/${PHOTO.id}`]: PHOTO,
 };

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { EventCard, EventCardSkeletons } from '@/components/events/EventCard';
+import { useState, type ReactNode } from 'react';
+import { EventCardSkeletons } from '@/components/events/EventCard';
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { EventStatusBadge } from '@/components/photographer/EventStatusBadge';
+import { PhotographerEventCard } from '@/components/photographer/PhotographerEventCard';
+import { JoinEventSheet } from '@/components/teams/JoinEventSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
@@ -17,9 +18,15 @@ function openNewEvent(): void {
 
 export default function MyEventsScreen(): ReactNode {
   const query = usePhotographerEvents();
+  const [isJoining, setIsJoining] = useState(false);
   const actions = (
     <>
       <InboxButton />
+      <IconButton
+        icon="key-outline"
+        accessibilityLabel="Join an event"
+        onPress={() => setIsJoining(true)}
+      />
       <IconButton
         icon="add"
         variant="primary"
@@ -35,13 +42,7 @@ export default function MyEventsScreen(): ReactNode {
       <PagedList
         query={query}
         skeleton={<EventCardSkeletons />}
-        renderItem={({ item }) => (
-          <EventCard
-            event={item}
-            trailing={<EventStatusBadge status={item.status} />}
-            onPress={() => router.push(`/photographer/events/${item.id}`)}
-          />
-        )}
+        renderItem={({ item }) => <PhotographerEventCard event={item} />}
         emptyState={
           <EmptyState
             icon="calendar-outline"
@@ -49,9 +50,16 @@ export default function MyEventsScreen(): ReactNode {
             message="Create an event, set your price, and every photo you add goes on sale."
           >
             <Button label="Create an event" icon="add" onPress={openNewEvent} />
+            <Button
+              label="Join an event"
+              icon="key-outline"
+              variant="outlined"
+              onPress={() => setIsJoining(true)}
+            />
           </EmptyState>
         }
       />
+      {isJoining && <JoinEventSheet onClose={() => setIsJoining(false)} />}
     </Screen>
   );
 }

@@ -4,8 +4,21 @@ import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
 import { setSubscriptionStatus } from './sales.js';
 
 const SAMPLE_PRESETS = {
-  'Finish line mono': { ConvertToGrayscale: 'True', Contrast2012: 55, Clarity2012: 25, GrayMixerBlue: -40, PostCropVignetteAmount: -30, GrainAmount: 25 },
-  'Golden hour': { IncrementalTemperature: 35, Shadows2012: 30, Vibrance: 20, SplitToningHighlightHue: 40, SplitToningHighlightSaturation: 35 },
+  'Finish line mono': {
+    ConvertToGrayscale: 'True',
+    Contrast2012: 55,
+    Clarity2012: 25,
+    GrayMixerBlue: -40,
+    PostCropVignetteAmount: -30,
+    GrainAmount: 25,
+  },
+  'Golden hour': {
+    IncrementalTemperature: 35,
+    Shadows2012: 30,
+    Vibrance: 20,
+    SplitToningHighlightHue: 40,
+    SplitToningHighlightSaturation: 35,
+  },
 };
 
 /** Returns a Lightroom preset with `settings` as attributes and `elements` as its XML content. */

@@ -72,9 +72,14 @@ export async function seedSales(context: DevContext): Promise<void> {
 
     for (let dayIndex = 0; dayIndex <= ageDays; dayIndex++) {
       const photoCount = DAILY_PHOTO_COUNTS[dayIndex % DAILY_PHOTO_COUNTS.length]!;
-      const photoIds = range(photoCount).flatMap((index) => eventPhotos[(dayIndex + index) % eventPhotos.length]?.id ?? []);
+      const photoIds = range(photoCount).flatMap(
+        (index) => eventPhotos[(dayIndex + index) % eventPhotos.length]?.id ?? [],
+      );
       for (const [orderIndex, orderPhotoIds] of chunk(photoIds, 2).entries()) {
-        const buyer = await findOrCreateUser(context, `buyer-${dayIndex}-${orderIndex}@splitframe.test`);
+        const buyer = await findOrCreateUser(
+          context,
+          `buyer-${dayIndex}-${orderIndex}@splitframe.test`,
+        );
         await sellPhotos(context, buyer, orderPhotoIds, ageDays - dayIndex);
       }
     }

@@ -41,7 +41,10 @@ export function acceptForm<Body>(schema: z.ZodType<Body>): RequestBody<Body> {
 }
 
 /** Reads a raw body into memory. Nothing is written to disk. */
-export function acceptBytes(mediaTypes: string[], { limitBytes }: { limitBytes: number }): RequestBody<Buffer> {
+export function acceptBytes(
+  mediaTypes: string[],
+  { limitBytes }: { limitBytes: number },
+): RequestBody<Buffer> {
   const parseBytes = promisify(express.raw({ type: mediaTypes, limit: limitBytes }));
   return {
     content: Object.fromEntries(

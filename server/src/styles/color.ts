@@ -42,14 +42,18 @@ function createBandCurve(settings: DevelopSettings, keyPrefix: string): (hue: nu
 function createGrayscaleTransform(settings: DevelopSettings): ColorTransform {
   const getMix = createBandCurve(settings, 'GrayMixer');
   return (color) => {
-    const gray = clampUnit(computeLuma(color) + 0.5 * getMix(computeHue(color)) * computeChroma(color));
+    const gray = clampUnit(
+      computeLuma(color) + 0.5 * getMix(computeHue(color)) * computeChroma(color),
+    );
     return [gray, gray, gray];
   };
 }
 
 /** HSL, vibrance and saturation; or the black and white mix, which replaces them. */
 export function createColorTransform(settings: DevelopSettings): ColorTransform {
-  const isGrayscale = settings.get('ConvertToGrayscale')?.toLowerCase() === 'true' || settings.get('Treatment') === 'Monochrome';
+  const isGrayscale =
+    settings.get('ConvertToGrayscale')?.toLowerCase() === 'true' ||
+    settings.get('Treatment') === 'Monochrome';
   if (isGrayscale) return createGrayscaleTransform(settings);
 
   const getHueShift = createBandCurve(settings, 'HueAdjustment');
@@ -61,8 +65,15 @@ export function createColorTransform(settings: DevelopSettings): ColorTransform 
     const { h: hue = 0, s, l } = convertRgbToHsl({ r: color[0], g: color[1], b: color[2] });
     // Chroma weights the luminance shift, because a near-grey pixel's hue is mostly noise.
     const chroma = computeChroma(color);
-    const shiftedColor = convertToRgb({ h: hue + MAX_HUE_SHIFT_DEGREES * getHueShift(hue), s, l: clampUnit(l + 0.35 * getLuminance(hue) * chroma) });
-    return scaleSaturation(shiftedColor, (1 + getSaturation(hue)) * (1 + saturation) * (1 + vibrance * (1 - chroma) ** 2));
+    const shiftedColor = convertToRgb({
+      h: hue + MAX_HUE_SHIFT_DEGREES * getHueShift(hue),
+      s,
+      l: clampUnit(l + 0.35 * getLuminance(hue) * chroma),
+    });
+    return scaleSaturation(
+      shiftedColor,
+      (1 + getSaturation(hue)) * (1 + saturation) * (1 + vibrance * (1 - chroma) ** 2),
+    );
   };
 }
 
@@ -72,7 +83,10 @@ function readWheelOffset(settings: DevelopSettings, wheel: string): Rgb {
   const saturation = readSlider(settings, `ColorGrade${wheel}Sat`, `SplitToning${wheel}Saturation`);
   const luminance = readSlider(settings, `ColorGrade${wheel}Lum`);
   const tint = convertToRgb({ h: hue, s: 1, l: 0.5 });
-  return mapChannels(tint, (value) => 0.4 * saturation * (value - computeLuma(tint)) + 0.2 * luminance);
+  return mapChannels(
+    tint,
+    (value) => 0.4 * saturation * (value - computeLuma(tint)) + 0.2 * luminance,
+  );
 }
 
 export function createGradingTransform(settings: DevelopSettings): ColorTransform {
@@ -87,7 +101,11 @@ export function createGradingTransform(settings: DevelopSettings): ColorTransfor
     // Pure black and pure white stay neutral.
     const strength = Math.sqrt(4 * luma * (1 - luma));
     return mapChannels(color, (value, channel) => {
-      const offset = shadows[channel] * (1 - tone) ** 2 + midtones[channel] * 4 * tone * (1 - tone) + highlights[channel] * tone ** 2 + overall[channel];
+      const offset =
+        shadows[channel] * (1 - tone) ** 2 +
+        midtones[channel] * 4 * tone * (1 - tone) +
+        highlights[channel] * tone ** 2 +
+        overall[channel];
       return value + strength * offset;
     });
   };

@@ -27,10 +27,12 @@ function readLines(text: string): { keywords: Keywords; rows: Rgb[] } {
   for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
     const words = line.replace(/#.*/, '').trim().split(/\s+/);
     const firstWord = words[0]!;
-    if (/^[a-z]/i.test(firstWord)) keywords.set(firstWord.toUpperCase(), words.slice(1).map(Number));
+    if (/^[a-z]/i.test(firstWord))
+      keywords.set(firstWord.toUpperCase(), words.slice(1).map(Number));
     else if (firstWord !== '') {
       const row = words.map(Number);
-      if (row.length !== 3 || !row.every(Number.isFinite)) throwMalformed(`Line ${index + 1} does not hold three numbers`);
+      if (row.length !== 3 || !row.every(Number.isFinite))
+        throwMalformed(`Line ${index + 1} does not hold three numbers`);
       rows.push(row as Rgb);
     }
   }
@@ -41,23 +43,47 @@ function readLines(text: string): { keywords: Keywords; rows: Rgb[] } {
 function takeTable(keywords: Keywords, rows: Rgb[], kind: keyof typeof MAX_SIZES): Table | null {
   const size = keywords.get(`LUT_${kind}_SIZE`)?.[0];
   if (size === undefined) return null;
-  if (!Number.isInteger(size) || size < 2) throwMalformed(`LUT_${kind}_SIZE must be an integer of at least 2, received ${size}`);
-  if (size > MAX_SIZES[kind]) throw new PresetError('preset_too_large', `LUT_${kind}_SIZE must be at most ${MAX_SIZES[kind]}, received ${size}`);
+  if (!Number.isInteger(size) || size < 2)
+    throwMalformed(`LUT_${kind}_SIZE must be an integer of at least 2, received ${size}`);
+  if (size > MAX_SIZES[kind])
+    throw new PresetError(
+      'preset_too_large',
+      `LUT_${kind}_SIZE must be at most ${MAX_SIZES[kind]}, received ${size}`,
+    );
   const rowCount = kind === '1D' ? size : size ** 3;
-  if (rows.length < rowCount) throwMalformed(`The ${kind} table needs ${rowCount} rows, but has ${rows.length}`);
+  if (rows.length < rowCount)
+    throwMalformed(`The ${kind} table needs ${rowCount} rows, but has ${rows.length}`);
 
   const [min = 0, max = 1] = keywords.get(`LUT_${kind}_INPUT_RANGE`) ?? [];
-  const domainMin = mapChannels([min, min, min], (value, channel) => keywords.get('DOMAIN_MIN')?.[channel] ?? value);
-  const domainMax = mapChannels([max, max, max], (value, channel) => keywords.get('DOMAIN_MAX')?.[channel] ?? value);
-  if (!domainMin.every((value, channel) => Number.isFinite(value) && value < domainMax[channel]!)) throwMalformed('The domain is empty');
+  const domainMin = mapChannels(
+    [min, min, min],
+    (value, channel) => keywords.get('DOMAIN_MIN')?.[channel] ?? value,
+  );
+  const domainMax = mapChannels(
+    [max, max, max],
+    (value, channel) => keywords.get('DOMAIN_MAX')?.[channel] ?? value,
+  );
+  if (!domainMin.every((value, channel) => Number.isFinite(value) && value < domainMax[channel]!))
+    throwMalformed('The domain is empty');
   return { size, rows: rows.splice(0, rowCount), domainMin, domainMax };
 }
 
 /** Returns, for each channel of `color`, the node below it and its distance from that node. */
-function locateColor({ size, domainMin, domainMax }: Table, color: Rgb): { nodes: Rgb; weights: Rgb } {
-  const positions = mapChannels(color, (value, channel) => clampUnit((value - domainMin[channel]) / (domainMax[channel] - domainMin[channel])) * (size - 1));
+function locateColor(
+  { size, domainMin, domainMax }: Table,
+  color: Rgb,
+): { nodes: Rgb; weights: Rgb } {
+  const positions = mapChannels(
+    color,
+    (value, channel) =>
+      clampUnit((value - domainMin[channel]) / (domainMax[channel] - domainMin[channel])) *
+      (size - 1),
+  );
   const nodes = mapChannels(positions, (position) => Math.min(Math.floor(position), size - 2));
-  return { nodes, weights: mapChannels(positions, (position, channel) => position - nodes[channel]) };
+  return {
+    nodes,
+    weights: mapChannels(positions, (position, channel) => position - nodes[channel]),
+  };
 }
 
 function interpolateValues(from: number, to: number, weight: number): number {
@@ -66,7 +92,9 @@ function interpolateValues(from: number, to: number, weight: number): number {
 
 function sampleCurves(table: Table, color: Rgb): Rgb {
   const { nodes, weights } = locateColor(table, color);
-  return mapChannels(nodes, (node, channel) => interpolateValues(table.rows[node]![channel], table.rows[node + 1]![channel], weights[channel]));
+  return mapChannels(nodes, (node, channel) =>
+    interpolateValues(table.rows[node]![channel], table.rows[node + 1]![channel], weights[channel]),
+  );
 }
 
 function sampleGrid(table: Table, color: Rgb): Rgb {
@@ -74,9 +102,15 @@ function sampleGrid(table: Table, color: Rgb): Rgb {
   const { nodes, weights } = locateColor(table, color);
   const firstRow = nodes[0] + size * (nodes[1] + size * nodes[2]);
   return mapChannels(color, (_value, channel) => {
-    const sampleLine = (row: number): number => interpolateValues(rows[row]![channel], rows[row + 1]![channel], weights[0]);
-    const samplePlane = (row: number): number => interpolateValues(sampleLine(row), sampleLine(row + size), weights[1]);
-    return interpolateValues(samplePlane(firstRow), samplePlane(firstRow + size * size), weights[2]);
+    const sampleLine = (row: number): number =>
+      interpolateValues(rows[row]![channel], rows[row + 1]![channel], weights[0]);
+    const samplePlane = (row: number): number =>
+      interpolateValues(sampleLine(row), sampleLine(row + size), weights[1]);
+    return interpolateValues(
+      samplePlane(firstRow),
+      samplePlane(firstRow + size * size),
+      weights[2],
+    );
   });
 }
 
@@ -86,12 +120,17 @@ export function parseCube(text: string): Buffer {
   const curves = takeTable(keywords, rows, '1D');
   const grid = takeTable(keywords, rows, '3D');
   if (!curves && !grid) throwMalformed('The file has neither LUT_1D_SIZE nor LUT_3D_SIZE');
-  if (rows.length > 0) throwMalformed(`The file has ${rows.length} rows more than its size declares`);
+  if (rows.length > 0)
+    throwMalformed(`The file has ${rows.length} rows more than its size declares`);
 
   const transformColor: ColorTransform = (color) => {
     const shapedColor = curves ? sampleCurves(curves, color) : color;
     return grid ? sampleGrid(grid, shapedColor) : shapedColor;
   };
-  const isPlainGrid = grid && !curves && grid.domainMin.every((min) => min === 0) && grid.domainMax.every((max) => max === 1);
+  const isPlainGrid =
+    grid &&
+    !curves &&
+    grid.domainMin.every((min) => min === 0) &&
+    grid.domainMax.every((max) => max === 1);
   return buildLut(transformColor, isPlainGrid ? grid.size : RESAMPLING_SIZE);
 }

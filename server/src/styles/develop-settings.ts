@@ -5,7 +5,11 @@ import { PresetError } from './preset-error.js';
 export type DevelopSettings = Map<string, string>;
 
 /** Returns the first of `keys` that is set, within ±`limit`, or undefined if none is. */
-export function readNumber(settings: DevelopSettings, keys: string[], limit: number): number | undefined {
+export function readNumber(
+  settings: DevelopSettings,
+  keys: string[],
+  limit: number,
+): number | undefined {
   const key = keys.find((candidate) => settings.has(candidate));
   if (!key) return undefined;
   const value = Number(settings.get(key));

@@ -14,7 +14,11 @@ function parseRootTable(text: string): Expression | undefined {
 
 function readFields(table: Expression | undefined): Map<string, Expression> {
   const fields = table?.type === 'TableConstructorExpression' ? table.fields : [];
-  return new Map(fields.filter((field) => field.type === 'TableKeyString').map(({ key, value }) => [key.name, value]));
+  return new Map(
+    fields
+      .filter((field) => field.type === 'TableKeyString')
+      .map(({ key, value }) => [key.name, value]),
+  );
 }
 
 function readValue(expression: Expression | undefined): string {
@@ -36,7 +40,8 @@ function readValue(expression: Expression | undefined): string {
 export function parseLrtemplate(text: string): DevelopSettings {
   const root = readFields(parseRootTable(text));
   const type = readValue(root.get('type'));
-  if (type !== 'Develop') throw new PresetError('preset_not_develop', `The template's type is "${type}", not "Develop"`);
+  if (type !== 'Develop')
+    throw new PresetError('preset_not_develop', `The template's type is "${type}", not "Develop"`);
   const settings = readFields(readFields(root.get('value')).get('settings'));
   return new Map([...settings].map(([key, expression]) => [key, readValue(expression)]));
 }

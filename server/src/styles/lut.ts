@@ -22,7 +22,9 @@ export function buildLut(transform: ColorTransform, size: number): Buffer {
 }
 
 /** Returns a function from 8-bit RGB to the LUT's output as 0xRRGGBB, by tetrahedral interpolation. */
-export function createLutSampler(lut: Buffer): (red: number, green: number, blue: number) => number {
+export function createLutSampler(
+  lut: Buffer,
+): (red: number, green: number, blue: number) => number {
   const size = Math.round(Math.cbrt(lut.length / BYTES_PER_NODE));
   const table = new Uint16Array(new Uint8Array(lut).buffer);
   const [redStride, greenStride, blueStride] = [3, 3 * size, 3 * size * size];
@@ -30,7 +32,9 @@ export function createLutSampler(lut: Buffer): (red: number, green: number, blue
   // For each 8-bit level: the grid node below it, and its distance from that node out of 256.
   const positions = Array.from({ length: 256 }, (_value, level) => (level * (size - 1)) / 255);
   const nodes = Int32Array.from(positions, (position) => Math.min(position, size - 2));
-  const weights = Int32Array.from(positions, (position, level) => Math.round((position - nodes[level]!) * 256));
+  const weights = Int32Array.from(positions, (position, level) =>
+    Math.round((position - nodes[level]!) * 256),
+  );
 
   return (red, green, blue) => {
     const redWeight = weights[red]!;
@@ -43,8 +47,10 @@ export function createLutSampler(lut: Buffer): (red: number, green: number, blue
     // The tetrahedron runs from the cell's first corner to its last, along the axes in order of weight.
     const first = nodes[red]! * redStride + nodes[green]! * greenStride + nodes[blue]! * blueStride;
     const last = first + redStride + greenStride + blueStride;
-    const second = first + (high === redWeight ? redStride : high === greenWeight ? greenStride : blueStride);
-    const third = last - (low === blueWeight ? blueStride : low === greenWeight ? greenStride : redStride);
+    const second =
+      first + (high === redWeight ? redStride : high === greenWeight ? greenStride : blueStride);
+    const third =
+      last - (low === blueWeight ? blueStride : low === greenWeight ? greenStride : redStride);
 
     let color = 0;
     for (let channel = 0; channel < 3; channel++) {

@@ -3,7 +3,12 @@ export class PresetError extends Error {
   override name = 'PresetError';
 
   constructor(
-    readonly code: 'preset_unsupported_type' | 'preset_too_large' | 'preset_malformed' | 'preset_not_develop' | 'preset_no_effect',
+    readonly code:
+      | 'preset_unsupported_type'
+      | 'preset_too_large'
+      | 'preset_malformed'
+      | 'preset_not_develop'
+      | 'preset_no_effect',
     message: string,
   ) {
     super(message);

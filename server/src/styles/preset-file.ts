@@ -25,29 +25,49 @@ function readEffects(settings: DevelopSettings): SpatialEffects {
     sharpening: Math.max(0, readNumber(settings, ['Sharpness'], 150) ?? 0) / 100,
     sharpeningRadiusPx: Math.max(0.5, readNumber(settings, ['SharpenRadius'], 3) ?? 1),
     vignette: readSlider(settings, 'PostCropVignetteAmount'),
-    vignetteMidpoint: Math.max(0, readNumber(settings, ['PostCropVignetteMidpoint'], 100) ?? 50) / 100,
+    vignetteMidpoint:
+      Math.max(0, readNumber(settings, ['PostCropVignetteMidpoint'], 100) ?? 50) / 100,
   };
 }
 
 function convertDevelopSettings(settings: DevelopSettings): ImportedPreset {
   const { renderedKeys, ignoredSettings } = classifySettings(settings);
   if (renderedKeys.length === 0) {
-    throw new PresetError('preset_no_effect', `No setting can be applied; ignored: [${ignoredSettings.join(', ')}]`);
+    throw new PresetError(
+      'preset_no_effect',
+      `No setting can be applied; ignored: [${ignoredSettings.join(', ')}]`,
+    );
   }
-  const transformColor = flow(createExposureTransform(settings), createToneTransform(settings), createColorTransform(settings), createGradingTransform(settings));
-  return { lut: buildLut(transformColor, DEVELOP_LUT_SIZE), effects: readEffects(settings), ignoredSettings };
+  const transformColor = flow(
+    createExposureTransform(settings),
+    createToneTransform(settings),
+    createColorTransform(settings),
+    createGradingTransform(settings),
+  );
+  return {
+    lut: buildLut(transformColor, DEVELOP_LUT_SIZE),
+    effects: readEffects(settings),
+    ignoredSettings,
+  };
 }
 
 /** Converts a Lightroom preset or a LUT to a style, or throws `PresetError`. */
 export function importPresetFile(filename: string, contents: Uint8Array): ImportedPreset {
   const extension = path.extname(filename).toLowerCase();
   const text = new TextDecoder().decode(contents);
-  if (extension === '.cube') return { lut: parseCube(text), effects: NO_EFFECTS, ignoredSettings: [] };
+  if (extension === '.cube')
+    return { lut: parseCube(text), effects: NO_EFFECTS, ignoredSettings: [] };
   if (extension !== '.xmp' && extension !== '.lrtemplate') {
-    throw new PresetError('preset_unsupported_type', `Expected .xmp, .lrtemplate or .cube, received "${extension}"`);
+    throw new PresetError(
+      'preset_unsupported_type',
+      `Expected .xmp, .lrtemplate or .cube, received "${extension}"`,
+    );
   }
   if (contents.length > MAX_DEVELOP_PRESET_BYTES) {
-    throw new PresetError('preset_too_large', `A ${extension} file has at most ${MAX_DEVELOP_PRESET_BYTES} bytes, received ${contents.length}`);
+    throw new PresetError(
+      'preset_too_large',
+      `A ${extension} file has at most ${MAX_DEVELOP_PRESET_BYTES} bytes, received ${contents.length}`,
+    );
   }
   return convertDevelopSettings(extension === '.xmp' ? parseXmp(text) : parseLrtemplate(text));
 }

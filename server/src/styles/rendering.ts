@@ -1,6 +1,13 @@
 import sharp from 'sharp';
 import type { RgbImage } from '../vision/types.js';
-import { blurGreenChannel, computeClarityGains, computeDistanceSteps, computeVignetteOpacities, mapToWideBlur, WIDE_BLUR_SIDE_PX } from './effects.js';
+import {
+  blurGreenChannel,
+  computeClarityGains,
+  computeDistanceSteps,
+  computeVignetteOpacities,
+  mapToWideBlur,
+  WIDE_BLUR_SIDE_PX,
+} from './effects.js';
 import { createLutSampler } from './lut.js';
 import type { Style } from './style.js';
 
@@ -35,21 +42,28 @@ export async function applyStyle(image: RgbImage, { lut, effects }: Style): Prom
       const red = pixels[offset]!;
       const green = pixels[offset + 1]!;
       const blue = pixels[offset + 2]!;
-      const color = (sampledColors[(red << 16) | (green << 8) | blue] ||= COLOR_COUNT | sampleColor(red, green, blue));
+      const color = (sampledColors[(red << 16) | (green << 8) | blue] ||=
+        COLOR_COUNT | sampleColor(red, green, blue));
 
       const fineDetail = Math.imul(green - fineBlur[index]!, sharpeningGain);
-      const wideDetail = Math.imul(green - wideBlur[blurRowStart + blurColumns[column]!]!, clarityGains[green]!);
+      const wideDetail = Math.imul(
+        green - wideBlur[blurRowStart + blurColumns[column]!]!,
+        clarityGains[green]!,
+      );
       const detail = (fineDetail + wideDetail + 128) >> 8;
 
       const opacity = vignetteOpacities[rowStep + columnSteps[column]!]!;
       const vignette = Math.imul(vignetteLevel, opacity) + 512;
       pixels[offset] = (Math.imul(((color >> 16) & 255) + detail, 1024 - opacity) + vignette) >> 10;
-      pixels[offset + 1] = (Math.imul(((color >> 8) & 255) + detail, 1024 - opacity) + vignette) >> 10;
+      pixels[offset + 1] =
+        (Math.imul(((color >> 8) & 255) + detail, 1024 - opacity) + vignette) >> 10;
       pixels[offset + 2] = (Math.imul((color & 255) + detail, 1024 - opacity) + vignette) >> 10;
     }
   }
 }
 
 export function encodeJpeg({ data, width, height }: RgbImage): Promise<Buffer> {
-  return sharp(data, { raw: { width, height, channels: 3 } }).jpeg({ quality: 93 }).toBuffer();
+  return sharp(data, { raw: { width, height, channels: 3 } })
+    .jpeg({ quality: 93 })
+    .toBuffer();
 }

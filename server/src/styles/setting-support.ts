@@ -34,17 +34,30 @@ const IGNORED_SETTING_LABELS: [RegExp, string][] = [
   [/Corrections$|^Retouch|^RedEye/, 'Masks and retouching'],
   [/^(Crop|Perspective)/, 'Crop and transform'],
   [/^((Red|Green|Blue)(Hue|Saturation)|ShadowTint)$/, 'Calibration'],
-  [/^(Brightness|Contrast|FillLight|HighlightRecovery|Shadows)$/, 'Tone sliders from before Lightroom 4'],
+  [
+    /^(Brightness|Contrast|FillLight|HighlightRecovery|Shadows)$/,
+    'Tone sliders from before Lightroom 4',
+  ],
 ];
 
 /** Sorts the settings that change a photo into those that are rendered and those that are not. */
-export function classifySettings(settings: DevelopSettings): { renderedKeys: string[]; ignoredSettings: string[] } {
+export function classifySettings(settings: DevelopSettings): {
+  renderedKeys: string[];
+  ignoredSettings: string[];
+} {
   const activeKeys = [...settings]
-    .filter(([key, value]) => !NEUTRAL_VALUE.test(value) && !PASSIVE_KEYS.some((pattern) => pattern.test(key)))
+    .filter(
+      ([key, value]) =>
+        !NEUTRAL_VALUE.test(value) && !PASSIVE_KEYS.some((pattern) => pattern.test(key)),
+    )
     // `Custom` says only that other keys hold the values.
     .filter(([, value]) => value !== 'Custom')
     .map(([key]) => key);
-  const [renderedKeys, ignoredKeys] = partition(activeKeys, (key) => RENDERED_KEYS.some((pattern) => pattern.test(key)));
-  const labels = ignoredKeys.map((key) => IGNORED_SETTING_LABELS.find(([pattern]) => pattern.test(key))?.[1] ?? startCase(key));
+  const [renderedKeys, ignoredKeys] = partition(activeKeys, (key) =>
+    RENDERED_KEYS.some((pattern) => pattern.test(key)),
+  );
+  const labels = ignoredKeys.map(
+    (key) => IGNORED_SETTING_LABELS.find(([pattern]) => pattern.test(key))?.[1] ?? startCase(key),
+  );
   return { renderedKeys, ignoredSettings: uniq(labels).sort() };
 }

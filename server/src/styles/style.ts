@@ -23,9 +23,18 @@ export interface Style {
   effects: SpatialEffects;
 }
 
-export const NO_EFFECTS: SpatialEffects = { clarity: 0, sharpening: 0, sharpeningRadiusPx: 1, vignette: 0, vignetteMidpoint: 0.5 };
+export const NO_EFFECTS: SpatialEffects = {
+  clarity: 0,
+  sharpening: 0,
+  sharpeningRadiusPx: 1,
+  vignette: 0,
+  vignetteMidpoint: 0.5,
+};
 
-export function mapChannels(color: Rgb, transform: (value: number, channel: 0 | 1 | 2) => number): Rgb {
+export function mapChannels(
+  color: Rgb,
+  transform: (value: number, channel: 0 | 1 | 2) => number,
+): Rgb {
   return [transform(color[0], 0), transform(color[1], 1), transform(color[2], 2)];
 }
 

@@ -21,10 +21,17 @@ export function createExposureTransform(settings: DevelopSettings): ColorTransfo
   const stops = readNumber(settings, ['Exposure2012', 'Exposure'], 5) ?? 0;
   const warmth = readSlider(settings, 'IncrementalTemperature');
   const tint = readSlider(settings, 'IncrementalTint');
-  const gains = mapChannels([0.8 * warmth, -0.5 * tint, -0.8 * warmth], (shift) => 2 ** (stops + shift));
+  const gains = mapChannels(
+    [0.8 * warmth, -0.5 * tint, -0.8 * warmth],
+    (shift) => 2 ** (stops + shift),
+  );
   return ([r, g, b]) => {
     const linear = convertRgbToLrgb({ r, g, b });
-    const encoded = convertLrgbToRgb({ r: linear.r * gains[0], g: linear.g * gains[1], b: linear.b * gains[2] });
+    const encoded = convertLrgbToRgb({
+      r: linear.r * gains[0],
+      g: linear.g * gains[1],
+      b: linear.b * gains[2],
+    });
     return mapChannels([encoded.r, encoded.g, encoded.b], clampUnit);
   };
 }
@@ -56,8 +63,16 @@ function createPointCurve(coordinates: string | undefined): Curve {
   const inputs = points.map(([input = NaN]) => input / 255);
   const outputs = points.map(([, output = NaN]) => output / 255);
   const isAscending = inputs.every((input, index) => index === 0 || input > inputs[index - 1]!);
-  if (points.length < 2 || points.length > MAX_CURVE_POINT_COUNT || !isAscending || ![...inputs, ...outputs].every(Number.isFinite)) {
-    throw new PresetError('preset_malformed', `A tone curve needs 2 to ${MAX_CURVE_POINT_COUNT} points with ascending inputs`);
+  if (
+    points.length < 2 ||
+    points.length > MAX_CURVE_POINT_COUNT ||
+    !isAscending ||
+    ![...inputs, ...outputs].every(Number.isFinite)
+  ) {
+    throw new PresetError(
+      'preset_malformed',
+      `A tone curve needs 2 to ${MAX_CURVE_POINT_COUNT} points with ascending inputs`,
+    );
   }
   const spline = new Spline(inputs, outputs);
   return (value) => clampUnit(spline.at(clamp(value, inputs[0]!, inputs.at(-1)!)));
@@ -67,8 +82,16 @@ export function createToneTransform(settings: DevelopSettings): ColorTransform {
   const curveName = settings.get('ToneCurveName2012') ?? settings.get('ToneCurveName') ?? '';
   const sharedCurves = [
     ...createSliderCurves(settings),
-    createPointCurve(settings.get('ToneCurvePV2012') ?? settings.get('ToneCurve') ?? NAMED_CURVES.get(curveName)),
+    createPointCurve(
+      settings.get('ToneCurvePV2012') ?? settings.get('ToneCurve') ?? NAMED_CURVES.get(curveName),
+    ),
   ];
-  const channelCurves = ['Red', 'Green', 'Blue'].map((name) => [...sharedCurves, createPointCurve(settings.get(`ToneCurvePV2012${name}`))]);
-  return (color) => mapChannels(color, (value, channel) => channelCurves[channel]!.reduce((input, applyCurve) => applyCurve(input), value));
+  const channelCurves = ['Red', 'Green', 'Blue'].map((name) => [
+    ...sharedCurves,
+    createPointCurve(settings.get(`ToneCurvePV2012${name}`)),
+  ]);
+  return (color) =>
+    mapChannels(color, (value, channel) =>
+      channelCurves[channel]!.reduce((input, applyCurve) => applyCurve(input), value),
+    );
 }

@@ -22,18 +22,21 @@ function readElement(element: Element): string {
 
 /** Reads settings written as attributes or as elements, but not those nested in a profile or mask. */
 export function parseXmp(text: string): DevelopSettings {
-  const descriptions = [...parseDocument(text).getElementsByTagNameNS(RDF_NAMESPACE, 'Description')].filter(
-    (description) => description.parentNode?.localName === 'RDF',
-  );
+  const descriptions = [
+    ...parseDocument(text).getElementsByTagNameNS(RDF_NAMESPACE, 'Description'),
+  ].filter((description) => description.parentNode?.localName === 'RDF');
   const settings: DevelopSettings = new Map();
   for (const { attributes, children } of descriptions) {
     for (const attribute of attributes) {
-      if (attribute.namespaceURI === CAMERA_RAW_NAMESPACE) settings.set(attribute.localName!, attribute.value.trim());
+      if (attribute.namespaceURI === CAMERA_RAW_NAMESPACE)
+        settings.set(attribute.localName!, attribute.value.trim());
     }
     for (const child of children) {
-      if (child.namespaceURI === CAMERA_RAW_NAMESPACE) settings.set(child.localName!, readElement(child));
+      if (child.namespaceURI === CAMERA_RAW_NAMESPACE)
+        settings.set(child.localName!, readElement(child));
     }
   }
-  if (settings.size === 0) throw new PresetError('preset_not_develop', 'The XMP file has no Camera Raw settings');
+  if (settings.size === 0)
+    throw new PresetError('preset_not_develop', 'The XMP file has no Camera Raw settings');
   return settings;
 }

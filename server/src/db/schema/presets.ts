@@ -10,7 +10,9 @@ export const presets = pgTable(
   'presets',
   {
     ...idColumn,
-    ownerId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     name: text().notNull(),
     lut: bytea().notNull(),
     effects: jsonb().$type<SpatialEffects>().notNull(),

@@ -7,7 +7,12 @@ import { ApiError } from '../../http/api-error.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { normalizeSearchText } from '../../text/search-text.js';
-import { assertPhotographerRole, lockEditableEvent, requireVisibleEvent, type EventWithMembership } from './access.js';
+import {
+  assertPhotographerRole,
+  lockEditableEvent,
+  requireVisibleEvent,
+  type EventWithMembership,
+} from './access.js';
 import type { EventChanges, NewEvent, RaceEvent } from './schemas.js';
 
 const CREATION_LIMIT_PER_USER: RateLimit = {

@@ -11,6 +11,8 @@ export const purgeDeletedPresetsJob: Job = {
   payloadSchema: z.unknown(),
   schedule: '41 3 * * *',
   async runJob({ database }) {
-    await database.delete(presets).where(lt(presets.deletedAt, DateTime.utc().minus(DELETED_PRESET_RETENTION).toJSDate()));
+    await database
+      .delete(presets)
+      .where(lt(presets.deletedAt, DateTime.utc().minus(DELETED_PRESET_RETENTION).toJSDate()));
   },
 };

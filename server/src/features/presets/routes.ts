@@ -3,7 +3,13 @@ import { acceptBytes, acceptJson } from '../../http/request-bodies.js';
 import { returnBytes, returnJson, returnNoContent } from '../../http/responses.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { presetChangesSchema, presetImportQuerySchema, presetListSchema, presetSchema, previewParamsSchema } from './schemas.js';
+import {
+  presetChangesSchema,
+  presetImportQuerySchema,
+  presetListSchema,
+  presetSchema,
+  previewParamsSchema,
+} from './schemas.js';
 import { importPreset, listPresets, updatePreset } from './service.js';
 import { renderPresetPreview } from './styling.js';
 
@@ -29,7 +35,8 @@ export const presetRoutes: Route[] = [
     query: presetImportQuerySchema,
     body: acceptBytes(['application/octet-stream'], { limitBytes: MAX_PRESET_FILE_BYTES }),
     response: returnJson(presetSchema, { status: 201 }),
-    handleRequest: ({ context, user, query, body }) => importPreset(context, user, query.filename, body),
+    handleRequest: ({ context, user, query, body }) =>
+      importPreset(context, user, query.filename, body),
   }),
   defineRoute({
     method: 'patch',
@@ -40,7 +47,8 @@ export const presetRoutes: Route[] = [
     params: idParamsSchema,
     body: acceptJson(presetChangesSchema),
     response: returnNoContent(),
-    handleRequest: ({ context, user, params, body }) => updatePreset(context, user, params.id, body),
+    handleRequest: ({ context, user, params, body }) =>
+      updatePreset(context, user, params.id, body),
   }),
   defineRoute({
     method: 'delete',
@@ -50,7 +58,8 @@ export const presetRoutes: Route[] = [
     access: sessionAccess,
     params: idParamsSchema,
     response: returnNoContent(),
-    handleRequest: ({ context, user, params }) => updatePreset(context, user, params.id, { deletedAt: new Date() }),
+    handleRequest: ({ context, user, params }) =>
+      updatePreset(context, user, params.id, { deletedAt: new Date() }),
   }),
   defineRoute({
     method: 'get',

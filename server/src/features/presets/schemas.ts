@@ -19,9 +19,15 @@ export const presetListSchema = z.object({ items: z.array(presetSchema) });
 
 export const presetImportQuerySchema = z.object({ filename: singleLineTextSchema.min(1).max(255) });
 
-export const presetChangesSchema = z.object({ name: singleLineTextSchema.min(1).max(MAX_PRESET_NAME_LENGTH) });
+export const presetChangesSchema = z.object({
+  name: singleLineTextSchema.min(1).max(MAX_PRESET_NAME_LENGTH),
+});
 
-export const previewParamsSchema = z.object({ id: idSchema, photoId: idSchema, version: z.enum(['before', 'after']) });
+export const previewParamsSchema = z.object({
+  id: idSchema,
+  photoId: idSchema,
+  version: z.enum(['before', 'after']),
+});
 
 export type Preset = z.output<typeof presetSchema>;
 export type PreviewParams = z.output<typeof previewParamsSchema>;

@@ -18,26 +18,45 @@ const FULL_SIZE_LONG_SIDE_PX = 65_500;
 const PREVIEW_LONG_SIDE_PX = 1080;
 
 /** Returns `original` as an upright sRGB JPEG, with `style` applied if there is one. */
-export async function renderStyledCopy(original: Buffer, style: Style | null, longSidePx = FULL_SIZE_LONG_SIDE_PX): Promise<Buffer> {
+export async function renderStyledCopy(
+  original: Buffer,
+  style: Style | null,
+  longSidePx = FULL_SIZE_LONG_SIDE_PX,
+): Promise<Buffer> {
   const { image } = await decodePhoto(original, longSidePx);
   if (style) await applyStyle(image, style);
   return encodeJpeg(image);
 }
 
 /** Returns the full-size copy that buyers get, or null for a photo without a preset. */
-export async function stylePhoto(context: AppContext, { presetId }: PhotoRow, original: Buffer): Promise<Buffer | null> {
+export async function stylePhoto(
+  context: AppContext,
+  { presetId }: PhotoRow,
+  original: Buffer,
+): Promise<Buffer | null> {
   if (!presetId) return null;
   const [preset] = await context.database.select().from(presets).where(eq(presets.id, presetId));
   return preset ? renderStyledCopy(original, preset) : null;
 }
 
 /** A preview has no watermark, so it is only ever of a photo by the preset's owner. */
-export async function renderPresetPreview(context: AppContext, user: UserRow | null, { id, photoId, version }: PreviewParams): Promise<Buffer> {
+export async function renderPresetPreview(
+  context: AppContext,
+  user: UserRow | null,
+  { id, photoId, version }: PreviewParams,
+): Promise<Buffer> {
   const [row] = await context.database
     .select({ preset: presets, photo: photos })
     .from(presets)
     .innerJoin(photos, eq(photos.photographerId, presets.ownerId))
-    .where(and(eq(presets.id, id), eq(photos.id, photoId), isPhotoOnSale(), user ? eq(presets.ownerId, user.id) : undefined));
+    .where(
+      and(
+        eq(presets.id, id),
+        eq(photos.id, photoId),
+        isPhotoOnSale(),
+        user ? eq(presets.ownerId, user.id) : undefined,
+      ),
+    );
   if (!row) throw new ApiError('not_found', `Preset ${id} has no preview on photo ${photoId}`);
   await requirePro(context, row.preset.ownerId);
   const original = await readFile(context.mediaStore.getPath(getOriginalKey(row.photo)));

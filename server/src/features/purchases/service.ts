@@ -12,7 +12,12 @@ import type { Download } from '../../http/responses.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { selectMembership } from '../events/access.js';
 import { mapEvent } from '../events/service.js';
-import { getOriginalKey, getStyledKey, getUnwatermarkedKey, type Rendition } from '../photos/files.js';
+import {
+  getOriginalKey,
+  getStyledKey,
+  getUnwatermarkedKey,
+  type Rendition,
+} from '../photos/files.js';
 import { mapPhotoPreview, photoPreviewColumns } from '../photos/previews.js';
 import { renderUnwatermarkedCopy } from './rendering.js';
 import type { Purchase, PurchasedEvent } from './schemas.js';
@@ -58,7 +63,12 @@ export async function listEventPurchases(
   eventId: string,
 ): Promise<Purchase[]> {
   const rows = await context.database
-    .select({ ...photoPreviewColumns, filename: photos.filename, isStyled: photos.isStyled, purchaseId: purchases.id })
+    .select({
+      ...photoPreviewColumns,
+      filename: photos.filename,
+      isStyled: photos.isStyled,
+      purchaseId: purchases.id,
+    })
     .from(purchases)
     .innerJoin(photos, eq(photos.id, purchases.photoId))
     .innerJoin(users, eq(users.id, photos.photographerId))

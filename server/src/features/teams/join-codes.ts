@@ -7,5 +7,11 @@ export const generateJoinCode = customAlphabet('0123456789ABCDEFGHJKMNPQRSTVWXYZ
 export const joinCodeSchema = z
   .string()
   .max(100)
-  .overwrite((text) => text.toUpperCase().replace(/[^A-Z0-9]/g, '').replace(/[IL]/g, '1').replace(/O/g, '0'))
+  .overwrite((text) =>
+    text
+      .toUpperCase()
+      .replace(/[^A-Z0-9]/g, '')
+      .replace(/[IL]/g, '1')
+      .replace(/O/g, '0'),
+  )
   .describe('Case, spaces and hyphens are ignored');

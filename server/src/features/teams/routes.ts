@@ -36,6 +36,7 @@ export const teamRoutes: Route[] = [
     access: sessionAccess,
     params: memberParamsSchema,
     response: returnNoContent(),
-    handleRequest: ({ context, user, params }) => removeMember(context, user, params.id, params.userId),
+    handleRequest: ({ context, user, params }) =>
+      removeMember(context, user, params.id, params.userId),
   }),
 ];

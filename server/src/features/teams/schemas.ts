@@ -3,7 +3,12 @@ import { idSchema } from '../../http/validation.js';
 import { joinCodeSchema } from './join-codes.js';
 
 const teamMemberSchema = z
-  .object({ userId: z.uuid(), displayName: z.string(), isOwner: z.boolean(), photoCount: z.int().describe('Photos on sale') })
+  .object({
+    userId: z.uuid(),
+    displayName: z.string(),
+    isOwner: z.boolean(),
+    photoCount: z.int().describe('Photos on sale'),
+  })
   .meta({ id: 'TeamMember' });
 
 export const teamSchema = z

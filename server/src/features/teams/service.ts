@@ -13,7 +13,11 @@ import { isPhotoOnSale } from '../photos/visibility.js';
 import { generateJoinCode } from './join-codes.js';
 import type { Team } from './schemas.js';
 
-const JOIN_LIMIT_PER_USER: RateLimit = { name: 'join-event', maxRequestCount: 20, windowS: 15 * 60 };
+const JOIN_LIMIT_PER_USER: RateLimit = {
+  name: 'join-event',
+  maxRequestCount: 20,
+  windowS: 15 * 60,
+};
 
 async function findOrCreateJoinCode(context: AppContext, event: EventRow): Promise<string | null> {
   if (event.joinCode) return event.joinCode;
@@ -31,7 +35,10 @@ export async function getTeam(context: AppContext, user: UserRow, eventId: strin
     .select({ userId: users.id, displayName: users.displayName, photoCount: count(photos.id) })
     .from(eventPhotographers)
     .innerJoin(users, eq(users.id, eventPhotographers.userId))
-    .leftJoin(photos, and(eq(photos.eventId, eventId), eq(photos.photographerId, users.id), isPhotoOnSale()))
+    .leftJoin(
+      photos,
+      and(eq(photos.eventId, eventId), eq(photos.photographerId, users.id), isPhotoOnSale()),
+    )
     .where(eq(eventPhotographers.eventId, eventId))
     .groupBy(users.id, eventPhotographers.joinedAt)
     .orderBy(eventPhotographers.joinedAt);
@@ -42,29 +49,55 @@ export async function getTeam(context: AppContext, user: UserRow, eventId: strin
   };
 }
 
-export async function joinEvent(context: AppContext, user: UserRow, code: string): Promise<RaceEvent> {
+export async function joinEvent(
+  context: AppContext,
+  user: UserRow,
+  code: string,
+): Promise<RaceEvent> {
   assertPhotographerRole(user);
   await enforceRateLimit(context, JOIN_LIMIT_PER_USER, user.id);
   const eventId = await context.database.transaction(async (transaction) => {
     // The lock makes this wait for a removal that is replacing the code.
-    const [event] = await transaction.select().from(events).where(eq(events.joinCode, code)).for('share');
+    const [event] = await transaction
+      .select()
+      .from(events)
+      .where(eq(events.joinCode, code))
+      .for('share');
     if (!event) throw new ApiError('invalid_join_code', 'No event has this code');
-    if (event.status === 'closed') throw new ApiError('event_closed', `Event ${event.id} is closed`);
-    await transaction.insert(eventPhotographers).values({ eventId: event.id, userId: user.id }).onConflictDoNothing();
+    if (event.status === 'closed')
+      throw new ApiError('event_closed', `Event ${event.id} is closed`);
+    await transaction
+      .insert(eventPhotographers)
+      .values({ eventId: event.id, userId: user.id })
+      .onConflictDoNothing();
     return event.id;
   });
   return getEvent(context, user, eventId);
 }
 
 /** The owner removes a photographer, or a photographer leaves. Their photos and earnings remain. */
-export async function removeMember(context: AppContext, user: UserRow, eventId: string, memberId: string): Promise<void> {
+export async function removeMember(
+  context: AppContext,
+  user: UserRow,
+  eventId: string,
+  memberId: string,
+): Promise<void> {
   const { event, membership } = await requireEventPhotographer(context.database, user, eventId);
   const isOwner = membership === 'owner';
   if (memberId === event.ownerId || (!isOwner && memberId !== user.id)) {
-    throw new ApiError('forbidden', `The caller may not remove user ${memberId} from event ${eventId}`);
+    throw new ApiError(
+      'forbidden',
+      `The caller may not remove user ${memberId} from event ${eventId}`,
+    );
   }
   await context.database.transaction(async (transaction) => {
-    if (isOwner) await transaction.update(events).set({ joinCode: generateJoinCode() }).where(eq(events.id, eventId));
-    await transaction.delete(eventPhotographers).where(and(eq(eventPhotographers.eventId, eventId), eq(eventPhotographers.userId, memberId)));
+    if (isOwner)
+      await transaction
+        .update(events)
+        .set({ joinCode: generateJoinCode() })
+        .where(eq(events.id, eventId));
+    await transaction
+      .delete(eventPhotographers)
+      .where(and(eq(eventPhotographers.eventId, eventId), eq(eventPhotographers.userId, memberId)));
   });
 }

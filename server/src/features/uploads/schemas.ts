@@ -19,13 +19,17 @@ const metadataSchema = z
       return z.NEVER;
     }
   })
-  .pipe(z.object({ filename: singleLineTextSchema.min(1).max(255), presetId: idSchema.optional() }));
+  .pipe(
+    z.object({ filename: singleLineTextSchema.min(1).max(255), presetId: idSchema.optional() }),
+  );
 
 export const tusHeadersSchema = z.object({ 'tus-resumable': z.literal(TUS_RESUMABLE) });
 
 export const creationHeadersSchema = tusHeadersSchema.extend({
   'upload-length': byteCountSchema,
-  'upload-metadata': metadataSchema.describe('`filename` and optionally `presetId`, each with its value in base64'),
+  'upload-metadata': metadataSchema.describe(
+    '`filename` and optionally `presetId`, each with its value in base64',
+  ),
 });
 
 export const chunkHeadersSchema = tusHeadersSchema.extend({ 'upload-offset': byteCountSchema });

@@ -35,6 +35,11 @@ export default function PhotographerEventScreen(): ReactNode {
   const isOwner = event.membership === 'owner';
   const actions = (
     <>
+      <IconButton
+        icon="people-outline"
+        accessibilityLabel="Photographers"
+        onPress={() => router.push(`/photographer/events/${id}/team`)}
+      />
       {event.status !== 'draft' && (
         <IconButton
           icon="share-outline"

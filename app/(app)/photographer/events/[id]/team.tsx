@@ -1,0 +1,118 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { JoinCodeCard } from '@/components/teams/JoinCodeCard';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FallbackScreen } from '@/components/ui/FallbackScreen';
+import { StackHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { BlockSkeletons } from '@/components/ui/Skeleton';
+import { useAccount } from '@/contexts/AccountContext';
+import { useEvent } from '@/lib/events/queries';
+import { formatCount } from '@/lib/format/counts';
+import { useRemoveMember, useTeam, type TeamMember } from '@/lib/teams/queries';
+
+function RemovalSheet({
+  eventId,
+  member,
+  onClose,
+}: {
+  eventId: string;
+  member: TeamMember;
+  onClose: () => void;
+}): ReactNode {
+  const removeMember = useRemoveMember(eventId);
+  const isLeaving = member.userId === useAccount().userId;
+
+  function handleRemoved(): void {
+    onClose();
+    if (isLeaving) router.dismissTo('/my-events');
+  }
+
+  return (
+    <ConfirmSheet
+      title={isLeaving ? 'Leave this event?' : `Remove ${member.displayName}?`}
+      message={
+        isLeaving
+          ? 'Your photos stay on sale and you keep what they earn.'
+          : 'Their photos stay on sale and they keep what they earn. The join code changes.'
+      }
+      confirmLabel={isLeaving ? 'Leave event' : 'Remove'}
+      isDestructive
+      mutation={removeMember}
+      onConfirm={() => removeMember.mutate(member.userId, { onSuccess: handleRemoved })}
+      onClose={onClose}
+    />
+  );
+}
+
+export default function TeamScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { userId } = useAccount();
+  const eventQuery = useEvent(id);
+  const teamQuery = useTeam(id);
+  const [memberToRemove, setMemberToRemove] = useState<TeamMember | null>(null);
+  const event = eventQuery.data;
+  const team = teamQuery.data;
+  if (!event || !team)
+    return (
+      <FallbackScreen
+        title="Photographers"
+        query={event ? teamQuery : eventQuery}
+        skeleton={<BlockSkeletons heights={[200, 130]} />}
+      />
+    );
+
+  function renderMemberAction(member: TeamMember): ReactNode {
+    if (member.isOwner) return <Badge label="Owner" />;
+    if (member.userId === userId)
+      return (
+        <Button
+          label="Leave"
+          variant="destructive"
+          size="small"
+          onPress={() => setMemberToRemove(member)}
+        />
+      );
+    if (event?.membership !== 'owner') return null;
+    return (
+      <IconButton
+        icon="person-remove-outline"
+        accessibilityLabel={`Remove ${member.displayName}`}
+        onPress={() => setMemberToRemove(member)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title="Photographers" subtitle={event.name} />}>
+      <ScrollContent gap={16} onRefresh={teamQuery.refetch}>
+        {team.joinCode ? <JoinCodeCard joinCode={team.joinCode} eventName={event.name} /> : null}
+        <RowGroup>
+          {team.members.map((member) => (
+            <ListRow
+              key={member.userId}
+              leading={<Avatar name={member.displayName} />}
+              title={member.displayName}
+              subtitle={`${formatCount(member.photoCount, 'photo')} on sale`}
+              trailing={renderMemberAction(member)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+      {memberToRemove && (
+        <RemovalSheet
+          eventId={id}
+          member={memberToRemove}
+          onClose={() => setMemberToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Flex';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/contexts/RuntimeContext';
+import { showErrorBanner } from '@/lib/feedback/banners';
+
+export function JoinCodeCard({
+  joinCode,
+  eventName,
+}: {
+  joinCode: string;
+  eventName: string;
+}): ReactNode {
+  const { system } = useServices();
+  const code = `${joinCode.slice(0, 4)}-${joinCode.slice(4)}`;
+  const invitation = `Shoot ${eventName} with me. In Splitframe, open My events and join with the code ${code}`;
+  return (
+    <HeroCard gap={16}>
+      <Column gap={4}>
+        <Text variant="overline" color="secondaryText">
+          Join code
+        </Text>
+        <Text
+          variant="tabTitle"
+          selectable
+          aria-label={[...joinCode].join(' ')}
+          style={{ letterSpacing: 4 }}
+        >
+          {code}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          Anyone with this code can add photos. Each photographer is paid for their own.
+        </Text>
+      </Column>
+      <Button
+        label="Share code"
+        icon="share-outline"
+        onPress={() => system.shareText(invitation).catch(showErrorBanner)}
+      />
+    </HeroCard>
+  );
+}
