@@ -1,0 +1,18 @@
+export interface LiveProgress {
+  title: string;
+  statusText: string;
+  onSaleCount: number;
+  totalCount: number;
+  needsAttention: boolean;
+  /** Selects the type of Android's foreground service. */
+  usesCamera: boolean;
+}
+
+/** A Live Activity on iOS. On Android, a foreground service with an ongoing notification. */
+export interface LiveProgressService {
+  /** Rejects while the app is in the background, or if the user has turned the feature off. */
+  startProgress(progress: LiveProgress): Promise<void>;
+  updateProgress(progress: LiveProgress): Promise<void>;
+  /** Leaves `progress` on display as the outcome, which the user can dismiss. */
+  endProgress(progress: LiveProgress): Promise<void>;
+}
