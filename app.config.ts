@@ -4,7 +4,7 @@ const APPLICATION_ID = 'app.splitframe';
 const ICON_BACKGROUND = '#06140C';
 
 const CAMERA_PERMISSION =
-  'Splitframe uses the camera for selfie search and for photos you choose to take.';
+  'Splitframe uses the camera for selfie search and for photos you choose to take, and copies new shots from a camera you connect.';
 const PHOTOS_PERMISSION = 'Splitframe opens only the photos you pick.';
 const LOCATION_PERMISSION =
   'Splitframe uses your location only while you record a run, to measure its distance, pace and route.';
@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Signs the widget extension.
+    appleTeamId: process.env.APPLE_TEAM_ID,
     // Voice cues play while the screen is locked. The expo-location plugin adds `location`.
     infoPlist: { UIBackgroundModes: ['audio'] },
     config: { usesNonExemptEncryption: false },
@@ -47,6 +49,8 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-sqlite',
     'expo-web-browser',
+    './plugins/with-camera-tether',
+    ['@bacons/apple-targets', { root: './modules/camera-tether/targets' }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ICON_BACKGROUND },

@@ -1,9 +1,10 @@
 import { createErrorResponse } from '@/test/support/fake-api';
+import { createFakeBackground } from '@/test/support/tether-services';
 import { createApiClient } from './client';
 import { getErrorMessage } from './error-messages';
 
 function getFailureMessage(sendRequest) {
-  return createApiClient({ apiUrl: 'http://api.test', network: { sendRequest } })
+  return createApiClient({ apiUrl: 'http://api.test', background: createFakeBackground(), network: { sendRequest } })
     .GET('/me')
     .catch(getErrorMessage);
 }

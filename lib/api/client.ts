@@ -1,6 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { AppServices } from '@/lib/services/app-services';
-import type { NetworkService } from '@/lib/services/network';
 import { ApiError, NetworkError } from './errors';
 import type { paths } from './schema';
 import type { Schemas } from './types';
@@ -8,10 +7,13 @@ import type { Schemas } from './types';
 /** A failed request rejects with `ApiError` or `NetworkError`. */
 export type ApiClient = Client<paths>;
 
-interface Credentials {
+export interface ApiCredentials {
   getToken(): string;
   handleRejectedToken(token: string): void;
 }
+
+type ApiServices = Pick<AppServices, 'apiUrl' | 'background' | 'network'>;
+type RequestSender = (request: Request) => Promise<Response>;
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const BINARY_REQUEST_TIMEOUT_MS = 90_000;
@@ -20,10 +22,10 @@ function isJsonMessage({ headers }: Request | Response): boolean {
   return headers.get('Content-Type')?.startsWith('application/json') ?? false;
 }
 
-async function sendWithTimeout(network: NetworkService, request: Request): Promise<Response> {
+async function sendWithTimeout({ network, background }: ApiServices, request: Request): Promise<Response> {
   const hasBinaryBody = request.headers.has('Content-Type') && !isJsonMessage(request);
   const controller = new AbortController();
-  const timer = setTimeout(
+  const cancelTimer = background.startTimer(
     () => controller.abort(),
     hasBinaryBody ? BINARY_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
   );
@@ -32,7 +34,7 @@ async function sendWithTimeout(network: NetworkService, request: Request): Promi
   } catch {
     throw new NetworkError(controller.signal.aborted ? 'timeout' : 'unreachable');
   } finally {
-    clearTimeout(timer);
+    cancelTimer();
   }
 }
 
@@ -45,20 +47,22 @@ async function readApiError(request: Request, response: Response): Promise<ApiEr
   return new ApiError(response.status, code, message);
 }
 
-export function createApiClient(
-  services: Pick<AppServices, 'apiUrl' | 'network'>,
-  credentials?: Credentials,
-): ApiClient {
+/** Wraps `sendRequest` so that it carries the session token, and rejects a refusal as `ApiError`. */
+export function createApiSender(sendRequest: RequestSender, credentials?: ApiCredentials): RequestSender {
+  return async (request) => {
+    const token = credentials?.getToken();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    const response = await sendRequest(request);
+    if (response.ok) return response;
+    if (response.status === 401 && token) credentials?.handleRejectedToken(token);
+    throw await readApiError(request, response);
+  };
+}
+
+export function createApiClient(services: ApiServices, credentials?: ApiCredentials): ApiClient {
   return createClient<paths>({
     baseUrl: services.apiUrl,
-    async fetch(request) {
-      const token = credentials?.getToken();
-      if (token) request.headers.set('Authorization', `Bearer ${token}`);
-      const response = await sendWithTimeout(services.network, request);
-      if (response.ok) return response;
-      if (response.status === 401 && token) credentials?.handleRejectedToken(token);
-      throw await readApiError(request, response);
-    },
+    fetch: createApiSender((request) => sendWithTimeout(services, request), credentials),
   });
 }
 

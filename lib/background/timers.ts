@@ -20,3 +20,9 @@ export function enforceTimeout<Result>(
     void promise.then(resolve, reject).finally(cancelTimer);
   });
 }
+
+/** `BackgroundService.startTimer` wherever JavaScript's own timers keep running. */
+export function startJavaScriptTimer(callback: () => void, delayMs: number): () => void {
+  const timer = setTimeout(callback, delayMs);
+  return () => clearTimeout(timer);
+}

@@ -15,3 +15,14 @@ export async function resizeImage(image: LocalImage, longSidePx: number): Promis
     context.release();
   }
 }
+
+/** `ImageService.reduceImage`. The image is decoded first, since EXIF can swap its stored sides. */
+export async function reduceImage(uri: string, longSidePx: number): Promise<string | null> {
+  const context = ImageManipulator.manipulate(uri);
+  const decoded = await context.renderAsync();
+  const { width, height } = decoded;
+  decoded.release();
+  context.release();
+  if (Math.max(width, height) <= longSidePx) return null;
+  return (await resizeImage({ uri, width, height }, longSidePx)).uri;
+}

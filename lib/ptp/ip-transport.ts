@@ -17,6 +17,8 @@ interface IpConnectionOptions {
   host: string;
   /** A UUID. The camera remembers its pairing by this value. */
   initiatorId: string;
+  /** Cancels the handshake. */
+  signal: AbortSignal;
   /** The camera has been reached, and may now ask its user to confirm. */
   onPairing(): void;
 }
@@ -107,17 +109,21 @@ async function receiveEvents(stream: PacketStream, addedHandles: number[]): Prom
 /** Opens the command and event connections of PTP/IP. */
 export async function openIpTransport(
   { cameraLink, background }: Pick<AppServices, 'cameraLink' | 'background'>,
-  { host, initiatorId, onPairing }: IpConnectionOptions,
+  { host, initiatorId, signal, onPairing }: IpConnectionOptions,
 ): Promise<PtpTransport> {
   const channels: ByteChannel[] = [];
   const closeChannels = (): void => channels.forEach((channel) => channel.close());
 
   async function openStream(): Promise<PacketStream> {
-    const channel = await cameraLink.openSocket(host, PTP_IP_PORT);
+    const channel = await cameraLink.openSocket(host, PTP_IP_PORT).catch(() => {
+      throw new CameraConnectionError('noCamera');
+    });
     channels.push(channel);
+    if (signal.aborted) closeChannels();
     return new PacketStream(channel);
   }
 
+  signal.addEventListener('abort', closeChannels);
   try {
     const commandStream = await openStream();
     onPairing();
@@ -147,5 +153,7 @@ export async function openIpTransport(
   } catch (error) {
     closeChannels();
     throw error;
+  } finally {
+    signal.removeEventListener('abort', closeChannels);
   }
 }

@@ -51,12 +51,8 @@ export class PtpClient {
     return parseDeviceInfo(await this.runOperation(OPERATIONS.getDeviceInfo));
   }
 
-  /** Closes the transport, also if the camera does not acknowledge the end of the session. */
   async closeSession(): Promise<void> {
-    if (!this.transport.isSessionManaged) {
-      await Promise.allSettled([this.runOperation(OPERATIONS.closeSession)]);
-    }
-    this.transport.close();
+    if (!this.transport.isSessionManaged) await this.runOperation(OPERATIONS.closeSession);
   }
 
   /** Returns the handles of the ObjectAdded events since the last call. */

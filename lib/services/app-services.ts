@@ -1,8 +1,12 @@
+import type { BackgroundService } from './background';
 import type { CameraService, FaceDetector } from './camera';
+import type { CameraLinkService } from './camera-link';
 import type { Clock } from './clock';
 import type { PaymentSheet, SubscriptionStore } from './commerce';
 import type { FileService, Gallery, PhotoLibrary } from './files';
+import type { FileService, ImageService, PhotoLibrary } from './files';
 import type { KeepAwakeService } from './keep-awake';
+import type { LiveProgressService } from './live-progress';
 import type { LocationService } from './location';
 import type { MapService } from './maps';
 import type { NetworkService } from './network';
@@ -15,13 +19,17 @@ import type { SystemService } from './system';
 export interface AppServices {
   /** The API's address, without a trailing slash. */
   apiUrl: string;
+  background: BackgroundService;
   camera: CameraService;
+  cameraLink: CameraLinkService;
   clock: Clock;
   deviceStorage: KeyValueStorage;
   faceDetector: FaceDetector;
   files: FileService;
   gallery: Gallery;
+  images: ImageService;
   keepAwake: KeepAwakeService;
+  liveProgress: LiveProgressService;
   location: LocationService;
   /** Null in a build without a Google Maps key. */
   maps: MapService | null;

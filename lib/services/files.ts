@@ -27,6 +27,9 @@ export interface FileService {
   deleteFile(uri: string): Promise<void>;
   /** Moves a temporary file to storage that the system never clears, under the file name `key`. */
   storeFile(temporaryUri: string, key: string): Promise<void>;
+  /** Creates the stored file `key` if it is missing. */
+  appendBytes(key: string, bytes: Uint8Array): Promise<void>;
+  getFreeBytes(): Promise<number>;
   /** Persist keys, never URIs: on iOS the app's directory moves with each update. */
   getStoredFileUri(key: string): Promise<string>;
 }
@@ -40,4 +43,12 @@ export interface PhotoLibrary {
 export interface Gallery {
   requestPermission(): Promise<boolean>;
   saveImage(uri: string): Promise<void>;
+}
+
+export interface ImageService {
+  /**
+   * Writes an upright, temporary JPEG copy without metadata, `longSidePx` long, and returns its URI.
+   * Returns null if the image is no longer than that.
+   */
+  reduceImage(uri: string, longSidePx: number): Promise<string | null>;
 }

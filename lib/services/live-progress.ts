@@ -10,7 +10,7 @@ export interface LiveProgress {
 
 /** A Live Activity on iOS. On Android, a foreground service with an ongoing notification. */
 export interface LiveProgressService {
-  /** Rejects while the app is in the background, or if the user has turned the feature off. */
+  /** The system can refuse this while the app is in the background. */
   startProgress(progress: LiveProgress): Promise<void>;
   updateProgress(progress: LiveProgress): Promise<void>;
   /** Leaves `progress` on display as the outcome, which the user can dismiss. */

@@ -9,6 +9,7 @@ export interface Settings {
   /** The preset for photos from the camera; null while Style is off. */
   stylePresetId: string | null;
   preferredMode: Schemas['Role'];
+  uploadSize: 'original' | 'reduced';
   areVoiceCuesEnabled: boolean;
   isAutopauseEnabled: boolean;
   isKeepAwakeEnabled: boolean;
@@ -20,6 +21,7 @@ const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   stylePresetId: null,
   preferredMode: 'runner',
+  uploadSize: 'original',
   areVoiceCuesEnabled: true,
   isAutopauseEnabled: true,
   isKeepAwakeEnabled: false,

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { ApiError, hasErrorCode } from '@/lib/api/errors';
+import { ApiError, hasErrorCode, NetworkError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import type { UploadRow } from '@/lib/database/schema/uploads';
 import { PHOTO_FAILURE_MESSAGES } from '@/lib/photos/failure-messages';
@@ -26,14 +26,27 @@ function isRefusal(error: unknown): boolean {
   );
 }
 
-/** Returns the next state of an upload whose transfer threw `error`. */
+/** The event takes no uploads from this user, so every upload to it would fail alike. */
+export function isEventRefusal(error: unknown): boolean {
+  return error instanceof ApiError && ['event_closed', 'event_not_open', 'forbidden'].includes(error.code);
+}
+
+/** `error` may mean that the server cannot be reached at all. */
+export function isPossibleOutage(error: unknown): boolean {
+  return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
+}
+
+/**
+ * Returns the next state of an upload whose transfer threw `error`. `wasInterrupted` means that
+ * the queue cancelled the transfer or cannot reach the server.
+ */
 export function getTransferFailureChanges(
   upload: UploadRow,
   error: unknown,
-  { isOnline, nowMs }: { isOnline: boolean; nowMs: number },
+  { wasInterrupted, nowMs }: { wasInterrupted: boolean; nowMs: number },
 ): UploadChanges {
-  // Time offline or signed out uses up no retries.
-  if (!isOnline || (error instanceof ApiError && error.status === 401)) {
+  // Time offline, paused or signed out uses up no retries.
+  if (wasInterrupted || (error instanceof ApiError && error.status === 401)) {
     return { status: 'queued', nextAttemptAtMs: nowMs + 1000 };
   }
   if (hasErrorCode(error, 'payload_too_large')) {
@@ -60,6 +73,7 @@ export function getProcessingChanges(photo: Schemas['Photo'] | undefined): Uploa
       isRetryable: true,
       photoId: null,
       sentBytes: 0,
+      confirmedBytes: 0,
     };
   }
   if (photo.failureReason)

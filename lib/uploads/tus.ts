@@ -14,15 +14,16 @@ function readHeader(response: Response, name: string): string {
 /** Returns the new photo's id. */
 export async function createUpload(
   api: ApiClient,
-  file: { eventId: string; filename: string; sizeBytes: number },
+  file: { eventId: string; filename: string; sizeBytes: number; presetId: string | null },
 ): Promise<string> {
+  const presetMetadata = file.presetId ? `,presetId ${encodeBase64(file.presetId)}` : '';
   const { response } = await api.POST('/events/{id}/photos', {
     params: {
       path: { id: file.eventId },
       header: {
         ...TUS_HEADER,
         'upload-length': String(file.sizeBytes),
-        'upload-metadata': `filename ${encodeBase64(file.filename)}`,
+        'upload-metadata': `filename ${encodeBase64(file.filename)}${presetMetadata}`,
       },
     },
   });
@@ -44,16 +45,16 @@ export async function fetchUploadOffset(api: ApiClient, id: string): Promise<num
   }
 }
 
-/** Returns the offset after `bytes`. */
-export async function sendChunk(
+/** Appends from `offset`, with the body that `sendWithBody` supplies, and returns the new offset. */
+export async function appendToUpload(
   api: ApiClient,
-  id: string,
-  offset: number,
-  bytes: Uint8Array,
+  { id, offset }: { id: string; offset: number },
+  sendWithBody: (request: Request) => Promise<Response>,
 ): Promise<number> {
   const { response } = await api.PATCH('/uploads/{id}', {
     params: { path: { id }, header: { ...TUS_HEADER, 'upload-offset': String(offset) } },
-    ...createBinaryBody(bytes, 'application/offset+octet-stream'),
+    ...createBinaryBody(new Uint8Array(), 'application/offset+octet-stream'),
+    fetch: sendWithBody,
   });
   return Number(readHeader(response, 'Upload-Offset'));
 }

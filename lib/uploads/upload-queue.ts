@@ -1,23 +1,40 @@
 import { Mutex } from 'async-mutex';
 import { and, eq, notInArray, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand';
-import { readData, type ApiClient } from '@/lib/api/client';
+import { readData } from '@/lib/api/client';
 import type { LocalDatabase } from '@/lib/database/database';
 import { uploads, type UploadRow } from '@/lib/database/schema/uploads';
-import type { AppServices } from '@/lib/services/app-services';
+import { deleteStoredFile, getStoredSizeBytes } from './local-copies';
+import { Transfer, type TransferDependencies } from './transfer';
 import {
   getProcessingChanges,
   getTransferFailureChanges,
+  isEventRefusal,
+  isPossibleOutage,
   MANUAL_RETRY,
   needsLocalCopy,
   type UploadChanges,
 } from './transitions';
-import { createUpload, fetchUploadOffset, sendChunk } from './tus';
-import { claimNextUpload, countUploads, isUploadSettled } from './upload-rows';
+import { claimNextUpload, findActiveEventId, isUploadSettled, listProcessingUploads } from './upload-rows';
 
-const MAX_CONCURRENT_UPLOADS = 3;
-const CHUNK_SIZE_BYTES = 1024 * 1024;
+export interface QueueConditions {
+  /** `unreachable`: the phone has a network, such as a camera's, that does not lead to the server. */
+  connection: 'online' | 'offline' | 'unreachable';
+  /** The event whose camera frames wait for the camera to reconnect. */
+  pausedEventId: string | null;
+  isAppSuspended: boolean;
+}
+
+type NewUpload = Pick<
+  typeof uploads.$inferInsert,
+  'eventId' | 'filename' | 'isFromCamera' | 'isOnlyCopy' | 'presetId'
+>;
+
+const MAX_TRANSFER_COUNT = 3;
+/** iOS continues only the transfers that it was given before it suspended the app. */
+const MAX_SUSPENDED_TRANSFER_COUNT = 100;
 const POLL_INTERVAL_MS = 1000;
+const UNREACHABLE_POLL_INTERVAL_MS = 3000;
 const MAX_STATUS_BATCH_SIZE = 200;
 
 /**
@@ -27,37 +44,65 @@ const MAX_STATUS_BATCH_SIZE = 200;
 export class UploadQueue {
   /** `revision` counts every change, and `processedCount` the photos that finished processing. */
   readonly changes = createStore(() => ({ revision: 0, processedCount: 0 }));
+  readonly conditions = createStore<QueueConditions>(() => ({
+    connection: 'online',
+    pausedEventId: null,
+    isAppSuspended: false,
+  }));
 
-  private readonly activeUploadIds = new Set<number>();
+  private readonly transfers = new Map<number, Transfer>();
   private readonly claimMutex = new Mutex();
-  private isRunning = false;
+  private isStarted = false;
   private isPollScheduled = false;
+  private addedFileCount = 0;
 
   constructor(
-    private readonly services: Pick<AppServices, 'files' | 'network'>,
-    private readonly api: ApiClient,
+    private readonly dependencies: TransferDependencies,
     private readonly database: LocalDatabase,
   ) {}
 
   /** Runs the queue whenever the phone is online, until the returned function is called. */
   startUploading(): () => void {
-    const stopWatching = this.services.network.watchConnection((isOnline) => {
-      this.isRunning = isOnline;
-      void this.startDueUploads();
-    });
+    const { network, background } = this.dependencies.services;
+    this.isStarted = true;
+    const stopWatchingNetwork = network.watchConnection((isOnline) =>
+      this.setConditions({ connection: isOnline ? 'online' : 'offline' }),
+    );
+    const stopWatchingSuspension = background.watchSuspension((isAppSuspended) =>
+      this.setConditions({ isAppSuspended }),
+    );
     return () => {
-      stopWatching();
-      this.isRunning = false;
+      stopWatchingNetwork();
+      stopWatchingSuspension();
+      this.isStarted = false;
+      this.transfers.forEach((transfer) => transfer.cancelTransfer());
     };
   }
 
-  /** Queues the file that `FileService` stores under `fileKey`. The queue deletes it when done. */
-  async addUpload(upload: Pick<UploadRow, 'eventId' | 'filename' | 'fileKey'>): Promise<void> {
-    const { files } = this.services;
-    const sizeBytes = await files.getSizeBytes(await files.getStoredFileUri(upload.fileKey));
-    await this.database.insert(uploads).values({ ...upload, sizeBytes });
+  /** Holds back the camera frames of `pausedEventId`, also those under way. Null resumes them. */
+  setPausedEvent(pausedEventId: string | null): void {
+    this.setConditions({ pausedEventId });
+  }
+
+  /**
+   * Moves the file at `temporaryUri` into the queue, which deletes it when done.
+   * `writeRelatedRows` runs in the transaction that inserts the upload.
+   */
+  async addUpload(
+    temporaryUri: string,
+    upload: NewUpload,
+    writeRelatedRows?: (transaction: LocalDatabase) => Promise<void>,
+  ): Promise<void> {
+    const { files } = this.dependencies.services;
+    const fileKey = `${upload.eventId}-${Date.now()}-${this.addedFileCount++}.jpg`;
+    await files.storeFile(temporaryUri, fileKey);
+    const sizeBytes = await getStoredSizeBytes(files, fileKey);
+    await this.database.transaction(async (transaction) => {
+      await transaction.insert(uploads).values({ ...upload, fileKey, sizeBytes });
+      await writeRelatedRows?.(transaction);
+    });
     this.publishChange();
-    await this.startDueUploads();
+    await this.updateTransfers();
   }
 
   /** Queues the event's retryable failures again, or only the one with `uploadId`. */
@@ -67,12 +112,12 @@ export class UploadQueue {
       and(eq(uploads.eventId, eventId), eq(uploads.isRetryable, true), idFilter),
       MANUAL_RETRY,
     );
-    await this.startDueUploads();
+    await this.updateTransfers();
   }
 
   /** Gives up on a failed upload and deletes its local copy. */
   async discardUpload(upload: UploadRow): Promise<void> {
-    await this.deleteLocalCopy(upload);
+    await deleteStoredFile(this.dependencies.services.files, upload.fileKey);
     await this.database.delete(uploads).where(eq(uploads.id, upload.id));
     this.publishChange();
   }
@@ -82,84 +127,92 @@ export class UploadQueue {
     this.publishChange();
   }
 
-  private startDueUploads(): Promise<void> {
+  private setConditions(conditions: Partial<QueueConditions>): void {
+    this.conditions.setState(conditions);
+    void this.updateTransfers();
+  }
+
+  /** Cancels the transfers that may not continue, and starts those that are due. */
+  private updateTransfers(): Promise<void> {
     return this.claimMutex.runExclusive(async () => {
+      if (!this.isStarted) return;
+      const { connection, pausedEventId, isAppSuspended } = this.conditions.getState();
+      for (const transfer of this.transfers.values()) {
+        const isPaused = transfer.upload.isFromCamera && transfer.upload.eventId === pausedEventId;
+        // While the app is suspended, the system waits for a connection on its behalf.
+        const isBlocked = !isAppSuspended && (connection === 'offline' || transfer.isStalled);
+        if (isPaused || isBlocked) transfer.cancelTransfer();
+      }
+
       // A row that is uploading without a transfer in this process was interrupted by a restart.
       await this.database
         .update(uploads)
         .set({ status: 'queued' })
-        .where(
-          and(eq(uploads.status, 'uploading'), notInArray(uploads.id, [...this.activeUploadIds])),
-        );
+        .where(and(eq(uploads.status, 'uploading'), notInArray(uploads.id, [...this.transfers.keys()])));
 
-      while (this.isRunning && this.activeUploadIds.size < MAX_CONCURRENT_UPLOADS) {
-        const upload = await claimNextUpload(this.database, Date.now());
-        if (!upload) break;
-        void this.runUpload(upload);
+      const maxCount = isAppSuspended ? MAX_SUSPENDED_TRANSFER_COUNT : MAX_TRANSFER_COUNT;
+      while (connection === 'online' && this.transfers.size < maxCount) {
+        const upload = await claimNextUpload(this.database, { nowMs: Date.now(), pausedEventId });
+        if (!upload || !this.isStarted) break;
+        void this.runTransfer(upload);
       }
-      const { queued, processing } = await countUploads(this.database);
-      if (queued + processing > 0) this.schedulePoll();
+      if (connection !== 'offline' && (await findActiveEventId(this.database))) this.schedulePoll();
     });
   }
 
   private schedulePoll(): void {
-    if (!this.isRunning || this.isPollScheduled) return;
+    if (this.isPollScheduled) return;
     this.isPollScheduled = true;
-    setTimeout(async () => {
-      // A failed status request changes nothing, and the next poll repeats it.
-      await Promise.allSettled([this.checkProcessingUploads()]);
-      this.isPollScheduled = false;
-      await this.startDueUploads();
-    }, POLL_INTERVAL_MS);
+    const isUnreachable = this.conditions.getState().connection === 'unreachable';
+    this.dependencies.services.background.startTimer(
+      async () => {
+        // A failed status request changes nothing, and the next poll repeats it.
+        await Promise.allSettled([isUnreachable ? this.probeServer() : this.checkProcessingUploads()]);
+        this.isPollScheduled = false;
+        await this.updateTransfers();
+      },
+      isUnreachable ? UNREACHABLE_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+    );
   }
 
-  private async runUpload(upload: UploadRow): Promise<void> {
-    this.activeUploadIds.add(upload.id);
+  private async probeServer(): Promise<void> {
+    const [probe] = await Promise.allSettled([this.dependencies.api.GET('/health')]);
+    if (this.conditions.getState().connection === 'offline') return;
+    this.conditions.setState({ connection: probe.status === 'fulfilled' ? 'online' : 'unreachable' });
+  }
+
+  private async runTransfer(upload: UploadRow): Promise<void> {
+    const transfer = new Transfer(this.dependencies, upload, (changes) =>
+      this.updateUploads(eq(uploads.id, upload.id), changes),
+    );
+    this.transfers.set(upload.id, transfer);
+    this.publishChange();
     try {
-      await this.transferFile(upload);
-      await this.applyTransition(upload, { status: 'processing' });
+      await transfer.sendRemainingBytes();
+      await this.applyTransition(transfer.upload, { status: 'processing' });
     } catch (error) {
-      const conditions = { isOnline: this.isRunning, nowMs: Date.now() };
-      await this.applyTransition(upload, getTransferFailureChanges(upload, error, conditions));
+      await this.handleTransferFailure(transfer, error);
     } finally {
-      this.activeUploadIds.delete(upload.id);
+      this.transfers.delete(upload.id);
     }
-    await this.startDueUploads();
+    await this.updateTransfers();
   }
 
-  private async transferFile(upload: UploadRow): Promise<void> {
-    const {
-      api,
-      services: { files },
-    } = this;
-    const uri = await files.getStoredFileUri(upload.fileKey);
-    let { photoId } = upload;
-    let offset = photoId ? await fetchUploadOffset(api, photoId) : null;
-    if (photoId === null || offset === null) {
-      photoId = await createUpload(api, upload);
-      offset = 0;
-    }
-    await this.updateUploads(eq(uploads.id, upload.id), { photoId, sentBytes: offset });
-
-    while (offset < upload.sizeBytes) {
-      const bytes = await files.readBytes(uri, { offset, length: CHUNK_SIZE_BYTES });
-      if (bytes.length === 0)
-        throw new RangeError(`${upload.fileKey} ends at offset ${offset} of ${upload.sizeBytes}`);
-      offset = await sendChunk(api, photoId, offset, bytes);
-      await this.updateUploads(eq(uploads.id, upload.id), { sentBytes: offset });
+  private async handleTransferFailure({ upload, isCancelled }: Transfer, error: unknown): Promise<void> {
+    if (!isCancelled && isPossibleOutage(error)) await this.probeServer();
+    const wasInterrupted = isCancelled || this.conditions.getState().connection !== 'online';
+    const changes = getTransferFailureChanges(upload, error, { wasInterrupted, nowMs: Date.now() });
+    await this.applyTransition(upload, changes);
+    if (isEventRefusal(error)) {
+      await this.updateUploads(and(eq(uploads.eventId, upload.eventId), eq(uploads.status, 'queued')), changes);
     }
   }
 
   private async checkProcessingUploads(): Promise<void> {
-    const rows = await this.database
-      .select()
-      .from(uploads)
-      .where(eq(uploads.status, 'processing'))
-      .orderBy(uploads.id)
-      .limit(MAX_STATUS_BATCH_SIZE);
+    const rows = await listProcessingUploads(this.database, MAX_STATUS_BATCH_SIZE);
     if (rows.length === 0) return;
-    const ids = rows.flatMap((upload) => upload.photoId ?? []);
-    const { items: photos } = await readData(this.api.POST('/photos/statuses', { body: { ids } }));
+    const body = { ids: rows.flatMap((upload) => upload.photoId ?? []) };
+    const { items: photos } = await readData(this.dependencies.api.POST('/photos/statuses', { body }));
 
     for (const upload of rows) {
       const changes = getProcessingChanges(photos.find((photo) => photo.id === upload.photoId));
@@ -169,14 +222,13 @@ export class UploadQueue {
     }
   }
 
-  private async applyTransition(upload: UploadRow, changes: UploadChanges): Promise<void> {
+  private async applyTransition(upload: UploadRow, transition: UploadChanges): Promise<void> {
+    // Only the user may discard a failed frame that exists nowhere else.
+    const isKept = upload.isOnlyCopy && transition.status === 'failed';
+    const changes = isKept ? { ...transition, isRetryable: true } : transition;
+    // The file goes first, so that a restart between the two steps leaves no file without a row.
+    if (!needsLocalCopy(changes)) await deleteStoredFile(this.dependencies.services.files, upload.fileKey);
     await this.updateUploads(eq(uploads.id, upload.id), changes);
-    if (!needsLocalCopy(changes)) await this.deleteLocalCopy(upload);
-  }
-
-  private async deleteLocalCopy(upload: UploadRow): Promise<void> {
-    const { files } = this.services;
-    await files.deleteFile(await files.getStoredFileUri(upload.fileKey));
   }
 
   private async updateUploads(filter: SQL | undefined, changes: UploadChanges): Promise<void> {

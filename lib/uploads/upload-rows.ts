@@ -1,4 +1,5 @@
-import { and, count, desc, eq, inArray, lt, lte, or, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, lt, lte, ne, or, type SQL } from 'drizzle-orm';
+import { sum } from 'es-toolkit';
 import type { LocalDatabase } from '@/lib/database/database';
 import { uploads, type UploadRow } from '@/lib/database/schema/uploads';
 
@@ -8,12 +9,15 @@ export type UploadCounts = Record<UploadStatus, number>;
 /** Marks the oldest due upload as uploading and returns it, in one statement. */
 export async function claimNextUpload(
   database: LocalDatabase,
-  nowMs: number,
+  { nowMs, pausedEventId }: { nowMs: number; pausedEventId: string | null },
 ): Promise<UploadRow | undefined> {
+  const isNotPaused = pausedEventId
+    ? or(ne(uploads.eventId, pausedEventId), eq(uploads.isFromCamera, false))
+    : undefined;
   const nextId = database
     .select({ id: uploads.id })
     .from(uploads)
-    .where(and(eq(uploads.status, 'queued'), lte(uploads.nextAttemptAtMs, nowMs)))
+    .where(and(eq(uploads.status, 'queued'), lte(uploads.nextAttemptAtMs, nowMs), isNotPaused))
     .orderBy(uploads.id)
     .limit(1);
   const [upload] = await database
@@ -37,6 +41,29 @@ export async function countUploads(
   const counts = { queued: 0, uploading: 0, processing: 0, onSale: 0, failed: 0 };
   for (const { status, rowCount } of rows) counts[status] = rowCount;
   return counts;
+}
+
+export function countAllUploads(counts: UploadCounts): number {
+  return sum(Object.values(counts));
+}
+
+/** The uploads whose bytes the server does not have in full yet. */
+export function countUnsentUploads(counts: UploadCounts): number {
+  return counts.queued + counts.uploading;
+}
+
+/** Returns the event of an upload that is still on its way. */
+export async function findActiveEventId(database: LocalDatabase): Promise<string | undefined> {
+  const [upload] = await database
+    .select({ eventId: uploads.eventId })
+    .from(uploads)
+    .where(inArray(uploads.status, ['queued', 'uploading', 'processing']))
+    .limit(1);
+  return upload?.eventId;
+}
+
+export function listProcessingUploads(database: LocalDatabase, limit: number): Promise<UploadRow[]> {
+  return database.select().from(uploads).where(eq(uploads.status, 'processing')).orderBy(uploads.id).limit(limit);
 }
 
 export interface UploadListFilter {

@@ -11,6 +11,14 @@ export const uploads = sqliteTable(
     fileKey: text().notNull(),
     sizeBytes: integer().notNull(),
     sentBytes: integer().notNull().default(0),
+    /** The server's offset at the start of the latest attempt. */
+    confirmedBytes: integer().notNull().default(0),
+    /** Frames from a tethered camera wait while that camera is disconnected. */
+    isFromCamera: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The frame may not be on the camera's card, so it is never reduced, and kept if it fails. */
+    isOnlyCopy: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The Style preset that was selected when the frame was copied. */
+    presetId: text(),
     status: text({ enum: ['queued', 'uploading', 'processing', 'onSale', 'failed'] })
       .notNull()
       .default('queued'),
@@ -26,6 +34,7 @@ export const uploads = sqliteTable(
   (table) => [
     index('uploads_status_index').on(table.status, table.id),
     index('uploads_event_index').on(table.eventId, table.status),
+    index('uploads_event_order_index').on(table.eventId, table.id),
   ],
 );
 

@@ -1,11 +1,15 @@
 import Constants from 'expo-constants';
+import { reduceImage } from '@/lib/images/resize-image';
 import type { AppServices } from '../app-services';
+import { deviceBackground } from './background';
+import { deviceCameraLink } from './camera-link';
 import { deviceCamera } from './DeviceCamera';
 import { deviceMaps } from './DeviceMaps';
 import { deviceFaceDetector } from './face-detector';
 import { deviceFiles } from './files';
 import { deviceGallery } from './gallery';
 import { deviceKeepAwake } from './keep-awake';
+import { deviceLiveProgress } from './live-progress';
 import { deviceLocation } from './location';
 import { deviceNetwork } from './network';
 import { deviceNotifications } from './notifications';
@@ -24,13 +28,17 @@ function getConfiguredApiUrl(): string {
 export function createDeviceServices(apiUrl = getConfiguredApiUrl()): AppServices {
   return {
     apiUrl,
+    background: deviceBackground,
     camera: deviceCamera,
+    cameraLink: deviceCameraLink,
     clock: { getTimeMs: Date.now },
     deviceStorage,
     faceDetector: deviceFaceDetector,
     files: deviceFiles,
     gallery: deviceGallery,
+    images: { reduceImage },
     keepAwake: deviceKeepAwake,
+    liveProgress: deviceLiveProgress,
     location: deviceLocation,
     // Without a key, the Google Maps SDK crashes when its view is mounted.
     maps: Constants.expoConfig?.extra?.hasGoogleMapsKey ? deviceMaps : null,

@@ -40,5 +40,13 @@ export const deviceFiles: FileService = {
     await new File(temporaryUri).move(destination, { overwrite: true });
   },
 
+  async appendBytes(key, bytes) {
+    const file = getStoredFile(key);
+    if (!file.exists) file.create({ intermediates: true });
+    file.write(bytes, { append: true });
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
   getStoredFileUri: async (key) => getStoredFile(key).uri,
 };

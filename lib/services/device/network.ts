@@ -1,8 +1,10 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { NetworkService } from '../network';
+import { sendFile } from './file-transfer';
 
 export const deviceNetwork: NetworkService = {
   sendRequest: (request, signal) => fetch(request, { signal }),
+  sendFile,
 
   watchConnection(listener) {
     const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
