@@ -1,7 +1,8 @@
 /** The development entry in a browser: stand-ins for everything that a browser lacks. */
 import { noop } from 'es-toolkit';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
+import { reduceImage } from '@/lib/images/resize-image';
 import { defineLocationTask } from '@/lib/recording/location-task';
 import { createAppRuntime, type AppRuntime } from '@/lib/runtime';
 import { devicePhotoLibrary } from '@/lib/services/device/photo-library';
@@ -12,7 +13,9 @@ import { DEFAULT_API_PORT } from './dev-api';
 import { BrowserControls } from './panel/BrowserControls';
 import { DevOverlay } from './panel/DevOverlay';
 import { seedHistoryOnSignIn } from './sample-runs/seed-history';
+import { browserBackground } from './stand-ins/browser-background';
 import { browserClock } from './stand-ins/browser-clock';
+import { sendFileFromBrowser } from './stand-ins/browser-file-transfer';
 import { browserFiles } from './stand-ins/browser-files';
 import { browserGallery } from './stand-ins/browser-gallery';
 import { browserNotifications } from './stand-ins/browser-notifications';
@@ -21,8 +24,10 @@ import { browserStorage } from './stand-ins/browser-storage';
 import { browserSystem } from './stand-ins/browser-system';
 import { browserCamera, browserFaceDetector } from './stand-ins/BrowserCamera';
 import { createTestPaymentSheet, testSubscriptionStore } from './stand-ins/commerce';
+import { drawnLiveProgress, LiveActivityPill } from './stand-ins/LiveActivityPill';
 import { switchableNetwork } from './stand-ins/network';
 import { ReplayLocation } from './stand-ins/replay-location';
+import { connectSimulatedCamera } from './stand-ins/tethered-camera';
 
 function startApp(): void {
   connectControlsToBrowser();
@@ -30,16 +35,20 @@ function startApp(): void {
     localStorage.getItem('api-url') ?? `http://${location.hostname}:${DEFAULT_API_PORT}`;
   const runtime: AppRuntime = createAppRuntime({
     apiUrl,
+    background: browserBackground,
     camera: browserCamera,
+    cameraLink: connectSimulatedCamera(apiUrl),
     clock: browserClock,
     deviceStorage: browserStorage,
     faceDetector: browserFaceDetector,
     files: browserFiles,
     gallery: browserGallery,
+    images: { reduceImage },
     keepAwake: { keepScreenOn: () => noop },
+    liveProgress: drawnLiveProgress,
     location: new ReplayLocation(() => runtime),
     maps: null,
-    network: switchableNetwork,
+    network: { ...switchableNetwork, sendFile: sendFileFromBrowser },
     notifications: browserNotifications,
     paymentSheet: createTestPaymentSheet(apiUrl),
     photoLibrary: devicePhotoLibrary,
@@ -51,7 +60,15 @@ function startApp(): void {
   });
   defineLocationTask(runtime);
   seedHistoryOnSignIn(runtime);
-  registerApp(runtime, createElement(DevOverlay, null, createElement(BrowserControls)));
+  registerApp(
+    runtime,
+    createElement(
+      Fragment,
+      null,
+      createElement(LiveActivityPill),
+      createElement(DevOverlay, null, createElement(BrowserControls)),
+    ),
+  );
 }
 
 // The social sign-in popup loads this page only to pass its result to the window that opened it.

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 import type { LocationAccess } from '@/lib/services/location';
+import type { CameraFault, ImageQuality } from './camera-simulator/simulated-camera';
+import type { CameraBrand } from './camera-simulator/vendors';
 
 /** The behaviour of the stand-ins, set in the dev panel or by a Playwright flow. */
 export interface DevControls {
@@ -8,6 +10,16 @@ export interface DevControls {
 
   isAirplaneMode: boolean;
   isNotificationsDenied: boolean;
+
+  tetherBrand: CameraBrand;
+  tetherQuality: ImageQuality;
+  tetherFault: CameraFault;
+  isCameraUnplugged: boolean;
+  isUploadSlow: boolean;
+  /** The phone has a network that does not reach the internet, as on some cameras' Wi-Fi. */
+  isRouteLost: boolean;
+  isPhoneFull: boolean;
+  isAppSuspended: boolean;
   isGalleryDenied: boolean;
 
   locationAccess: LocationAccess;
@@ -28,6 +40,15 @@ export const useDevControls = create<DevControls>(() => ({
 
   isAirplaneMode: false,
   isNotificationsDenied: false,
+
+  tetherBrand: 'canon',
+  tetherQuality: 'RAW+JPEG',
+  tetherFault: 'none',
+  isCameraUnplugged: false,
+  isUploadSlow: false,
+  isRouteLost: false,
+  isPhoneFull: false,
+  isAppSuspended: false,
   isGalleryDenied: false,
 
   locationAccess: 'granted',

@@ -1,4 +1,9 @@
-const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withInfoPlist,
+  withPlugins,
+} = require('expo/config-plugins');
 
 const USB_ATTACHED_ACTION = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';
 const SERVICE_NAME = 'app.splitframe.tether.ProgressService';
@@ -32,7 +37,9 @@ function addManifestEntries(config) {
     },
   });
   // With this filter, the user can grant a camera once instead of at every reconnection.
-  (activity['intent-filter'] ??= []).push({ action: [{ $: { 'android:name': USB_ATTACHED_ACTION } }] });
+  (activity['intent-filter'] ??= []).push({
+    action: [{ $: { 'android:name': USB_ATTACHED_ACTION } }],
+  });
   (activity['meta-data'] ??= []).push({
     $: { 'android:name': USB_ATTACHED_ACTION, 'android:resource': '@xml/tether_usb_devices' },
   });

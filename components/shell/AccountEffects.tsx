@@ -3,14 +3,16 @@ import { usePushListeners, usePushRegistration } from '@/lib/notifications/push'
 import { useUserRefresh } from '@/lib/profile/queries';
 import { useRecordingEffects } from '@/lib/recording/hooks';
 import { useRunSync } from '@/lib/runs/queries';
-import { useUploadQueueRunner } from '@/lib/uploads/queries';
+import { useTetherEffects } from '@/lib/tether/hooks';
+import { useUploadRefresh } from '@/lib/uploads/queries';
 
 /** The work that runs on every screen while a user is signed in. */
 export function AccountEffects(): null {
   usePendingLinkNavigation();
   usePushListeners();
   usePushRegistration();
-  useUploadQueueRunner();
+  useTetherEffects();
+  useUploadRefresh();
   useUserRefresh();
   useRecordingEffects();
   useRunSync();

@@ -8,14 +8,25 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/contexts/AccountContext';
 import type { UploadRow } from '@/lib/database/schema/uploads';
+import { useShareLocalCopy } from '@/lib/uploads/queries';
+import { getSentFraction } from '@/lib/uploads/upload-rows';
 import { UPLOAD_STATUS_BADGES } from './upload-status';
 import { UploadThumbnail } from './UploadThumbnail';
 
 function RetryActions({ upload }: { upload: UploadRow }): ReactNode {
   const { uploadQueue } = useAccount();
+  const shareLocalCopy = useShareLocalCopy();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Row gap={8} justify="flex-end" wraps>
+      {upload.isOnlyCopy && (
+        <Button
+          label="Save a copy"
+          variant="text"
+          size="small"
+          onPress={() => shareLocalCopy.mutate(upload)}
+        />
+      )}
       <Button label="Discard" variant="text" size="small" onPress={() => setIsConfirming(true)} />
       <Button
         label="Retry"
@@ -53,7 +64,7 @@ export function UploadCard({ upload }: { upload: UploadRow }): ReactNode {
           {upload.status === 'uploading' && (
             <ProgressBar
               color="distance"
-              fraction={upload.sentBytes / (upload.sizeBytes || 1)}
+              fraction={getSentFraction(upload)}
               accessibilityLabel={`Uploading ${upload.filename}`}
             />
           )}

@@ -1,4 +1,3 @@
-import { sum } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
@@ -8,19 +7,21 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/lib/api/use-is-online';
 import { formatInteger } from '@/lib/format/counts';
-import { useUploadCounts } from '@/lib/uploads/queries';
+import { useQueueConditions, useUploadCounts } from '@/lib/uploads/queries';
+import { countAllUploads } from '@/lib/uploads/upload-rows';
 
 /** The progress of this phone's uploads to an event. Renders nothing if there are none. */
 export function UploadSummaryCard({ eventId }: { eventId: string }): ReactNode {
   const counts = useUploadCounts(eventId).data;
-  const isOnline = useIsOnline();
-  const totalCount = counts ? sum(Object.values(counts)) : 0;
+  const { connection, pausedEventId } = useQueueConditions();
+  const totalCount = counts ? countAllUploads(counts) : 0;
   if (!counts || totalCount === 0) return null;
 
   const isFinished = counts.onSale + counts.failed === totalCount;
-  const activeText = isOnline ? 'Uploading from this phone' : 'Waiting for a connection';
+  const onlineText =
+    pausedEventId === eventId ? 'Paused until the camera reconnects' : 'Uploading from this phone';
+  const activeText = connection === 'online' ? onlineText : 'Waiting for a connection';
   return (
     <Card
       gap={12}

@@ -39,12 +39,24 @@ async function checkBrand(brand: CameraBrand, directory: string): Promise<void> 
   const { filenamePrefix, model } = VENDORS[brand];
   const camera = new SimulatedCamera(brand);
   const acceptConnection = createIpAcceptor(camera);
-  const server = createServer({ noDelay: true }, (socket) => acceptConnection(createSocketChannel(socket)));
+  const server = createServer({ noDelay: true }, (socket) =>
+    acceptConnection(createSocketChannel(socket)),
+  );
   await once(server.listen(PTP_IP_PORT, HOST), 'listening');
 
   async function runGphoto2(...actions: string[]): Promise<string> {
-    const options = { cwd: directory, env: { ...process.env, HOME: directory, LANG: 'C' }, timeout: 60_000 };
-    const connection = ['--port', `ptpip:${HOST}`, '--camera', 'PTP/IP Camera', '--force-overwrite'];
+    const options = {
+      cwd: directory,
+      env: { ...process.env, HOME: directory, LANG: 'C' },
+      timeout: 60_000,
+    };
+    const connection = [
+      '--port',
+      `ptpip:${HOST}`,
+      '--camera',
+      'PTP/IP Camera',
+      '--force-overwrite',
+    ];
     return (await promisify(execFile)('gphoto2', [...connection, ...actions], options)).stdout;
   }
 
@@ -60,7 +72,10 @@ async function checkBrand(brand: CameraBrand, directory: string): Promise<void> 
     if (brand !== 'sony') {
       const cardFrame = randomBytes(FRAME_BYTE_COUNT);
       camera.shootFrame(cardFrame);
-      assert.match(await runGphoto2('--list-files'), new RegExp(`${filenamePrefix}0001\\.JPG.*image/jpeg`));
+      assert.match(
+        await runGphoto2('--list-files'),
+        new RegExp(`${filenamePrefix}0001\\.JPG.*image/jpeg`),
+      );
       await assertDownload(cardFrame, '--get-file', '1');
     }
     const liveFrame = randomBytes(FRAME_BYTE_COUNT);
@@ -74,7 +89,8 @@ async function checkBrand(brand: CameraBrand, directory: string): Promise<void> 
 async function main(): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'splitframe-gphoto2-'));
   try {
-    for (const brand of ['other', 'nikon', 'canon', 'sony'] as const) await checkBrand(brand, directory);
+    for (const brand of ['other', 'nikon', 'canon', 'sony'] as const)
+      await checkBrand(brand, directory);
   } finally {
     await rm(directory, { recursive: true });
   }

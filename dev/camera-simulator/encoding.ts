@@ -46,9 +46,13 @@ export function encodeDeviceInfo(identity: CameraIdentity): number[] {
     ...encodeUint16(0),
     ...encodeString(''),
     ...encodeUint16(0), // Functional mode
-    ...[identity.operationCodes, eventCodes, identity.propertyCodes, formatCodes, formatCodes].flatMap((codes) =>
-      encodeArray(codes, encodeUint16),
-    ),
+    ...[
+      identity.operationCodes,
+      eventCodes,
+      identity.propertyCodes,
+      formatCodes,
+      formatCodes,
+    ].flatMap((codes) => encodeArray(codes, encodeUint16)),
     ...[identity.manufacturer, identity.model, '1.0', '0000012345'].flatMap(encodeString),
   ];
 }

@@ -25,8 +25,16 @@ function buildPacket(header: number[], payload: ArrayLike<number> = []): Uint8Ar
   return concatBytes([encodeUint32(4 + header.length + payload.length), header, payload]);
 }
 
-function buildContainer(type: number, code: number, transactionId: number, payload?: ArrayLike<number>): Uint8Array {
-  return buildPacket([...[type, code].flatMap(encodeUint16), ...encodeUint32(transactionId)], payload);
+function buildContainer(
+  type: number,
+  code: number,
+  transactionId: number,
+  payload?: ArrayLike<number>,
+): Uint8Array {
+  return buildPacket(
+    [...[type, code].flatMap(encodeUint16), ...encodeUint32(transactionId)],
+    payload,
+  );
 }
 
 function buildIpPacket(type: number, fields: number[], payload?: ArrayLike<number>): Uint8Array {
@@ -45,7 +53,10 @@ export function readRequest(packet: ByteReader): PtpRequest {
   };
 }
 
-export function openUsbResponder(camera: SimulatedCamera, onEvent: (container: Uint8Array) => void): Responder {
+export function openUsbResponder(
+  camera: SimulatedCamera,
+  onEvent: (container: Uint8Array) => void,
+): Responder {
   return camera.openResponder((eventCode, parameter) =>
     onEvent(buildContainer(USB_TYPES.event, eventCode, 0, encodeUint32(parameter))),
   );
@@ -55,16 +66,25 @@ export function openUsbResponder(camera: SimulatedCamera, onEvent: (container: U
 export async function serveUsb(responder: Responder, channel: ByteChannel): Promise<never> {
   const stream = new PacketStream(channel);
   for (;;) {
-    const { operationCode, transactionId, parameters } = readRequest((await stream.readPacket()).skipToOffset(2));
+    const { operationCode, transactionId, parameters } = readRequest(
+      (await stream.readPacket()).skipToOffset(2),
+    );
     const { responseCode, data } = responder.handleOperation(operationCode, parameters);
-    if (data) await channel.writeBytes(buildContainer(USB_TYPES.data, operationCode, transactionId, data));
+    if (data)
+      await channel.writeBytes(buildContainer(USB_TYPES.data, operationCode, transactionId, data));
     await channel.writeBytes(buildContainer(USB_TYPES.response, responseCode, transactionId));
   }
 }
 
-async function serveIpOperations(responder: Responder, stream: PacketStream, channel: ByteChannel): Promise<never> {
+async function serveIpOperations(
+  responder: Responder,
+  stream: PacketStream,
+  channel: ByteChannel,
+): Promise<never> {
   for (;;) {
-    const { operationCode, transactionId, parameters } = readRequest((await stream.readPacket()).skipToOffset(8));
+    const { operationCode, transactionId, parameters } = readRequest(
+      (await stream.readPacket()).skipToOffset(8),
+    );
     const { responseCode, data } = responder.handleOperation(operationCode, parameters);
     const packets = [buildCodedIpPacket(IP_TYPES.operationResponse, responseCode, [transactionId])];
     if (data) {
@@ -87,10 +107,15 @@ export function createIpAcceptor(camera: SimulatedCamera): (channel: ByteChannel
 
   async function serveCommands(stream: PacketStream, channel: ByteChannel): Promise<void> {
     if (camera.fault === 'pairingPending') return;
-    if (camera.fault === 'pairingRejected') return channel.writeBytes(buildIpPacket(IP_TYPES.initFail, [1]));
+    if (camera.fault === 'pairingRejected')
+      return channel.writeBytes(buildIpPacket(IP_TYPES.initFail, [1]));
 
     const connectionNumber = ++lastConnectionNumber;
-    const identity = [...CAMERA_GUID, ...encodeUtf16('Simulated camera'), ...encodeUint32(0x0001_0000)];
+    const identity = [
+      ...CAMERA_GUID,
+      ...encodeUtf16('Simulated camera'),
+      ...encodeUint32(0x0001_0000),
+    ];
     await channel.writeBytes(buildIpPacket(IP_TYPES.initCommandAck, [connectionNumber], identity));
     const responder = camera.openResponder((eventCode, parameter) => {
       const packet = buildCodedIpPacket(IP_TYPES.event, eventCode, [0, parameter]);
@@ -106,7 +131,8 @@ export function createIpAcceptor(camera: SimulatedCamera): (channel: ByteChannel
   async function serveConnection(channel: ByteChannel): Promise<void> {
     const stream = new PacketStream(channel);
     const initPacket = await stream.readPacket();
-    if (initPacket.readUint32() === IP_TYPES.initCommandRequest) return serveCommands(stream, channel);
+    if (initPacket.readUint32() === IP_TYPES.initCommandRequest)
+      return serveCommands(stream, channel);
     eventChannels.set(initPacket.readUint32(), channel);
     return channel.writeBytes(buildIpPacket(IP_TYPES.initEventAck, []));
   }

@@ -22,11 +22,15 @@ import {
 } from './vendors';
 
 export type ImageQuality = 'JPEG' | 'RAW+JPEG' | 'RAW' | 'HEIF';
-export type CameraFault = 'none' | 'permissionDenied' | 'pairingPending' | 'pairingRejected' | 'transferRefused' | 'noCard';
+export type CameraFault =
+  'none' | 'permissionDenied' | 'pairingPending' | 'pairingRejected' | 'transferRefused' | 'noCard';
 
 /** The camera's end of one connection. */
 export interface Responder {
-  handleOperation(operationCode: number, parameters: number[]): { responseCode: number; data?: ArrayLike<number> };
+  handleOperation(
+    operationCode: number,
+    parameters: number[],
+  ): { responseCode: number; data?: ArrayLike<number> };
   close(): void;
 }
 
@@ -51,14 +55,24 @@ export class SimulatedCamera {
 
   constructor(public brand: CameraBrand) {
     const rootDirectory = this.writeFile('DCIM', FORMAT_CODES.directory, new Uint8Array(), 0);
-    this.directoryHandle = this.writeFile('100SPLIT', FORMAT_CODES.directory, new Uint8Array(), rootDirectory.handle).handle;
+    this.directoryHandle = this.writeFile(
+      '100SPLIT',
+      FORMAT_CODES.directory,
+      new Uint8Array(),
+      rootDirectory.handle,
+    ).handle;
   }
 
   /** Writes one shot to the card in the selected quality, and tells every connection. */
   shootFrame(jpeg: Uint8Array): void {
     const { filenamePrefix, rawExtension } = VENDORS[this.brand];
     const stem = `${filenamePrefix}${String(++this.shotCount % 10_000).padStart(4, '0')}`;
-    const extensions = { JPEG: ['JPG'], 'RAW+JPEG': [rawExtension, 'JPG'], RAW: [rawExtension], HEIF: ['HIF'] };
+    const extensions = {
+      JPEG: ['JPG'],
+      'RAW+JPEG': [rawExtension, 'JPG'],
+      RAW: [rawExtension],
+      HEIF: ['HIF'],
+    };
     for (const extension of extensions[this.imageQuality]) {
       const file =
         extension === 'JPG'
@@ -72,7 +86,11 @@ export class SimulatedCamera {
     const vendor = VENDORS[this.brand];
     const session: VendorSession = vendor.openSession({
       operations: {
-        0x1001: () => encodeDeviceInfo({ ...vendor, operationCodes: Object.keys(session.operations).map(Number) }),
+        0x1001: () =>
+          encodeDeviceInfo({
+            ...vendor,
+            operationCodes: Object.keys(session.operations).map(Number),
+          }),
         0x1002: () => void this.sessions.add(session),
         0x1003: () => void this.sessions.delete(session),
         ...this.createCardOperations(),
@@ -89,7 +107,9 @@ export class SimulatedCamera {
           return { responseCode: SESSION_NOT_OPEN };
         }
         const result = runOperation(parameters) ?? OK;
-        return typeof result === 'number' ? { responseCode: result } : { responseCode: OK, data: result };
+        return typeof result === 'number'
+          ? { responseCode: result }
+          : { responseCode: OK, data: result };
       },
       close: () => this.sessions.delete(session),
     };
@@ -102,7 +122,8 @@ export class SimulatedCamera {
       0x1007: ([, , parentHandle = 0]) => this.listHandles(parentHandle),
       0x1008: ([handle = 0]) => this.readFile(handle, encodeObjectInfo),
       0x1009: ([handle = 0]) => this.readFile(handle, (file) => file.bytes),
-      0x1015: ([propertyCode]) => (propertyCode === 0x5001 ? [BATTERY_PERCENT] : encodeString(this.getClockTime())),
+      0x1015: ([propertyCode]) =>
+        propertyCode === 0x5001 ? [BATTERY_PERCENT] : encodeString(this.getClockTime()),
       0x101b: (parameters) => this.readRange(parameters),
     };
   }
@@ -119,15 +140,30 @@ export class SimulatedCamera {
     return this.readFile(handle, (file) => file.bytes.subarray(offset, offset + length));
   }
 
-  private readFile(handle: number, encodeFile: (file: CameraFile) => ArrayLike<number>): OperationResult {
+  private readFile(
+    handle: number,
+    encodeFile: (file: CameraFile) => ArrayLike<number>,
+  ): OperationResult {
     if (this.fault === 'transferRefused') return ACCESS_DENIED;
     const file = this.files.get(handle);
     return file ? encodeFile(file) : INVALID_OBJECT_HANDLE;
   }
 
-  private writeFile(filename: string, formatCode: number, bytes: Uint8Array, parentHandle = this.directoryHandle): CameraFile {
+  private writeFile(
+    filename: string,
+    formatCode: number,
+    bytes: Uint8Array,
+    parentHandle = this.directoryHandle,
+  ): CameraFile {
     const handle = this.files.size + 1;
-    const file = { handle, parentHandle, filename, formatCode, bytes, captureTime: this.getClockTime() };
+    const file = {
+      handle,
+      parentHandle,
+      filename,
+      formatCode,
+      bytes,
+      captureTime: this.getClockTime(),
+    };
     this.files.set(handle, file);
     return file;
   }

@@ -1,7 +1,12 @@
 import { concatBytes, encodeUint16, encodeUint32 } from '@/lib/ptp/bytes';
 import { OPERATIONS } from '@/lib/ptp/codes';
 import { encodePacket, readPacketBody } from '@/lib/ptp/packet-stream';
-import type { ByteChannel, CableConnection, CameraLinkService, CommandChannel } from '@/lib/services/camera-link';
+import type {
+  ByteChannel,
+  CableConnection,
+  CameraLinkService,
+  CommandChannel,
+} from '@/lib/services/camera-link';
 import { createIpAcceptor, openUsbResponder, readRequest, serveUsb } from './framing';
 import { createChannelPair } from './memory-channels';
 import type { Responder, SimulatedCamera } from './simulated-camera';
@@ -62,7 +67,10 @@ export class SimulatedLink implements CameraLinkService {
         if (!isOpen) throw new Error('The simulated camera is unplugged');
         const { operationCode, parameters } = readRequest(readPacketBody(command).skipToOffset(2));
         const { responseCode, data = [] } = responder.handleOperation(operationCode, parameters);
-        const response = encodePacket([...[3, responseCode].flatMap(encodeUint16), ...encodeUint32(0)]);
+        const response = encodePacket([
+          ...[3, responseCode].flatMap(encodeUint16),
+          ...encodeUint32(0),
+        ]);
         return { data: concatBytes([data]), response };
       },
       close() {

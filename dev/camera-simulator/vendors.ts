@@ -89,7 +89,10 @@ function openSonySession(standard: StandardSession): VendorSession {
       0x9201([phase = 0]) {
         handshakePhase = phase;
       },
-      0x9202: () => [...encodeUint16(0x12c), ...encodeArray([0xd215, 0xd218, 0xd222], encodeUint16)],
+      0x9202: () => [
+        ...encodeUint16(0x12c),
+        ...encodeArray([0xd215, 0xd218, 0xd222], encodeUint16),
+      ],
       0x9209: () => [
         ...[3, 0].flatMap(encodeUint32),
         ...encodeSonyProperty(0xd215, filesInMemory.length && 0x8000 + filesInMemory.length),
@@ -134,6 +137,9 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
     filenamePrefix: 'PICT',
     rawExtension: 'DNG',
     propertyCodes: [0x5001, 0x5011],
-    openSession: ({ operations, sendObjectAdded }) => ({ operations, announceFile: sendObjectAdded }),
+    openSession: ({ operations, sendObjectAdded }) => ({
+      operations,
+      announceFile: sendObjectAdded,
+    }),
   },
 };

@@ -4,11 +4,13 @@ import { Section } from '@/components/ui/Section';
 import { CameraControls } from './CameraControls';
 import { ControlSwitch } from './ControlSwitch';
 import { LocationControls } from './LocationControls';
+import { TetherControls } from './TetherControls';
 
 /** The controls of the stand-ins that only the browser entry uses. */
 export function BrowserControls(): ReactNode {
   return (
     <>
+      <TetherControls />
       <LocationControls />
       <CameraControls />
       <Section title="Permissions" variant="overline">

@@ -4,17 +4,17 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { LocationAccess } from '@/lib/services/location';
 import { setDevControls, useDevControls } from '../controls';
 import { REPLAY_PLANS } from '../stand-ins/replay-location';
+import { ControlChips } from './ControlChips';
 import { ControlSwitch } from './ControlSwitch';
 
-const ACCESS_LABELS: [LocationAccess, string][] = [
-  ['granted', 'Granted'],
-  ['denied', 'Denied'],
-  ['approximate', 'Approximate'],
-  ['servicesOff', 'Services off'],
-];
+const ACCESS_LABELS = {
+  granted: 'Granted',
+  denied: 'Denied',
+  approximate: 'Approximate',
+  servicesOff: 'Services off',
+};
 
 async function pickTrackFile(): Promise<void> {
   const { assets } = await getDocumentAsync({ type: 'application/json', base64: false });
@@ -47,16 +47,7 @@ export function LocationControls(): ReactNode {
         </RowGroup>
       </Section>
       <Section title="Location access" variant="overline">
-        <Row wraps style={{ columnGap: 8 }}>
-          {ACCESS_LABELS.map(([locationAccess, label]) => (
-            <Chip
-              key={locationAccess}
-              label={label}
-              isSelected={locationAccess === controls.locationAccess}
-              onPress={() => setDevControls({ locationAccess })}
-            />
-          ))}
-        </Row>
+        <ControlChips name="locationAccess" labels={ACCESS_LABELS} />
       </Section>
     </>
   );

@@ -1,4 +1,5 @@
 import type { FileService } from '@/lib/services/files';
+import { getDevControls } from '../controls';
 import { switchableNetwork } from './network';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -45,8 +46,18 @@ export const browserFiles: FileService = {
 
   async storeFile(temporaryUri, key) {
     await (await openFileCache()).put(`/${key}`, new Response(await readBlob(temporaryUri)));
-    storedFileUris.set(key, temporaryUri);
+    await browserFiles.deleteFile(temporaryUri);
+    storedFileUris.delete(key);
   },
+
+  async appendBytes(key, bytes) {
+    const cache = await openFileCache();
+    const storedBlob = (await (await cache.match(`/${key}`))?.blob()) ?? '';
+    await cache.put(`/${key}`, new Response(new Blob([storedBlob, bytes.slice()])));
+    storedFileUris.delete(key);
+  },
+
+  getFreeBytes: async () => (getDevControls().isPhoneFull ? 0 : Infinity),
 
   async getStoredFileUri(key) {
     const response = !storedFileUris.has(key) && (await (await openFileCache()).match(`/${key}`));

@@ -2,11 +2,21 @@ import { deviceNetwork } from '@/lib/services/device/network';
 import type { NetworkService } from '@/lib/services/network';
 import { getDevControls, useDevControls } from '../controls';
 
+export function assertNetworkIsUp(): void {
+  const { isAirplaneMode, isRouteLost } = getDevControls();
+  if (isAirplaneMode || isRouteLost) throw new TypeError('isAirplaneMode or isRouteLost is on');
+}
+
 /** The real network, behind the dev panel's airplane mode. */
 export const switchableNetwork: NetworkService = {
   async sendRequest(request, signal) {
-    if (getDevControls().isAirplaneMode) throw new TypeError('isAirplaneMode is on');
+    assertNetworkIsUp();
     return deviceNetwork.sendRequest(request, signal);
+  },
+
+  async sendFile(request, body, signal) {
+    assertNetworkIsUp();
+    return deviceNetwork.sendFile(request, body, signal);
   },
 
   watchConnection(listener) {

@@ -1,6 +1,11 @@
 import { createSession } from '../support/api';
 import { expect, test } from '../support/app';
-import { drawRacePhoto, findSeededEvent, pickFiles, SEEDED_EVENT_NAME } from '../support/events';
+import {
+  addLibraryPhotos,
+  drawRacePhoto,
+  findSeededEvent,
+  SEEDED_EVENT_NAME,
+} from '../support/events';
 import { signOut, signUp } from '../support/sign-in';
 
 async function openSeededEvent(app, controls) {
@@ -35,7 +40,7 @@ test('photo search: from sign-in through upload to a runner’s search', async (
   await app.fillField('Search currencies', 'eur');
   await app.getByText('Euro').click();
   await app.pressButton('Create event');
-  await pickFiles(app, 'Add photos', [await drawRacePhoto('5821', 'IMG_0001.jpg', 1)]);
+  await addLibraryPhotos(app, [await drawRacePhoto('5821', 'IMG_0001.jpg', 1)]);
   await expect(app.getByText('1 of 1 on sale')).toBeVisible();
   await app.pressButton('Back');
   await signOut(app);

@@ -1,6 +1,7 @@
 import { callApi } from '../support/api';
 import { expect, test } from '../support/app';
 import {
+  addLibraryPhotos,
   createEvent,
   createPhotographerSession,
   drawRacePhoto,
@@ -35,7 +36,7 @@ test('photographer: a truncated file fails with its reason beside a good one', a
     buffer: photo.buffer.subarray(0, 20_000),
   };
 
-  await pickFiles(app, 'Add photos', [photo, truncatedPhoto]);
+  await addLibraryPhotos(app, [photo, truncatedPhoto]);
   await app.getByText('1 of 2 on sale').click();
 
   await expect(app.getByText(/^The file is incomplete/)).toBeVisible();

@@ -1,9 +1,9 @@
 import { expect, test } from '../support/app';
 import {
+  addLibraryPhotos,
   createEvent,
   createPhotographerSession,
   drawRacePhoto,
-  pickFiles,
   SEEDED_EVENT_NAME,
 } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
@@ -54,16 +54,13 @@ test('photographer: a first event and its uploads', async ({ app }) => {
   const [first, second, third, fourth] = await Promise.all(
     [1, 2, 3, 4].map((index) => drawRacePhoto(`${index}08`, `IMG_000${index}.jpg`, index)),
   );
-  await pickFiles(app, 'Add photos', [
-    first,
-    { ...second, buffer: second.buffer.subarray(0, 9000) },
-  ]);
+  await addLibraryPhotos(app, [first, { ...second, buffer: second.buffer.subarray(0, 9000) }]);
   await expect(app.getByText('1 of 2 on sale')).toBeVisible();
   await app.failRequests('/events/*/photos', { status: 409, code: 'event_not_open' });
-  await pickFiles(app, 'Add photos', [third]);
+  await addLibraryPhotos(app, [third]);
   await expect(app.getByText('2 failed')).toBeVisible();
   await app.stallRequests('/events/*/photos');
-  await pickFiles(app, 'Add photos', [fourth]);
+  await addLibraryPhotos(app, [fourth]);
   await app.captureScreen('photographer-event-uploading');
 
   await app.getByText('1 of 4 on sale').click();

@@ -65,3 +65,8 @@ export async function pickFiles(app, buttonName, files) {
   await app.pressButton(buttonName);
   await (await fileChooser).setFiles(files);
 }
+
+export async function addLibraryPhotos(app, files) {
+  await app.pressButton('Add photos');
+  await pickFiles(app, /^Photo library/, files);
+}

@@ -4,7 +4,11 @@ import { createApiClient } from './client';
 import { getErrorMessage } from './error-messages';
 
 function getFailureMessage(sendRequest) {
-  return createApiClient({ apiUrl: 'http://api.test', background: createFakeBackground(), network: { sendRequest } })
+  return createApiClient({
+    apiUrl: 'http://api.test',
+    background: createFakeBackground(),
+    network: { sendRequest },
+  })
     .GET('/me')
     .catch(getErrorMessage);
 }

@@ -22,7 +22,10 @@ function isJsonMessage({ headers }: Request | Response): boolean {
   return headers.get('Content-Type')?.startsWith('application/json') ?? false;
 }
 
-async function sendWithTimeout({ network, background }: ApiServices, request: Request): Promise<Response> {
+async function sendWithTimeout(
+  { network, background }: ApiServices,
+  request: Request,
+): Promise<Response> {
   const hasBinaryBody = request.headers.has('Content-Type') && !isJsonMessage(request);
   const controller = new AbortController();
   const cancelTimer = background.startTimer(
@@ -48,7 +51,10 @@ async function readApiError(request: Request, response: Response): Promise<ApiEr
 }
 
 /** Wraps `sendRequest` so that it carries the session token, and rejects a refusal as `ApiError`. */
-export function createApiSender(sendRequest: RequestSender, credentials?: ApiCredentials): RequestSender {
+export function createApiSender(
+  sendRequest: RequestSender,
+  credentials?: ApiCredentials,
+): RequestSender {
   return async (request) => {
     const token = credentials?.getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);

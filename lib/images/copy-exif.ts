@@ -28,7 +28,8 @@ function findExifSegment(jpeg: Uint8Array): Segment | null {
   let start = MARKER_BYTE_COUNT;
   while (start + TIFF_OFFSET <= jpeg.length && view.getUint16(start) !== START_OF_SCAN) {
     const end = start + MARKER_BYTE_COUNT + view.getUint16(start + MARKER_BYTE_COUNT);
-    const isExif = view.getUint16(start) === APP1_MARKER && view.getUint32(start + 4) === EXIF_SIGNATURE;
+    const isExif =
+      view.getUint16(start) === APP1_MARKER && view.getUint32(start + 4) === EXIF_SIGNATURE;
     if (isExif && end <= jpeg.length) return { start, end };
     start = end;
   }
@@ -43,7 +44,11 @@ function resetOrientation(tiff: Uint8Array): void {
   if (firstEntryOffset > tiff.length) return;
   const entryCount = view.getUint16(firstEntryOffset - 2, isLittleEndian);
   const end = Math.min(tiff.length, firstEntryOffset + entryCount * ENTRY_BYTE_COUNT);
-  for (let offset = firstEntryOffset; offset + ENTRY_BYTE_COUNT <= end; offset += ENTRY_BYTE_COUNT) {
+  for (
+    let offset = firstEntryOffset;
+    offset + ENTRY_BYTE_COUNT <= end;
+    offset += ENTRY_BYTE_COUNT
+  ) {
     if (view.getUint16(offset, isLittleEndian) === ORIENTATION_TAG) {
       view.setUint16(offset + ENTRY_VALUE_OFFSET, UPRIGHT_ORIENTATION, isLittleEndian);
     }
@@ -59,6 +64,9 @@ export function copyExif(original: Uint8Array, uprightJpeg: Uint8Array): Uint8Ar
   if (!source) return [uprightJpeg];
   const exif = Uint8Array.from(original.subarray(source.start, source.end));
   resetOrientation(exif.subarray(TIFF_OFFSET));
-  const { start, end } = findExifSegment(uprightJpeg) ?? { start: MARKER_BYTE_COUNT, end: MARKER_BYTE_COUNT };
+  const { start, end } = findExifSegment(uprightJpeg) ?? {
+    start: MARKER_BYTE_COUNT,
+    end: MARKER_BYTE_COUNT,
+  };
   return [uprightJpeg.subarray(0, start), exif, uprightJpeg.subarray(end)];
 }

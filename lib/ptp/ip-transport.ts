@@ -19,7 +19,7 @@ interface IpConnectionOptions {
   initiatorId: string;
   /** Cancels the handshake. */
   signal: AbortSignal;
-  /** The camera has been reached, and may now ask its user to confirm. */
+  /** The camera has not accepted at once, so it may be asking its user to confirm. */
   onPairing(): void;
 }
 
@@ -45,6 +45,7 @@ const PROTOCOL_VERSION = 0x0001_0000;
 const DATA_IN_PHASE = 1;
 const BUSY_FAILURE_REASON = 2;
 const CONNECT_TIMEOUT_MS = 10_000;
+const PAIRING_PROMPT_DELAY_MS = 500;
 const PAIRING_TIMEOUT_MS = 60_000;
 /** A camera can refuse the second connection for a moment after it accepts the first. */
 const EVENT_CONNECTION_RETRY_DELAY_MS = 100;
@@ -126,9 +127,11 @@ export async function openIpTransport(
   signal.addEventListener('abort', closeChannels);
   try {
     const commandStream = await openStream();
-    onPairing();
     await commandStream.writePacket(encodeInitCommand(initiatorId));
-    const commandAck = readAcknowledgement(commandStream, PACKET_TYPES.initCommandAck);
+    const cancelPairingTimer = background.startTimer(onPairing, PAIRING_PROMPT_DELAY_MS);
+    const commandAck = readAcknowledgement(commandStream, PACKET_TYPES.initCommandAck).finally(
+      cancelPairingTimer,
+    );
     const connectionNumber = (
       await enforceTimeout(background, PAIRING_TIMEOUT_MS, commandAck)
     ).readUint32();

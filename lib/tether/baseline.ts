@@ -3,6 +3,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/database/database';
 import { cameraBaselines, cameraFrames } from '@/lib/database/schema/tether';
 import type { ObjectInfo } from '@/lib/ptp/datasets';
+import type { ExistingGroup } from './tether-state';
 
 type BaselineRow = typeof cameraBaselines.$inferSelect;
 type FrameStatus = (typeof cameraFrames.$inferSelect)['status'];
@@ -31,12 +32,19 @@ export class Baseline {
     const frame = await this.database
       .select()
       .from(cameraFrames)
-      .where(and(eq(cameraFrames.baselineId, this.row.id), eq(cameraFrames.frameKey, getFrameKey(info))))
+      .where(
+        and(eq(cameraFrames.baselineId, this.row.id), eq(cameraFrames.frameKey, getFrameKey(info))),
+      )
       .get();
     if (frame) return frame.status === 'requested' ? 'new' : frame.status;
     if (isLive || (this.isContinued && info.captureTime >= this.row.startTime)) return 'new';
     await this.writeStatus(this.database, info, 'existing');
     return 'existing';
+  }
+
+  getExistingGroup({ captureTime }: ObjectInfo): ExistingGroup {
+    const { firstStartTime, startTime } = this.row;
+    return firstStartTime < captureTime && captureTime <= startTime ? 'betweenSessions' : 'earlier';
   }
 
   markRequested(infos: ObjectInfo[]): Promise<void> {
@@ -57,17 +65,24 @@ export class Baseline {
       .where(eq(cameraBaselines.id, this.row.id));
   }
 
-  private async writeStatus(database: LocalDatabase, info: ObjectInfo, status: FrameStatus): Promise<void> {
+  private async writeStatus(
+    database: LocalDatabase,
+    info: ObjectInfo,
+    status: FrameStatus,
+  ): Promise<void> {
     await database
       .insert(cameraFrames)
       .values({ baselineId: this.row.id, frameKey: getFrameKey(info), status })
-      .onConflictDoUpdate({ target: [cameraFrames.baselineId, cameraFrames.frameKey], set: { status } });
+      .onConflictDoUpdate({
+        target: [cameraFrames.baselineId, cameraFrames.frameKey],
+        set: { status },
+      });
   }
 }
 
 /**
  * Continues the camera's baseline for the event. It starts anew, from `clockTime` or else the
- * phone's time, after a long break or once the camera has been used for another event.
+ * phone's time, after `closeBaselines`, a long break, or the camera's use for another event.
  */
 export async function openBaseline(
   database: LocalDatabase,
@@ -80,16 +95,27 @@ export async function openBaseline(
     .where(eq(cameraBaselines.cameraId, cameraId))
     .orderBy(desc(cameraBaselines.lastUsedAtMs))
     .limit(1);
-  const isContinued = latestRow?.eventId === eventId && nowMs - latestRow.lastUsedAtMs < MAX_BREAK_MS;
+  const isContinued =
+    latestRow?.eventId === eventId && nowMs - latestRow.lastUsedAtMs < MAX_BREAK_MS;
   const values = {
-    startTime: isContinued ? latestRow.startTime : (clockTime ?? format(nowMs, "yyyyMMdd'T'HHmmss")),
+    startTime: isContinued
+      ? latestRow.startTime
+      : (clockTime ?? format(nowMs, "yyyyMMdd'T'HHmmss")),
     lastUsedAtMs: nowMs,
   };
   const row = await database
     .insert(cameraBaselines)
-    .values({ eventId, cameraId, ...values })
-    .onConflictDoUpdate({ target: [cameraBaselines.eventId, cameraBaselines.cameraId], set: values })
+    .values({ eventId, cameraId, firstStartTime: values.startTime, ...values })
+    .onConflictDoUpdate({
+      target: [cameraBaselines.eventId, cameraBaselines.cameraId],
+      set: values,
+    })
     .returning()
     .get();
   return new Baseline(database, row, isContinued);
+}
+
+/** A new session must not catch up on what was shot after the user ended the last one. */
+export async function closeBaselines(database: LocalDatabase): Promise<void> {
+  await database.update(cameraBaselines).set({ lastUsedAtMs: 0 });
 }

@@ -33,7 +33,10 @@ async function findHost({ cameraLink }: LinkServices, setup: TetherSetup): Promi
 /** Connects to the camera for the duration of `handleConnection`. */
 export async function runWithCamera(
   services: LinkServices,
-  { setup, ...pairing }: { setup: TetherSetup; initiatorId: string; signal: AbortSignal; onPairing(): void },
+  {
+    setup,
+    ...pairing
+  }: { setup: TetherSetup; initiatorId: string; signal: AbortSignal; onPairing(): void },
   handleConnection: (connection: CameraConnection) => Promise<void>,
 ): Promise<void> {
   const transport =
@@ -54,6 +57,7 @@ export function getCameraProblem(error: unknown): CameraProblem {
   if (error instanceof CameraConnectionError) return error.reason;
   if (hasResponseCode(error, RESPONSES.deviceBusy)) return 'cameraBusy';
   if (hasResponseCode(error, RESPONSES.storeNotAvailable)) return 'noCard';
-  if (hasResponseCode(error, RESPONSES.accessDenied, RESPONSES.operationNotSupported)) return 'transferRefused';
+  if (hasResponseCode(error, RESPONSES.accessDenied, RESPONSES.operationNotSupported))
+    return 'transferRefused';
   return 'noResponse';
 }

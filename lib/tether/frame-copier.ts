@@ -1,4 +1,4 @@
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, mapValues } from 'es-toolkit';
 import { waitForDelay } from '@/lib/background/timers';
 import type { LocalDatabase } from '@/lib/database/database';
 import { RESPONSES } from '@/lib/ptp/codes';
@@ -10,7 +10,9 @@ import { getFrameKey, type Baseline } from './baseline';
 import type { CameraConnection } from './connection';
 import { FormatMonitor, getStillFormat } from './formats';
 import { ObjectFeed, type PendingObject } from './object-feed';
-import type { CameraState } from './tether-state';
+import type { CameraState, ExistingGroup } from './tether-state';
+
+type ExistingFrame = PendingObject & { info: ObjectInfo };
 
 interface CopierListener {
   /** Takes over the file at `uri`, and calls `markCopied` in the transaction that queues it. */
@@ -40,7 +42,10 @@ const CAMERA_REFUSALS = [
 export class FrameCopier {
   private readonly feed: ObjectFeed;
   private readonly formatMonitor = new FormatMonitor();
-  private readonly existingFrames = new Map<string, PendingObject & { info: ObjectInfo }>();
+  private readonly existingFrames = {
+    earlier: new Map<string, ExistingFrame>(),
+    betweenSessions: new Map<string, ExistingFrame>(),
+  };
   private readonly unreadableHandles = new Set<number>();
   private batteryReadAtMs = -Infinity;
 
@@ -53,9 +58,11 @@ export class FrameCopier {
     this.feed = new ObjectFeed(connection.client, connection.driver);
   }
 
-  /** Every shot after this call is a new one. */
-  listCard(): Promise<void> {
-    return this.feed.listCardIfDue();
+  /** Rejects if the camera refuses access to its card. Every later shot is a new one. */
+  async openCard(): Promise<void> {
+    await this.feed.listCardIfDue();
+    await this.feed.pollEvents();
+    await this.examineNextObject();
   }
 
   /** Runs until `signal` aborts, and rejects when the connection fails. */
@@ -64,16 +71,15 @@ export class FrameCopier {
       await this.feed.pollEvents();
       await this.feed.listCardIfDue();
       await this.readBatteryIfDue();
-      const object = this.feed.takeNextObject();
-      if (object) await this.examineObject(object).catch((error) => this.handleReadError(object, error));
+      const hadObject = await this.examineNextObject();
       this.reportCardState();
-      if (!object) await waitForDelay(this.services.background, POLL_INTERVAL_MS);
+      if (!hadObject) await waitForDelay(this.services.background, POLL_INTERVAL_MS);
     }
   }
 
-  async includeExistingFrames(): Promise<void> {
-    const frames = [...this.existingFrames.values()];
-    this.existingFrames.clear();
+  async includeExistingFrames(group: ExistingGroup): Promise<void> {
+    const frames = [...this.existingFrames[group].values()];
+    this.existingFrames[group].clear();
     await this.baseline.markRequested(frames.map((frame) => frame.info));
     for (const frame of frames) this.feed.addObject(frame);
   }
@@ -82,9 +88,12 @@ export class FrameCopier {
     const isReadingCard = this.feed.hasListedObjects;
     this.listener.reportState({
       isReadingCard,
-      existingFrameCount: isReadingCard ? 0 : this.existingFrames.size,
       unreadableFrameCount: this.unreadableHandles.size,
       unsupportedFormat: this.formatMonitor.getUnsupportedFormat(),
+    });
+    if (isReadingCard) return;
+    this.listener.reportState({
+      existingFrameCounts: mapValues(this.existingFrames, (frames) => frames.size),
     });
   }
 
@@ -92,6 +101,13 @@ export class FrameCopier {
     if (Date.now() - this.batteryReadAtMs < BATTERY_INTERVAL_MS) return;
     this.batteryReadAtMs = Date.now();
     this.listener.reportState({ batteryPercent: await this.connection.driver.getBatteryPercent() });
+  }
+
+  private async examineNextObject(): Promise<boolean> {
+    const object = this.feed.takeNextObject();
+    if (!object) return false;
+    await this.examineObject(object).catch((error) => this.handleReadError(object, error));
+    return true;
   }
 
   private async examineObject(object: PendingObject): Promise<void> {
@@ -102,7 +118,13 @@ export class FrameCopier {
     const isJpeg = getStillFormat(info.filename) === 'JPEG';
     const frameClass = isJpeg ? await this.baseline.classifyFrame(info, object.isLive) : null;
     if (frameClass === 'new') return this.copyFrame(object, info);
-    if (frameClass === 'existing') this.existingFrames.set(getFrameKey(info), { ...object, info });
+    if (frameClass === 'existing') {
+      this.existingFrames[this.baseline.getExistingGroup(info)].set(getFrameKey(info), {
+        ...object,
+        info,
+        isLive: false,
+      });
+    }
     // An unread object would block the camera's memory.
     if (object.isBuffered) await driver.readObject(object, info.sizeBytes, asyncNoop);
   }
@@ -120,7 +142,7 @@ export class FrameCopier {
     await deleteStoredFile(files, PARTIAL_FILE_KEY);
     await this.connection.driver.readObject(object, info.sizeBytes, async (bytes) => {
       await files.appendBytes(PARTIAL_FILE_KEY, bytes);
-      // The camera's event queue is short. A buffered object is queued first: it cannot be read again.
+      // The camera's event queue is short. But a failed poll must not lose a buffered object.
       if (!object.isBuffered) await this.feed.pollEvents();
     });
     await this.listener.queueFrame(
@@ -132,7 +154,10 @@ export class FrameCopier {
 
   /** One damaged or deleted file must not hold up the others. */
   private handleReadError(object: PendingObject, error: unknown): void {
-    if (!(error instanceof PtpResponseError) || hasResponseCode(error, ...CAMERA_REFUSALS)) throw error;
+    if (!(error instanceof PtpResponseError) || hasResponseCode(error, ...CAMERA_REFUSALS))
+      throw error;
+    // A buffered object blocks those behind it. The next connection announces it again.
+    if (object.isBuffered) throw error;
     if (hasResponseCode(error, RESPONSES.invalidObjectHandle)) return;
     const failureCount = (object.failureCount ?? 0) + 1;
     if (failureCount < MAX_READ_ATTEMPT_COUNT) this.feed.addObject({ ...object, failureCount });

@@ -33,12 +33,16 @@ export class ObjectFeed {
   }
 
   async pollEvents(): Promise<void> {
-    for (const object of await this.driver.pollObjects()) this.addObject({ ...object, isLive: true });
+    for (const object of await this.driver.pollObjects())
+      this.addObject({ ...object, isLive: true });
   }
 
   /** Finds the objects that no event has announced. */
   async listCardIfDue(): Promise<void> {
-    const { listing: previous, driver: { listingIntervalMs } } = this;
+    const {
+      listing: previous,
+      driver: { listingIntervalMs },
+    } = this;
     if (listingIntervalMs === null) return;
     if (previous && Date.now() - previous.timeMs < listingIntervalMs) return;
 

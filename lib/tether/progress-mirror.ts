@@ -64,9 +64,13 @@ export class ProgressMirror {
     const progress = await this.readProgress(eventId);
     this.scheduleUpdate(HEARTBEAT_INTERVAL_MS);
     const isCurrent =
-      displayed && isEqual(displayed.progress, progress) && Date.now() - displayed.timeMs < HEARTBEAT_INTERVAL_MS;
+      displayed &&
+      isEqual(displayed.progress, progress) &&
+      Date.now() - displayed.timeMs < HEARTBEAT_INTERVAL_MS;
     if (isCurrent) return;
-    await (displayed ? liveProgress.updateProgress(progress) : liveProgress.startProgress(progress));
+    await (displayed
+      ? liveProgress.updateProgress(progress)
+      : liveProgress.startProgress(progress));
     this.displayed = { eventId, progress, timeMs: Date.now() };
   }
 
@@ -75,7 +79,9 @@ export class ProgressMirror {
     const progress = await this.readProgress(this.displayed.eventId);
     this.displayed = null;
     await this.services.liveProgress.endProgress(
-      this.isStarted ? progress : { ...progress, statusText: 'Sign in to continue', needsAttention: true },
+      this.isStarted
+        ? progress
+        : { ...progress, statusText: 'Sign in to continue', needsAttention: true },
     );
   }
 
@@ -87,6 +93,10 @@ export class ProgressMirror {
 
   private async readProgress(eventId: string): Promise<LiveProgress> {
     const counts = await countUploads(this.database, eventId);
-    return summarizeProgress(this.tether.store.getState(), this.uploadQueue.conditions.getState(), counts);
+    return summarizeProgress(
+      this.tether.store.getState(),
+      this.uploadQueue.conditions.getState(),
+      counts,
+    );
   }
 }

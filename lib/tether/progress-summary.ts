@@ -28,7 +28,11 @@ function describeActivity({ status }: TetherState, counts: UploadCounts): string
   return status === 'idle' ? 'Session ended' : 'Ready for your first shot';
 }
 
-export function summarizeProgress(tether: TetherState, conditions: QueueConditions, counts: UploadCounts): LiveProgress {
+export function summarizeProgress(
+  tether: TetherState,
+  conditions: QueueConditions,
+  counts: UploadCounts,
+): LiveProgress {
   const usesCamera = tether.status !== 'idle';
   const obstacle = describeObstacle(tether, conditions, counts);
   return {

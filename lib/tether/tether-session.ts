@@ -6,10 +6,16 @@ import type { LocalDatabase } from '@/lib/database/database';
 import { tetherSessions, type TetherSetup } from '@/lib/database/schema/tether';
 import type { AppServices } from '@/lib/services/app-services';
 import type { UploadQueue } from '@/lib/uploads/upload-queue';
-import { openBaseline } from './baseline';
+import { closeBaselines, openBaseline } from './baseline';
 import { getCameraProblem, runWithCamera, type CameraConnection } from './connection';
 import { FrameCopier } from './frame-copier';
-import { createCameraState, type CameraProblem, type CameraState, type TetherState } from './tether-state';
+import {
+  createCameraState,
+  type CameraProblem,
+  type CameraState,
+  type ExistingGroup,
+  type TetherState,
+} from './tether-state';
 
 interface TetherDependencies {
   services: Pick<AppServices, 'background' | 'cameraLink' | 'files'>;
@@ -29,7 +35,12 @@ const BLOCKING_PROBLEMS: CameraProblem[] = ['permissionDenied', 'pairingRejected
 
 /** Keeps a camera connected to one event, from `startSession` until `endSession`. */
 export class TetherSession {
-  readonly store = createStore<TetherState>(() => ({ status: 'idle', setup: null, problem: null, camera: null }));
+  readonly store = createStore<TetherState>(() => ({
+    status: 'idle',
+    setup: null,
+    problem: null,
+    camera: null,
+  }));
 
   /** A new session waits until the previous one has released the camera. */
   private readonly cameraMutex = new Mutex();
@@ -50,8 +61,11 @@ export class TetherSession {
 
   async startSession(setup: TetherSetup): Promise<void> {
     await this.dependencies.database.transaction(async (transaction) => {
+      await closeBaselines(transaction);
       await transaction.delete(tetherSessions);
-      await transaction.insert(tetherSessions).values({ ...setup, resumeUntilMs: Date.now() + RESUME_WINDOW_MS });
+      await transaction
+        .insert(tetherSessions)
+        .values({ ...setup, resumeUntilMs: Date.now() + RESUME_WINDOW_MS });
     });
     this.store.setState({ setup });
     this.connectCamera();
@@ -82,8 +96,8 @@ export class TetherSession {
   }
 
   /** Uploads the JPEGs that were on the connected camera's card before the session. */
-  async includeExistingFrames(): Promise<void> {
-    await this.copier?.includeExistingFrames();
+  async includeExistingFrames(group: ExistingGroup): Promise<void> {
+    await this.copier?.includeExistingFrames(group);
   }
 
   private async maintainConnection(setup: TetherSetup, signal: AbortSignal): Promise<void> {
@@ -93,21 +107,28 @@ export class TetherSession {
     };
     while (!signal.aborted) {
       try {
-        await runWithCamera(services, { setup, initiatorId: userId, signal, onPairing }, (connection) =>
-          this.copyFrames(setup, connection, signal),
+        await runWithCamera(
+          services,
+          { setup, initiatorId: userId, signal, onPairing },
+          (connection) => this.copyFrames(setup, connection, signal),
         );
       } catch (error) {
         if (signal.aborted) return;
         const problem = getCameraProblem(error);
         this.reportProblem(setup, problem);
         if (BLOCKING_PROBLEMS.includes(problem)) return;
-        const delayMs = problem === 'transferRefused' ? REFUSAL_RECONNECT_DELAY_MS : RECONNECT_DELAY_MS;
+        const delayMs =
+          problem === 'transferRefused' ? REFUSAL_RECONNECT_DELAY_MS : RECONNECT_DELAY_MS;
         await waitForDelay(services.background, delayMs);
       }
     }
   }
 
-  private async copyFrames({ eventId }: TetherSetup, connection: CameraConnection, signal: AbortSignal): Promise<void> {
+  private async copyFrames(
+    { eventId }: TetherSetup,
+    connection: CameraConnection,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { services, database, uploadQueue, getPresetId } = this.dependencies;
     const { device, driver } = connection;
     const baseline = await openBaseline(database, {
@@ -117,11 +138,15 @@ export class TetherSession {
     });
     this.copier = new FrameCopier(services, connection, baseline, {
       queueFrame: (uri, frame, markCopied) =>
-        uploadQueue.addUpload(uri, { ...frame, eventId, isFromCamera: true, presetId: getPresetId() }, markCopied),
+        uploadQueue.addUpload(
+          uri,
+          { ...frame, eventId, isFromCamera: true, presetId: getPresetId() },
+          markCopied,
+        ),
       reportState: (changes) => this.updateCamera(changes),
     });
     try {
-      await this.copier.listCard();
+      await this.copier.openCard();
       if (signal.aborted) return;
       const camera = createCameraState(device.model, driver.listingIntervalMs !== null);
       this.store.setState({ status: 'connected', problem: null, camera });
@@ -142,7 +167,10 @@ export class TetherSession {
   private reportProblem({ eventId }: TetherSetup, problem: CameraProblem): void {
     const { uploadQueue } = this.dependencies;
     const waitingStatus = this.store.getState().camera ? 'disconnected' : 'searching';
-    this.store.setState({ status: BLOCKING_PROBLEMS.includes(problem) ? 'blocked' : waitingStatus, problem });
+    this.store.setState({
+      status: BLOCKING_PROBLEMS.includes(problem) ? 'blocked' : waitingStatus,
+      problem,
+    });
     // iOS cuts the camera off in the background, where the copied frames should go on uploading.
     if (this.shouldPauseOnFailure && !uploadQueue.conditions.getState().isAppSuspended) {
       this.shouldPauseOnFailure = false;

@@ -4,6 +4,9 @@ import type { UnsupportedFormat } from './formats';
 
 export type CameraProblem = ConnectionFailure | 'transferRefused' | 'noCard' | 'noResponse';
 
+/** `earlier` frames predate the camera's first session at the event. */
+export type ExistingGroup = 'earlier' | 'betweenSessions';
+
 export interface CameraState {
   model: string;
   batteryPercent: number | null;
@@ -11,7 +14,7 @@ export interface CameraState {
   canListCard: boolean;
   isReadingCard: boolean;
   /** The JPEGs on the card that predate the baseline. */
-  existingFrameCount: number;
+  existingFrameCounts: Record<ExistingGroup, number>;
   unreadableFrameCount: number;
   unsupportedFormat: UnsupportedFormat | null;
   /** The latest frame may not have been written to the card. */
@@ -35,7 +38,7 @@ export function createCameraState(model: string, canListCard: boolean): CameraSt
     batteryPercent: null,
     canListCard,
     isReadingCard: false,
-    existingFrameCount: 0,
+    existingFrameCounts: { earlier: 0, betweenSessions: 0 },
     unreadableFrameCount: 0,
     unsupportedFormat: null,
     isCardBypassed: false,

@@ -34,7 +34,10 @@ export function storeReducedCopy(
     // A file that the phone cannot decode is sent as it is, and the server names the cause.
     const temporaryUri = await images.reduceImage(uri, REDUCED_LONG_SIDE_PX).catch(() => null);
     if (!temporaryUri) return null;
-    const parts = copyExif(await files.readBytes(uri, METADATA_RANGE), await files.readBytes(temporaryUri));
+    const parts = copyExif(
+      await files.readBytes(uri, METADATA_RANGE),
+      await files.readBytes(temporaryUri),
+    );
     await files.deleteFile(temporaryUri);
 
     const reducedKey = `reduced-${fileKey}`;

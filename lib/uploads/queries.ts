@@ -7,20 +7,32 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
+import { UserFacingError } from '@/lib/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/lib/api/query-client';
 import type { PagedQuery } from '@/lib/api/types';
 import type { UploadRow } from '@/lib/database/schema/uploads';
 import { showErrorBanner } from '@/lib/feedback/banners';
 import { invalidateGalleries } from '@/lib/photos/gallery-queries';
-import { countUploads, listUploads, type UploadCounts, type UploadListFilter } from './upload-rows';
+import { hasSpaceFor } from './local-copies';
+import type { QueueConditions } from './upload-queue';
+import {
+  countUploads,
+  findRetryableFailure,
+  listUploads,
+  type UploadCounts,
+  type UploadListFilter,
+} from './upload-rows';
 
 const uploadKeys = {
   all: ['uploads'] as const,
   getCountsKey: (eventId: string) => ['uploads', 'counts', eventId] as const,
+  getLatestKey: (eventId: string) => ['uploads', 'latest', eventId] as const,
+  getFailureKey: (eventId: string) => ['uploads', 'failure', eventId] as const,
   getListKey: (filter: UploadListFilter) => ['uploads', 'list', filter] as const,
 };
 
@@ -29,12 +41,10 @@ const MAX_PICKED_PHOTO_COUNT = 100;
 const LOCAL_REFRESH_INTERVAL_MS = 200;
 const GALLERY_REFRESH_INTERVAL_MS = 3000;
 
-/** Runs the queue on every screen, and refreshes the queries that its progress outdates. */
-export function useUploadQueueRunner(): void {
+/** Refreshes the queries that the queue's progress outdates. */
+export function useUploadRefresh(): void {
   const { uploadQueue } = useAccount();
   const queryClient = useQueryClient();
-
-  useEffect(() => uploadQueue.startUploading(), [uploadQueue]);
 
   useEffect(() => {
     const refreshUploads = throttle(
@@ -74,6 +84,31 @@ export function useUploads(filter: UploadListFilter): PagedQuery<UploadRow> {
   });
 }
 
+/** The newest page alone, so that its cost does not grow with the queue. */
+export function useLatestUploads(eventId: string): UseQueryResult<UploadRow[]> {
+  const { database } = useAccount();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: uploadKeys.getLatestKey(eventId),
+    queryFn: () =>
+      listUploads(database, { eventId }, { beforeId: Number.MAX_SAFE_INTEGER, limit: PAGE_SIZE }),
+  });
+}
+
+/** The event's newest failed upload that Retry can help. */
+export function useRetryableFailure(eventId: string): UploadRow | null | undefined {
+  const { database } = useAccount();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: uploadKeys.getFailureKey(eventId),
+    queryFn: () => findRetryableFailure(database, eventId),
+  }).data;
+}
+
+export function useQueueConditions(): QueueConditions {
+  return useStore(useAccount().uploadQueue.conditions);
+}
+
 export function useStoredFileUri(fileKey: string): string | undefined {
   const { files } = useServices();
   return useQuery({
@@ -83,19 +118,41 @@ export function useStoredFileUri(fileKey: string): string | undefined {
   }).data;
 }
 
-export function useAddLibraryPhotos(eventId: string): UseMutationResult<void, Error, void> {
+export type PhotoSource = 'library' | 'files';
+
+async function pickPhotoFiles(): Promise<{ uri: string; filename: string }[]> {
+  const { assets } = await getDocumentAsync({
+    type: ['image/jpeg', 'image/png'],
+    multiple: true,
+    base64: false,
+  });
+  return (assets ?? []).map(({ uri, name }) => ({ uri, filename: name }));
+}
+
+/** Opens the picker of a source, and queues each photo that the user picks. */
+export function useAddPhotos(eventId: string): UseMutationResult<void, Error, PhotoSource> {
   const { uploadQueue } = useAccount();
   const { files, photoLibrary } = useServices();
   return useMutation({
-    async mutationFn() {
-      for (const { uri, filename } of await photoLibrary.pickPhotos({
-        maxCount: MAX_PICKED_PHOTO_COUNT,
-      })) {
-        const fileKey = `${randomUUID()}.jpg`;
-        await files.storeFile(uri, fileKey);
-        await uploadQueue.addUpload({ eventId, filename, fileKey });
-      }
+    async mutationFn(source) {
+      if (!(await hasSpaceFor(files, 0)))
+        throw new UserFacingError(
+          'This phone is full. Free some space, or wait for uploads to finish.',
+        );
+      const photos = await (source === 'files'
+        ? pickPhotoFiles()
+        : photoLibrary.pickPhotos({ maxCount: MAX_PICKED_PHOTO_COUNT }));
+      for (const { uri, filename } of photos)
+        await uploadQueue.addUpload(uri, { eventId, filename });
     },
+  });
+}
+
+/** Opens the share sheet, from which the user can save the upload's local copy. */
+export function useShareLocalCopy(): UseMutationResult<void, Error, UploadRow> {
+  const { files, system } = useServices();
+  return useMutation({
+    mutationFn: async ({ fileKey }) => system.shareFile(await files.getStoredFileUri(fileKey)),
     onError: showErrorBanner,
   });
 }

@@ -47,20 +47,27 @@ export class Transfer {
     let id = this.upload.photoId;
     let offset = id ? await fetchUploadOffset(api, id) : null;
     if (id === null || offset === null) {
-      if (settings.getState().uploadSize === 'reduced' && !this.upload.isOnlyCopy) await this.reduceFile();
+      if (settings.getState().uploadSize === 'reduced' && !this.upload.isOnlyCopy)
+        await this.reduceFile();
       id = await createUpload(api, this.upload);
       offset = 0;
     }
     // An attempt that moved the offset was no failure, however it ended.
     const failureCount = offset > this.upload.confirmedBytes ? 0 : this.upload.failureCount;
-    await this.saveChanges({ photoId: id, sentBytes: offset, confirmedBytes: offset, failureCount });
+    await this.saveChanges({
+      photoId: id,
+      sentBytes: offset,
+      confirmedBytes: offset,
+      failureCount,
+    });
 
     const { fileKey, sizeBytes } = this.upload;
     if (offset < sizeBytes) {
       const sendWithBody = createApiSender((request) => this.sendFile(request), credentials);
       offset = await appendToUpload(api, { id, offset }, sendWithBody);
     }
-    if (offset < sizeBytes) throw new RangeError(`${fileKey} ends at offset ${offset} of ${sizeBytes}`);
+    if (offset < sizeBytes)
+      throw new RangeError(`${fileKey} ends at offset ${offset} of ${sizeBytes}`);
   }
 
   private async reduceFile(): Promise<void> {

@@ -28,7 +28,10 @@ function isRefusal(error: unknown): boolean {
 
 /** The event takes no uploads from this user, so every upload to it would fail alike. */
 export function isEventRefusal(error: unknown): boolean {
-  return error instanceof ApiError && ['event_closed', 'event_not_open', 'forbidden'].includes(error.code);
+  return (
+    error instanceof ApiError &&
+    ['event_closed', 'event_not_open', 'forbidden'].includes(error.code)
+  );
 }
 
 /** `error` may mean that the server cannot be reached at all. */

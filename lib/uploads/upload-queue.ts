@@ -15,7 +15,12 @@ import {
   needsLocalCopy,
   type UploadChanges,
 } from './transitions';
-import { claimNextUpload, findActiveEventId, isUploadSettled, listProcessingUploads } from './upload-rows';
+import {
+  claimNextUpload,
+  findActiveEventId,
+  isUploadSettled,
+  listProcessingUploads,
+} from './upload-rows';
 
 export interface QueueConditions {
   /** `unreachable`: the phone has a network, such as a camera's, that does not lead to the server. */
@@ -148,7 +153,9 @@ export class UploadQueue {
       await this.database
         .update(uploads)
         .set({ status: 'queued' })
-        .where(and(eq(uploads.status, 'uploading'), notInArray(uploads.id, [...this.transfers.keys()])));
+        .where(
+          and(eq(uploads.status, 'uploading'), notInArray(uploads.id, [...this.transfers.keys()])),
+        );
 
       const maxCount = isAppSuspended ? MAX_SUSPENDED_TRANSFER_COUNT : MAX_TRANSFER_COUNT;
       while (connection === 'online' && this.transfers.size < maxCount) {
@@ -167,7 +174,9 @@ export class UploadQueue {
     this.dependencies.services.background.startTimer(
       async () => {
         // A failed status request changes nothing, and the next poll repeats it.
-        await Promise.allSettled([isUnreachable ? this.probeServer() : this.checkProcessingUploads()]);
+        await Promise.allSettled([
+          isUnreachable ? this.probeServer() : this.checkProcessingUploads(),
+        ]);
         this.isPollScheduled = false;
         await this.updateTransfers();
       },
@@ -178,7 +187,9 @@ export class UploadQueue {
   private async probeServer(): Promise<void> {
     const [probe] = await Promise.allSettled([this.dependencies.api.GET('/health')]);
     if (this.conditions.getState().connection === 'offline') return;
-    this.conditions.setState({ connection: probe.status === 'fulfilled' ? 'online' : 'unreachable' });
+    this.conditions.setState({
+      connection: probe.status === 'fulfilled' ? 'online' : 'unreachable',
+    });
   }
 
   private async runTransfer(upload: UploadRow): Promise<void> {
@@ -198,13 +209,19 @@ export class UploadQueue {
     await this.updateTransfers();
   }
 
-  private async handleTransferFailure({ upload, isCancelled }: Transfer, error: unknown): Promise<void> {
+  private async handleTransferFailure(
+    { upload, isCancelled }: Transfer,
+    error: unknown,
+  ): Promise<void> {
     if (!isCancelled && isPossibleOutage(error)) await this.probeServer();
     const wasInterrupted = isCancelled || this.conditions.getState().connection !== 'online';
     const changes = getTransferFailureChanges(upload, error, { wasInterrupted, nowMs: Date.now() });
     await this.applyTransition(upload, changes);
     if (isEventRefusal(error)) {
-      await this.updateUploads(and(eq(uploads.eventId, upload.eventId), eq(uploads.status, 'queued')), changes);
+      await this.updateUploads(
+        and(eq(uploads.eventId, upload.eventId), eq(uploads.status, 'queued')),
+        changes,
+      );
     }
   }
 
@@ -212,7 +229,9 @@ export class UploadQueue {
     const rows = await listProcessingUploads(this.database, MAX_STATUS_BATCH_SIZE);
     if (rows.length === 0) return;
     const body = { ids: rows.flatMap((upload) => upload.photoId ?? []) };
-    const { items: photos } = await readData(this.dependencies.api.POST('/photos/statuses', { body }));
+    const { items: photos } = await readData(
+      this.dependencies.api.POST('/photos/statuses', { body }),
+    );
 
     for (const upload of rows) {
       const changes = getProcessingChanges(photos.find((photo) => photo.id === upload.photoId));
@@ -227,7 +246,8 @@ export class UploadQueue {
     const isKept = upload.isOnlyCopy && transition.status === 'failed';
     const changes = isKept ? { ...transition, isRetryable: true } : transition;
     // The file goes first, so that a restart between the two steps leaves no file without a row.
-    if (!needsLocalCopy(changes)) await deleteStoredFile(this.dependencies.services.files, upload.fileKey);
+    if (!needsLocalCopy(changes))
+      await deleteStoredFile(this.dependencies.services.files, upload.fileKey);
     await this.updateUploads(eq(uploads.id, upload.id), changes);
   }
 

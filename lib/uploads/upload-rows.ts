@@ -43,6 +43,10 @@ export async function countUploads(
   return counts;
 }
 
+export function getSentFraction({ sentBytes, sizeBytes }: UploadRow): number {
+  return sentBytes / (sizeBytes || 1);
+}
+
 export function countAllUploads(counts: UploadCounts): number {
   return sum(Object.values(counts));
 }
@@ -62,8 +66,35 @@ export async function findActiveEventId(database: LocalDatabase): Promise<string
   return upload?.eventId;
 }
 
-export function listProcessingUploads(database: LocalDatabase, limit: number): Promise<UploadRow[]> {
-  return database.select().from(uploads).where(eq(uploads.status, 'processing')).orderBy(uploads.id).limit(limit);
+export function listProcessingUploads(
+  database: LocalDatabase,
+  limit: number,
+): Promise<UploadRow[]> {
+  return database
+    .select()
+    .from(uploads)
+    .where(eq(uploads.status, 'processing'))
+    .orderBy(uploads.id)
+    .limit(limit);
+}
+
+export async function findRetryableFailure(
+  database: LocalDatabase,
+  eventId: string,
+): Promise<UploadRow | null> {
+  const [upload] = await database
+    .select()
+    .from(uploads)
+    .where(
+      and(
+        eq(uploads.eventId, eventId),
+        eq(uploads.status, 'failed'),
+        eq(uploads.isRetryable, true),
+      ),
+    )
+    .orderBy(desc(uploads.id))
+    .limit(1);
+  return upload ?? null;
 }
 
 export interface UploadListFilter {

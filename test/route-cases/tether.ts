@@ -1,9 +1,11 @@
+import { EVENT_RESPONSES } from '../support/events';
 import { PHOTOGRAPHER } from '../support/users';
 
 export default {
   '(app)/(tabs)/tether': {
     url: '/tether',
     user: PHOTOGRAPHER,
-    expectedText: 'No camera connected',
+    responses: EVENT_RESPONSES,
+    expectedText: 'Connect camera',
   },
 };

@@ -1,7 +1,9 @@
 import { useEffect, useImperativeHandle } from 'react';
+import { concatBytes } from '@/lib/ptp/bytes';
 import { createFakeNetwork } from './fake-api';
 import { createRecordingServices } from './recording-services';
 import { createMemorySqlite } from './sqlite';
+import { createTetherServices } from './tether-services';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -30,6 +32,11 @@ function createMemoryFiles() {
       contents.set(`stored:${key}`, contents.get(temporaryUri));
       contents.delete(temporaryUri);
     },
+    async appendBytes(key, bytes) {
+      const uri = `stored:${key}`;
+      contents.set(uri, concatBytes([contents.get(uri) ?? [], bytes]));
+    },
+    getFreeBytes: async () => 10e9,
     getStoredFileUri: async (key) => `stored:${key}`,
   };
 }
@@ -66,7 +73,7 @@ function createFakeNotifications() {
 /** `AppServices` in memory. */
 export function createTestServices(overrides = {}) {
   const files = createMemoryFiles();
-  return {
+  const services = {
     apiUrl: 'http://api.test',
     camera: createFakeCamera(files),
     deviceStorage: createMemoryStorage(),
@@ -81,6 +88,14 @@ export function createTestServices(overrides = {}) {
     subscriptionStore: { presentPurchase: async () => 'receipt' },
     system: { openSettings: async () => {}, shareText: async () => {}, shareFile: async () => {} },
     ...createRecordingServices(),
+    ...createTetherServices(),
     ...overrides,
   };
+  services.network.sendFile ??= (request, { uri, offset }, signal) =>
+    new Promise((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(signal.reason));
+      const body = files.contents.get(uri).slice(offset);
+      services.network.sendRequest(new Request(request, { body })).then(resolve, reject);
+    });
+  return services;
 }

@@ -4,6 +4,7 @@ import { RecordingSection } from '@/components/recording/RecordingSection';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { UploadSizeSection } from '@/components/uploads/UploadSizeSection';
 
 export default function SettingsScreen(): ReactNode {
   return (
@@ -11,6 +12,7 @@ export default function SettingsScreen(): ReactNode {
       <ScrollContent>
         <UnitsSection />
         <RecordingSection />
+        <UploadSizeSection />
         <ThemeSection />
       </ScrollContent>
     </Screen>

@@ -20,8 +20,10 @@ export const cameraBaselines = sqliteTable(
     eventId: text().notNull(),
     /** The model and serial number. */
     cameraId: text().notNull(),
-    /** `YYYYMMDDThhmmss` on the camera's clock. */
+    /** The start of the first and of the latest session, as `YYYYMMDDThhmmss` on the camera's clock. */
+    firstStartTime: text().notNull(),
     startTime: text().notNull(),
+    /** 0 once its session is over. */
     lastUsedAtMs: integer().notNull(),
   },
   (table) => [uniqueIndex('camera_baselines_camera_index').on(table.eventId, table.cameraId)],

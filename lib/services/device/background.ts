@@ -32,9 +32,12 @@ const iosBackground: BackgroundService = {
 
   watchSuspension(listener) {
     listener(AppState.currentState === 'background');
-    const subscription = AppState.addEventListener('change', (state) => listener(state === 'background'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'background'),
+    );
     return () => subscription.remove();
   },
 };
 
-export const deviceBackground = Platform.OS === 'android' ? createAndroidBackground() : iosBackground;
+export const deviceBackground =
+  Platform.OS === 'android' ? createAndroidBackground() : iosBackground;

@@ -15,7 +15,10 @@ export const deviceCameraLink: CameraLinkService = {
     }
 
     if (kind === 'relay') {
-      return { kind, channel: { sendCommand: (command) => cameraTether.sendCommand(command), close: closeCable } };
+      return {
+        kind,
+        channel: { sendCommand: (command) => cameraTether.sendCommand(command), close: closeCable },
+      };
     }
     return {
       kind,

@@ -13,17 +13,16 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Screen } from '@/components/ui/Screen';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { AddPhotosButton } from '@/components/uploads/AddPhotosButton';
 import { UploadSummaryCard } from '@/components/uploads/UploadSummaryCard';
 import { useEvent, useSetEventStatus } from '@/lib/events/queries';
 import { useShareEvent } from '@/lib/events/use-share-event';
 import { showErrorBanner } from '@/lib/feedback/banners';
 import { formatCalendarDate } from '@/lib/format/calendar-dates';
-import { useAddLibraryPhotos } from '@/lib/uploads/queries';
 
 export default function PhotographerEventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEvent(id);
-  const addPhotos = useAddLibraryPhotos(id);
   const setStatus = useSetEventStatus(id);
   const shareEvent = useShareEvent();
   const event = query.data;
@@ -65,14 +64,7 @@ export default function PhotographerEventScreen(): ReactNode {
         onPress={() => setStatus.mutate('open', { onError: showErrorBanner })}
       />
     ),
-    open: (
-      <Button
-        label="Add photos"
-        icon="add"
-        isBusy={addPhotos.isPending}
-        onPress={addPhotos.mutate}
-      />
-    ),
+    open: <AddPhotosButton eventId={id} />,
     closed: null,
   };
 

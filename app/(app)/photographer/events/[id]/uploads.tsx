@@ -11,7 +11,7 @@ import { RowSkeletons } from '@/components/ui/Skeleton';
 import { UPLOAD_STATUS_BADGES } from '@/components/uploads/upload-status';
 import { UploadCard } from '@/components/uploads/UploadCard';
 import { useAccount } from '@/contexts/AccountContext';
-import { useUploads } from '@/lib/uploads/queries';
+import { useRetryableFailure, useUploads } from '@/lib/uploads/queries';
 import type { UploadStatus } from '@/lib/uploads/upload-rows';
 
 const FILTER_STATUSES: UploadStatus[] = ['queued', 'onSale', 'failed'];
@@ -21,9 +21,7 @@ export default function UploadsScreen(): ReactNode {
   const { uploadQueue } = useAccount();
   const [status, setStatus] = useState<UploadStatus>();
   const query = useUploads({ eventId, status });
-  const canRetry = useUploads({ eventId, status: 'failed' }).data?.some(
-    (upload) => upload.isRetryable,
-  );
+  const canRetry = Boolean(useRetryableFailure(eventId));
   const clearButton = (
     <IconButton
       icon="checkmark-done"

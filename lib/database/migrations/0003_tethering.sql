@@ -2,6 +2,7 @@ CREATE TABLE `camera_baselines` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`event_id` text NOT NULL,
 	`camera_id` text NOT NULL,
+	`first_start_time` text NOT NULL,
 	`start_time` text NOT NULL,
 	`last_used_at_ms` integer NOT NULL
 );

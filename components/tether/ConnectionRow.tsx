@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { fixedColors, type ColorName } from '@/constants/colors';
+import type { TetherSetup } from '@/lib/database/schema/tether';
+import { useAnnouncement } from '@/lib/feedback/use-announcement';
+import { useTetherState } from '@/lib/tether/hooks';
+import type { TetherState } from '@/lib/tether/tether-state';
+
+const LOW_BATTERY_PERCENT = 20;
+const FULL_BATTERY_PERCENT = 70;
+
+const LINK_NAMES: Record<TetherSetup['link'], string> = { cable: 'Cable', wifi: 'Wi-Fi' };
+
+const STATUS_APPEARANCES: Record<
+  TetherState['status'],
+  { label: string; icon: IconName; color: ColorName }
+> = {
+  idle: { label: 'Not connected', icon: 'camera-outline', color: 'text' },
+  searching: { label: 'Looking for your camera', icon: 'search', color: 'text' },
+  pairing: { label: 'Pairing', icon: 'key', color: 'text' },
+  connected: { label: 'Connected', icon: 'camera', color: 'accent' },
+  disconnected: { label: 'Disconnected', icon: 'unlink', color: 'record' },
+  blocked: { label: 'Not connected', icon: 'lock-closed', color: 'record' },
+};
+
+function BatteryLevel({ percent }: { percent: number }): ReactNode {
+  const isLow = percent <= LOW_BATTERY_PERCENT;
+  const chargedIcon = percent >= FULL_BATTERY_PERCENT ? 'battery-full' : 'battery-half';
+  const color = isLow ? 'record' : 'text';
+  return (
+    <Row gap={5} accessible aria-label={`Camera battery ${percent}%`}>
+      <Icon name={isLow ? 'battery-dead' : chargedIcon} size={22} color={color} />
+      <Text variant="label" color={color}>{`${percent}%`}</Text>
+    </Row>
+  );
+}
+
+export function ConnectionRow({ link }: Pick<TetherSetup, 'link'>): ReactNode {
+  const { status, camera } = useTetherState();
+  const { label, icon, color } = STATUS_APPEARANCES[status];
+  const batteryPercent = status === 'connected' ? (camera?.batteryPercent ?? null) : null;
+  useAnnouncement(label);
+  return (
+    <Row gap={12}>
+      <IconTile icon={icon} color={color} size={44} />
+      <Column flex={1} gap={2}>
+        <Text variant="header">{camera?.model ?? label}</Text>
+        <Text variant="caption" color={color === 'record' ? color : 'secondaryText'}>
+          {camera ? `${label} · ${LINK_NAMES[link]}` : LINK_NAMES[link]}
+        </Text>
+      </Column>
+      {batteryPercent !== null && <BatteryLevel percent={batteryPercent} />}
+      {status !== 'connected' && status !== 'blocked' && (
+        <ActivityIndicator color={fixedColors.brightGreen} aria-hidden />
+      )}
+    </Row>
+  );
+}
