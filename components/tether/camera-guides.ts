@@ -66,7 +66,7 @@ export function describeProblem(
   switch (problem) {
     case 'noCamera':
       return {
-        title: 'No camera found yet',
+        title: 'No camera found',
         message:
           link === 'cable'
             ? 'Check both ends of the cable, and half-press the shutter to wake the camera.'
