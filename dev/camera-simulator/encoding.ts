@@ -14,6 +14,7 @@ export interface CameraFile {
 export interface CameraIdentity {
   manufacturer: string;
   model: string;
+  extensionId: number;
   operationCodes: number[];
   propertyCodes: number[];
 }
@@ -42,8 +43,8 @@ export function encodeDeviceInfo(identity: CameraIdentity): number[] {
   const formatCodes = [FORMAT_CODES.jpeg];
   return [
     ...encodeUint16(100), // Standard version
-    ...encodeUint32(0), // Vendor extension ID, version and description
-    ...encodeUint16(0),
+    ...encodeUint32(identity.extensionId),
+    ...encodeUint16(100), // Extension version and description
     ...encodeString(''),
     ...encodeUint16(0), // Functional mode
     ...[

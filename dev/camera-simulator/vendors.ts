@@ -22,6 +22,7 @@ interface StandardSession {
 interface Vendor {
   manufacturer: string;
   model: string;
+  extensionId: number;
   filenamePrefix: string;
   rawExtension: string;
   propertyCodes: number[];
@@ -110,6 +111,7 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
   canon: {
     manufacturer: 'Canon Inc.',
     model: 'Canon EOS R6',
+    extensionId: 0x0b,
     filenamePrefix: 'IMG_',
     rawExtension: 'CR3',
     propertyCodes: [0x5001],
@@ -118,6 +120,7 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
   nikon: {
     manufacturer: 'Nikon Corporation',
     model: 'Nikon Z 8',
+    extensionId: 0x0a,
     filenamePrefix: 'DSC_',
     rawExtension: 'NEF',
     propertyCodes: [0x5001, 0x5011],
@@ -126,6 +129,7 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
   sony: {
     manufacturer: 'Sony Corporation',
     model: 'Sony ILCE-7M4',
+    extensionId: 0x11,
     filenamePrefix: 'DSC0',
     rawExtension: 'ARW',
     propertyCodes: [],
@@ -134,6 +138,7 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
   other: {
     manufacturer: 'Splitframe',
     model: 'Simulated camera',
+    extensionId: 0,
     filenamePrefix: 'PICT',
     rawExtension: 'DNG',
     propertyCodes: [0x5001, 0x5011],
