@@ -65,10 +65,13 @@ function copyProject(): string {
 const projectDirectory = copyProject();
 runExpo(['prebuild', '--no-install'], projectDirectory);
 
+function readGeneratedFile(filePath: string): string {
+  return readFileSync(path.join(projectDirectory, filePath), 'utf8');
+}
+
 /** Returns the first group of each match of `pattern` in a generated file, sorted. */
 function findInFile(filePath: string, pattern: RegExp): string[] {
-  const contents = readFileSync(path.join(projectDirectory, filePath), 'utf8');
-  return [...contents.matchAll(pattern)].map((match) => match[1] ?? '').sort();
+  return [...readGeneratedFile(filePath).matchAll(pattern)].map((match) => match[1] ?? '').sort();
 }
 
 const androidPermissions = findInFile(
@@ -81,12 +84,20 @@ const iosUsageKeys = findInFile('ios/Splitframe/Info.plist', /<key>(\w+UsageDesc
 assert.deepEqual(iosUsageKeys, EXPECTED_IOS_USAGE_KEYS);
 
 for (const [filePath, patterns] of Object.entries(EXPECTED_TETHER_ENTRIES)) {
-  for (const pattern of patterns) assert.ok(findInFile(filePath, pattern).length > 0, `${filePath} lacks ${pattern}`);
+  for (const pattern of patterns)
+    assert.ok(pattern.test(readGeneratedFile(filePath)), `${filePath} lacks ${pattern}`);
 }
 
 for (const platform of ['android', 'apple']) {
-  const linkedModules = execFileSync('npx', ['expo-modules-autolinking', 'resolve', '--json', '--platform', platform], { encoding: 'utf8' });
-  assert.ok(linkedModules.includes('CameraTetherModule'), `Autolinking for ${platform} lacks CameraTetherModule`);
+  const linkedModules = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--json', '--platform', platform],
+    { encoding: 'utf8' },
+  );
+  assert.ok(
+    linkedModules.includes('CameraTetherModule'),
+    `Autolinking for ${platform} lacks CameraTetherModule`,
+  );
 }
 
 console.log(`Android: ${androidPermissions.join(', ')}\niOS: ${iosUsageKeys.join(', ')}`);

@@ -44,6 +44,8 @@ function openCanonSession(standard: StandardSession): VendorSession {
     operations: {
       ...standard.operations,
       0x9107: standard.readRange,
+      // RemoteRelease, by which other clients recognise an EOS body.
+      0x910f: () => {},
       0x9114: () => {},
       0x9115([mode]) {
         isEventModeOn = mode === 1;
@@ -89,10 +91,12 @@ function openSonySession(standard: StandardSession): VendorSession {
       0x1009: () => filesInMemory.shift()?.bytes ?? INVALID_OBJECT_HANDLE,
       0x9201([phase = 0]) {
         handshakePhase = phase;
+        return new Uint8Array(8);
       },
       0x9202: () => [
         ...encodeUint16(0x12c),
         ...encodeArray([0xd215, 0xd218, 0xd222], encodeUint16),
+        ...encodeArray([], encodeUint16), // Controls
       ],
       0x9209: () => [
         ...[3, 0].flatMap(encodeUint32),

@@ -1,7 +1,13 @@
 import sharp from 'sharp';
 import { expect, test } from '../support/app';
 import { createEvent, drawRacePhoto, pickFiles } from '../support/events';
-import { connectCamera, getShots, openTether, shootFrames, waitUntilOnSale } from '../support/tether';
+import {
+  connectCamera,
+  getShots,
+  openTether,
+  shootFrames,
+  waitUntilOnSale,
+} from '../support/tether';
 
 /** Leaves five copied frames in a paused queue. */
 async function unplugDuringUploads(app) {
@@ -16,8 +22,12 @@ async function unplugDuringUploads(app) {
   return tether;
 }
 
-test('acceptance check 9: five tethered frames move from queued to on sale, and the live activity shows 5/5', async ({ app }) => {
-  const { listPhotos } = await openTether(app, { controls: { isDevUiHidden: false, isUploadSlow: true } });
+test('acceptance check 9: five tethered frames move from queued to on sale, and the live activity shows 5/5', async ({
+  app,
+}) => {
+  const { listPhotos } = await openTether(app, {
+    controls: { isDevUiHidden: false, isUploadSlow: true },
+  });
   await connectCamera(app);
 
   await app.pressButton('Dev panel');
@@ -33,7 +43,9 @@ test('acceptance check 9: five tethered frames move from queued to on sale, and 
   expect((await listPhotos()).map((photo) => photo.status)).toEqual(Array(5).fill('onSale'));
 });
 
-test('acceptance check 10: unplugging pauses the queue, and reconnecting completes it', async ({ app }) => {
+test('acceptance check 10: unplugging pauses the queue, and reconnecting completes it', async ({
+  app,
+}) => {
   const { listPhotos } = await unplugDuringUploads(app);
   await shootFrames(app, 1);
   // Longer than the queue's poll interval, after which a running queue would have started again.
@@ -46,7 +58,9 @@ test('acceptance check 10: unplugging pauses the queue, and reconnecting complet
   expect((await listPhotos()).map((photo) => photo.status)).toEqual(Array(6).fill('onSale'));
 });
 
-test('tether: the frames on the phone upload on request while the camera is unplugged', async ({ app }) => {
+test('tether: the frames on the phone upload on request while the camera is unplugged', async ({
+  app,
+}) => {
   await unplugDuringUploads(app);
 
   await app.pressButton('Upload the 5 already on this phone');
@@ -54,7 +68,9 @@ test('tether: the frames on the phone upload on request while the camera is unpl
   await waitUntilOnSale(app, 5);
 });
 
-test('tether: frames queue on a camera network without internet, and upload afterwards', async ({ app }) => {
+test('tether: frames queue on a camera network without internet, and upload afterwards', async ({
+  app,
+}) => {
   await openTether(app, { controls: { tetherBrand: 'nikon' } });
   await app.getByRole('radio', 'Wi-Fi').click();
   await app.setControls({ isRouteLost: true });
@@ -81,7 +97,9 @@ test('tether: the session and its queue survive a restart without a signal', asy
   await waitUntilOnSale(app, 2);
 });
 
-test('tether: a file at the reduced size arrives upright, with its capture time', async ({ app }) => {
+test('tether: a file at the reduced size arrives upright, with its capture time', async ({
+  app,
+}) => {
   const { listPhotos } = await openTether(app);
   const photo = await drawRacePhoto('77');
   const buffer = await sharp(photo.buffer)
@@ -95,7 +113,10 @@ test('tether: a file at the reduced size arrives upright, with its capture time'
   await pickFiles(app, /^Add from files/, [{ ...photo, buffer }]);
 
   await waitUntilOnSale(app, 1);
-  expect((await listPhotos())[0].preview).toMatchObject({ height: 4000, takenAt: '2020-05-03T08:30:00.000Z' });
+  expect((await listPhotos())[0].preview).toMatchObject({
+    height: 4000,
+    takenAt: '2020-05-03T08:30:00.000Z',
+  });
 });
 
 test('tether: an event’s own page leads to the set-up for that event', async ({ app }) => {
@@ -108,5 +129,7 @@ test('tether: an event’s own page leads to the set-up for that event', async (
   await app.pressButton(/^Camera/);
   await connectCamera(app);
 
-  await expect(app.page.getByRole('heading', { name: 'Tether' }).locator('..')).toContainText(event.name);
+  await expect(app.page.getByRole('heading', { name: 'Tether' }).locator('..')).toContainText(
+    event.name,
+  );
 });

@@ -2,9 +2,16 @@ import { callApi } from '../support/api';
 import { expect, test } from '../support/app';
 import { createEvent, createPhotographerSession } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
-import { connectCamera, getShots, openTether, shootFrames, waitUntilOnSale } from '../support/tether';
+import {
+  connectCamera,
+  getShots,
+  openTether,
+  shootFrames,
+  waitUntilOnSale,
+} from '../support/tether';
 
-const LONG_EVENT_NAME = 'The Thirty-Seventh International Riverside and Old Town Charity Half Marathon';
+const LONG_EVENT_NAME =
+  'The Thirty-Seventh International Riverside and Old Town Charity Half Marathon';
 
 async function captureWithText(app, text, name) {
   await expect(app.getByText(text).first()).toBeVisible();
@@ -18,7 +25,12 @@ async function scrollToEnd(app) {
 
 test('tether: loading, error, offline and no event', async ({ app }) => {
   const session = await createPhotographerSession();
-  await captureQueryStates(app, { name: 'tether', path: '/tether', requests: '/me/events', session });
+  await captureQueryStates(app, {
+    name: 'tether',
+    path: '/tether',
+    requests: '/me/events',
+    session,
+  });
 
   await app.launchApp('/tether', { session });
   await captureWithText(app, 'No open event', 'no-event');
@@ -91,7 +103,9 @@ test('tether: a session', async ({ app }) => {
 });
 
 test('tether: warnings', async ({ app }) => {
-  const { session, event } = await openTether(app, { controls: { tetherBrand: 'sony', tetherQuality: 'RAW' } });
+  const { session, event } = await openTether(app, {
+    controls: { tetherBrand: 'sony', tetherQuality: 'RAW' },
+  });
   await connectCamera(app);
   await shootFrames(app, 1);
   await captureWithText(app, 'Only RAW files are arriving', 'raw-only');

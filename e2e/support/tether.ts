@@ -10,7 +10,8 @@ export async function openTether(app, { controls, eventFields, session: givenSes
   const event = await createEvent(session, eventFields);
   await app.launchApp('/tether', { session, controls });
   await expect(app.getByRole('button', 'Connect camera')).toBeVisible();
-  const listPhotos = async () => (await callApi('GET', `/events/${event.id}/gallery`, session)).items;
+  const listPhotos = async () =>
+    (await callApi('GET', `/events/${event.id}/gallery`, session)).items;
   return { session, event, listPhotos };
 }
 
