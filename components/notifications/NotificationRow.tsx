@@ -16,6 +16,8 @@ const TYPE_ICONS: Record<InboxNotification['type'], IconName> = {
   sale: 'cash',
   withdrawal: 'wallet',
   review: 'shield-checkmark',
+  follow: 'person-add',
+  comment: 'chatbubble',
 };
 
 export function NotificationRow({

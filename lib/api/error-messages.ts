@@ -54,6 +54,13 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   impossible_run: "Its date, distance or time isn't possible for a run.",
   run_deleted: 'This run was deleted on another phone.',
 
+  // Community
+  club_membership_required:
+    'Only members can post in this club. Join it, or post to your followers.',
+  post_image_not_found: "One of your photos didn't arrive. Please try again.",
+  post_run_not_found:
+    "This run couldn't be synced, or has been deleted. Remove it to post the rest.",
+
   // Uploads
   event_not_open: 'Photos can only be added to an open event.',
   upload_offset_mismatch: 'The upload was interrupted. Please try again.',

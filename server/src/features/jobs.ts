@@ -1,10 +1,12 @@
 import type { Job } from '../jobs/job.js';
+import { deleteMediaJob } from '../media/deletion.js';
 import { notifyAlertMatchesJob } from './alerts/matches.js';
 import { deleteExpiredRowsJob } from './maintenance/jobs.js';
 import { sendPushJob } from './notifications/push.js';
 import { expireOrderJob } from './orders/cancellation.js';
 import { refundPaymentJob } from './orders/refunds.js';
 import { deletePhotoFilesJob } from './photos/files.js';
+import { deleteUnattachedImagesJob } from './posts/images.js';
 import { purgeDeletedPresetsJob } from './presets/jobs.js';
 import { failStalledPhotosJob, processPhotoJob } from './processing/jobs.js';
 import { linkFacesJob } from './search/jobs.js';
@@ -14,7 +16,9 @@ import { deleteAbandonedUploadsJob } from './uploads/jobs.js';
 export const jobs: Job[] = [
   deleteAbandonedUploadsJob,
   deleteExpiredRowsJob,
+  deleteMediaJob,
   deletePhotoFilesJob,
+  deleteUnattachedImagesJob,
   expireOrderJob,
   failStalledPhotosJob,
   linkFacesJob,

@@ -1,6 +1,8 @@
 import type { Route } from '../http/route.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { clubRoutes } from './clubs/routes.js';
+import { commentRoutes } from './comments/routes.js';
 import { correctionRoutes } from './corrections/routes.js';
 import { earningsRoutes } from './earnings/routes.js';
 import { eventRoutes } from './events/routes.js';
@@ -8,9 +10,12 @@ import { healthRoutes } from './health/routes.js';
 import { linkRoutes } from './links/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
+import { peopleRoutes } from './people/routes.js';
 import { photoRoutes } from './photos/routes.js';
+import { postRoutes } from './posts/routes.js';
 import { presetRoutes } from './presets/routes.js';
 import { purchaseRoutes } from './purchases/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { runRoutes } from './runs/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
@@ -24,6 +29,8 @@ import { withdrawalRoutes } from './withdrawals/routes.js';
 export const routes: Route[] = [
   ...alertRoutes,
   ...authRoutes,
+  ...clubRoutes,
+  ...commentRoutes,
   ...correctionRoutes,
   ...earningsRoutes,
   ...eventRoutes,
@@ -31,9 +38,12 @@ export const routes: Route[] = [
   ...linkRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...peopleRoutes,
   ...photoRoutes,
+  ...postRoutes,
   ...presetRoutes,
   ...purchaseRoutes,
+  ...reportRoutes,
   ...runRoutes,
   ...searchRoutes,
   ...socialSignInRoutes,

@@ -40,6 +40,11 @@ const ERROR_STATUSES = {
   impossible_run: 422,
   run_deleted: 410,
 
+  // Community
+  club_membership_required: 403,
+  post_image_not_found: 422,
+  post_run_not_found: 422,
+
   // Uploads
   event_not_open: 409,
   upload_offset_mismatch: 409,

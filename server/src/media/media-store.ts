@@ -27,4 +27,9 @@ export class MediaStore {
   async deleteFile(key: string): Promise<void> {
     await rm(this.getPath(key), { force: true });
   }
+
+  /** Deletes a file, or a directory with its contents. Does nothing if it is missing. */
+  async deleteRecursively(key: string): Promise<void> {
+    await rm(this.getPath(key), { force: true, recursive: true });
+  }
 }

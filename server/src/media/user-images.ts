@@ -6,6 +6,11 @@ export const MAX_USER_IMAGE_BYTES = 20_000_000;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png'];
 
+/** Holds the files that are deleted with the account. */
+export function getUserDirectoryKey(userId: string): string {
+  return `users/${userId}`;
+}
+
 /** Re-encodes an image that a user sent for display as an upright sRGB JPEG with no metadata. */
 export async function normalizeUserImage(image: Buffer, resize: ResizeOptions): Promise<Buffer> {
   try {

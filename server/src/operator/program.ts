@@ -3,6 +3,7 @@ import { closeContext, type AppContext } from '../context.js';
 import { ApiError } from '../http/api-error.js';
 import { addOrderCommands } from './orders.js';
 import { addRemovalCommands } from './removals.js';
+import { addReportCommands } from './reports.js';
 import { addWithdrawalCommands } from './withdrawals.js';
 
 /** Lists go through `output.table`, which escapes control characters in users' text. */
@@ -10,6 +11,7 @@ export function createAdminProgram(context: AppContext, output: Console): Comman
   const program = new Command('admin').description('Splitframe operator commands');
   addOrderCommands(program, context, output);
   addRemovalCommands(program, context, output);
+  addReportCommands(program, context, output);
   addWithdrawalCommands(program, context, output);
   return program;
 }

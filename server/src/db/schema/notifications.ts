@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, TIMESTAMP_OPTIONS } from '../columns.js';
 import { sessions } from './auth.js';
+import { comments } from './posts.js';
 import { users } from './users.js';
 
 export const notificationType = pgEnum('notification_type', [
@@ -10,6 +11,8 @@ export const notificationType = pgEnum('notification_type', [
   'sale',
   'withdrawal',
   'review',
+  'follow',
+  'comment',
 ]);
 export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
 
@@ -25,16 +28,32 @@ export const notifications = pgTable(
     body: text().notNull(),
     /** The app route that the notification opens. */
     path: text().notNull(),
+    /** The user whom the text names and the comment that it quotes. It is deleted with either. */
+    actorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
     readAt: timestamp(TIMESTAMP_OPTIONS),
     pushedAt: timestamp(TIMESTAMP_OPTIONS),
     ...createdAtColumn,
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index().on(table.actorId, table.userId),
+    index().on(table.commentId),
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
   ],
+);
+
+export const mutedNotificationTypes = pgTable(
+  'muted_notification_types',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    type: notificationType().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.type] })],
 );
 
 /** A token belongs to a session, so sign-out and session expiry remove it. */

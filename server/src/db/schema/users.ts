@@ -1,18 +1,28 @@
-import { pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { createdAtColumn, idColumn } from '../columns.js';
+import { index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { createdAtColumn, idColumn, TIMESTAMP_OPTIONS } from '../columns.js';
 
 export const userRole = pgEnum('user_role', ['runner', 'photographer']);
 export const distanceUnit = pgEnum('distance_unit', ['km', 'mi']);
 
-export const users = pgTable('users', {
-  ...idColumn,
-  /** Trimmed and in lower case. */
-  email: text().notNull().unique(),
-  /** Empty until onboarding sets it. */
-  displayName: text().notNull().default(''),
-  roles: userRole().array().notNull().default([]),
-  units: distanceUnit().notNull().default('km'),
-  ...createdAtColumn,
-});
+export const users = pgTable(
+  'users',
+  {
+    ...idColumn,
+    /** Trimmed and in lower case. */
+    email: text().notNull().unique(),
+    /** Empty until onboarding sets it. */
+    displayName: text().notNull().default(''),
+    /** `displayName` after `normalizeSearchText`. */
+    normalizedName: text().notNull().default(''),
+    /** Changes with each upload, so an avatar URL can be cached indefinitely. */
+    avatarId: uuid(),
+    roles: userRole().array().notNull().default([]),
+    units: distanceUnit().notNull().default('km'),
+    /** Set on the anonymous row that replaces a deleted photographer. */
+    deletedAt: timestamp(TIMESTAMP_OPTIONS),
+    ...createdAtColumn,
+  },
+  (table) => [index().on(table.normalizedName, table.id)],
+);
 
 export type UserRow = typeof users.$inferSelect;

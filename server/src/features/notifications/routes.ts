@@ -3,9 +3,11 @@ import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { acceptJson } from '../../http/request-bodies.js';
 import { returnJson, returnNoContent } from '../../http/responses.js';
 import { defineRoute, type Route } from '../../http/route.js';
+import { getNotificationPreferences, updateNotificationPreferences } from './preferences.js';
 import { registerPushDevice } from './push.js';
 import {
   notificationIdsSchema,
+  notificationPreferencesSchema,
   notificationSchema,
   pushDeviceSchema,
   unreadCountSchema,
@@ -51,5 +53,24 @@ export const notificationRoutes: Route[] = [
     body: acceptJson(pushDeviceSchema),
     response: returnNoContent(),
     handleRequest: ({ context, sessionId, body }) => registerPushDevice(context, sessionId, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/notification-preferences',
+    operationId: 'getNotificationPreferences',
+    summary: 'Get which types of notification the caller receives',
+    access: sessionAccess,
+    response: returnJson(notificationPreferencesSchema),
+    handleRequest: ({ context, user }) => getNotificationPreferences(context, user),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me/notification-preferences',
+    operationId: 'updateNotificationPreferences',
+    summary: 'Turn types of notification on or off, in the inbox and as pushes',
+    access: sessionAccess,
+    body: acceptJson(notificationPreferencesSchema.partial()),
+    response: returnJson(notificationPreferencesSchema),
+    handleRequest: ({ context, user, body }) => updateNotificationPreferences(context, user, body),
   }),
 ];

@@ -24,5 +24,11 @@ export const pushDeviceSchema = z
   .object({ token: opaqueValueSchema.max(1024), platform: z.enum(devicePlatform.enumValues) })
   .meta({ id: 'PushDevice' });
 
+/** Orders, withdrawals and reviews answer the user's own requests, and cannot be muted. */
+export const notificationPreferencesSchema = z
+  .object({ bibAlert: z.boolean(), follow: z.boolean(), comment: z.boolean(), sale: z.boolean() })
+  .meta({ id: 'NotificationPreferences' });
+
+export type NotificationPreferences = z.output<typeof notificationPreferencesSchema>;
 export type InboxNotification = z.output<typeof notificationSchema>;
 export type UnreadCount = z.output<typeof unreadCountSchema>;

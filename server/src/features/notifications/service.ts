@@ -2,19 +2,32 @@ import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getSingleRow, type QueryExecutor } from '../../db/database.js';
 import { getCreationSortKey, isOlderThanCursor, orderNewestFirst } from '../../db/newest-first.js';
-import { notifications, type NotificationRow } from '../../db/schema/notifications.js';
+import {
+  mutedNotificationTypes,
+  notifications,
+  type NotificationRow,
+} from '../../db/schema/notifications.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { sendPushJob } from './push.js';
 import type { InboxNotification, UnreadCount } from './schemas.js';
 
-/** Adds `content` to the user's inbox and pushes it, if and when `transaction` commits. */
+/**
+ * Adds `content` to the user's inbox and pushes it, if and when `transaction` commits. Does nothing
+ * if the user has muted its type.
+ */
 export async function notifyUser(
   transaction: QueryExecutor,
   userId: string,
-  content: Pick<NotificationRow, 'type' | 'title' | 'body' | 'path'>,
+  content: Pick<NotificationRow, 'type' | 'title' | 'body' | 'path'> &
+    Partial<Pick<NotificationRow, 'actorId' | 'commentId'>>,
 ): Promise<void> {
+  const isMuted = and(
+    eq(mutedNotificationTypes.userId, userId),
+    eq(mutedNotificationTypes.type, content.type),
+  );
+  if ((await transaction.$count(mutedNotificationTypes, isMuted)) > 0) return;
   const rows = await transaction
     .insert(notifications)
     .values({ ...content, userId })

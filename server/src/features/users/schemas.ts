@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { distanceUnit, userRole } from '../../db/schema/users.js';
-import { singleLineTextSchema } from '../../http/validation.js';
+import { idParamsSchema, idSchema, singleLineTextSchema } from '../../http/validation.js';
 import { subscriptionSchema } from '../subscriptions/schemas.js';
 
 const roleSchema = z.enum(userRole.enumValues).meta({ id: 'Role' });
@@ -19,6 +19,7 @@ export const userSchema = z
     id: z.uuid(),
     email: z.string(),
     displayName: z.string().describe('Empty until onboarding sets it'),
+    avatarUrl: z.string().nullable(),
     roles: z.array(roleSchema),
     units: unitsSchema,
     subscription: subscriptionSchema.nullable().describe('Null if the user has never subscribed'),
@@ -37,6 +38,8 @@ export const userChangesSchema = z
   })
   .partial()
   .meta({ id: 'UserChanges' });
+
+export const avatarParamsSchema = idParamsSchema.extend({ avatarId: idSchema });
 
 export type User = z.output<typeof userSchema>;
 export type UserChanges = z.output<typeof userChangesSchema>;

@@ -2,7 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getSingleRow } from '../../db/database.js';
 import { users, type UserRow } from '../../db/schema/users.js';
+import { normalizeSearchText } from '../../text/search-text.js';
 import { getSubscription } from '../subscriptions/service.js';
+import { getAvatarUrl } from './avatars.js';
 import type { User, UserChanges } from './schemas.js';
 
 export async function getUser(context: AppContext, user: UserRow): Promise<User> {
@@ -10,6 +12,7 @@ export async function getUser(context: AppContext, user: UserRow): Promise<User>
     id: user.id,
     email: user.email,
     displayName: user.displayName,
+    avatarUrl: getAvatarUrl(context.config, user),
     roles: user.roles,
     units: user.units,
     subscription: await getSubscription(context, user.id),
@@ -39,7 +42,10 @@ export async function updateUser(
   if (Object.keys(changes).length === 0) return getUser(context, user);
   const rows = await context.database
     .update(users)
-    .set(changes)
+    .set({
+      ...changes,
+      normalizedName: changes.displayName && normalizeSearchText(changes.displayName),
+    })
     .where(eq(users.id, user.id))
     .returning();
   return getUser(context, getSingleRow(rows));
