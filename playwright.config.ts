@@ -37,6 +37,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 300_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -10,6 +10,7 @@ import { deviceSqlite } from '@/lib/services/device/sqlite';
 import { registerApp } from '@/register-app';
 import { connectControlsToBrowser } from './controls';
 import { DEFAULT_API_PORT } from './dev-api';
+import { exposeQueueFiller } from './fill-upload-queue';
 import { BrowserControls } from './panel/BrowserControls';
 import { DevOverlay } from './panel/DevOverlay';
 import { seedHistoryOnSignIn } from './sample-runs/seed-history';
@@ -59,6 +60,7 @@ function startApp(): void {
     system: browserSystem,
   });
   defineLocationTask(runtime);
+  exposeQueueFiller(runtime);
   seedHistoryOnSignIn(runtime);
   registerApp(
     runtime,

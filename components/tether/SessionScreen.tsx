@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleRow } from '@/components/presets/StyleRow';
 import { Column } from '@/components/ui/Flex';
 import { TabHeader } from '@/components/ui/Headers';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -57,6 +58,7 @@ export function SessionScreen({ setup }: { setup: TetherSetup }): ReactNode {
             <SetupSteps brand={setup.brand} link={setup.link} />
           </Section>
         )}
+        <StyleRow />
         <MorePhotosSection setup={setup} />
         <UploadSizeSection />
       </ScrollContent>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleRow } from '@/components/presets/StyleRow';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
@@ -105,6 +106,7 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
             autoComplete="off"
           />
         )}
+        <StyleRow />
       </ScrollContent>
     </Screen>
   );

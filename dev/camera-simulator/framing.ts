@@ -13,6 +13,7 @@ const IP_TYPES = {
   initCommandAck: 2,
   initEventAck: 4,
   initFail: 5,
+  operationRequest: 6,
   operationResponse: 7,
   event: 8,
   startData: 9,
@@ -82,9 +83,10 @@ async function serveIpOperations(
   channel: ByteChannel,
 ): Promise<never> {
   for (;;) {
-    const { operationCode, transactionId, parameters } = readRequest(
-      (await stream.readPacket()).skipToOffset(8),
-    );
+    const packet = await stream.readPacket();
+    // No supported operation has a data-out phase, so its packets are discarded.
+    if (packet.readUint32() !== IP_TYPES.operationRequest) continue;
+    const { operationCode, transactionId, parameters } = readRequest(packet.skipToOffset(8));
     const { responseCode, data } = responder.handleOperation(operationCode, parameters);
     const packets = [buildCodedIpPacket(IP_TYPES.operationResponse, responseCode, [transactionId])];
     if (data) {

@@ -96,7 +96,7 @@ export class SimulatedCamera {
         ...this.createCardOperations(),
       },
       readRange: (parameters) => this.readRange(parameters),
-      sendObjectAdded: ({ handle }) => sendEvent(0x4002, handle),
+      sendEvent,
     });
 
     return {

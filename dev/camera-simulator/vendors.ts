@@ -16,7 +16,7 @@ export interface VendorSession {
 interface StandardSession {
   operations: Operations;
   readRange(parameters: number[]): OperationResult;
-  sendObjectAdded(file: CameraFile): void;
+  sendEvent(eventCode: number, parameter: number): void;
 }
 
 interface Vendor {
@@ -98,6 +98,8 @@ function openSonySession(standard: StandardSession): VendorSession {
         ...encodeArray([0xd215, 0xd218, 0xd222], encodeUint16),
         ...encodeArray([], encodeUint16), // Controls
       ],
+      // SetControlDeviceB, by which other clients recognise PC Remote mode.
+      0x9207: () => {},
       0x9209: () => [
         ...[3, 0].flatMap(encodeUint32),
         ...encodeSonyProperty(0xd215, filesInMemory.length && 0x8000 + filesInMemory.length),
@@ -106,7 +108,9 @@ function openSonySession(standard: StandardSession): VendorSession {
       ],
     },
     announceFile(file) {
-      if (handshakePhase === 3) filesInMemory.push(file);
+      if (handshakePhase !== 3) return;
+      filesInMemory.push(file);
+      standard.sendEvent(0xc201, 0xffff_c001);
     },
   };
 }
@@ -146,9 +150,9 @@ export const VENDORS: Record<CameraBrand, Vendor> = {
     filenamePrefix: 'PICT',
     rawExtension: 'DNG',
     propertyCodes: [0x5001, 0x5011],
-    openSession: ({ operations, sendObjectAdded }) => ({
+    openSession: ({ operations, sendEvent }) => ({
       operations,
-      announceFile: sendObjectAdded,
+      announceFile: ({ handle }) => sendEvent(0x4002, handle),
     }),
   },
 };

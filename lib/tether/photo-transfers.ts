@@ -1,6 +1,7 @@
 import type { LocalDatabase } from '@/lib/database/database';
 import type { AppServices } from '@/lib/services/app-services';
 import type { Session } from '@/lib/session/session';
+import { hasPro } from '@/lib/subscription/pro-gate';
 import type { TransferDependencies } from '@/lib/uploads/transfer';
 import { UploadQueue } from '@/lib/uploads/upload-queue';
 import { ProgressMirror } from './progress-mirror';
@@ -24,10 +25,11 @@ export interface PhotoTransfers {
 }
 
 export function createPhotoTransfers(dependencies: PhotoTransferDependencies): PhotoTransfers {
-  const { services, session, database, userId } = dependencies;
+  const { services, session, settings, database, userId } = dependencies;
 
   function getPresetId(): string | null {
-    return null;
+    const user = session.getCredentials()?.user;
+    return user && hasPro(user) ? settings.getState().stylePresetId : null;
   }
 
   const uploadQueue = new UploadQueue(dependencies, database);

@@ -4,6 +4,7 @@ import { SimulatedCamera } from '@/dev/camera-simulator/simulated-camera';
 import { createFakeUploadServer } from '@/test/support/fake-upload-server';
 import { launchPhotoTransfers } from '@/test/support/photo-transfers';
 import { createTestServices } from '@/test/support/services';
+import { PHOTOGRAPHER } from '@/test/support/users';
 
 const SETUP = {
   eventId: 'event',
@@ -251,6 +252,36 @@ describe('problems', () => {
     await waitForIdle();
 
     expect(listUploadedFrames()).toEqual(['a', 'b']);
+  });
+});
+
+describe('Style', () => {
+  async function selectPreset(status) {
+    const subscription = { status, expiresAt: new Date(Date.now() + HOUR_MS).toISOString() };
+    await app.runtime.session.saveUser({ ...PHOTOGRAPHER, subscription });
+    app.runtime.settings.setState({ stylePresetId: 'preset' });
+  }
+
+  it('sends the preset that was selected when each frame was copied', async () => {
+    server.setOnline(false);
+    await startSession();
+    await shootFrames('a');
+    await selectPreset('active');
+    await shootFrames('b');
+
+    server.setOnline(true);
+    await waitForIdle();
+
+    expect(server.photos.map((photo) => photo.presetId)).toEqual([undefined, 'preset']);
+  });
+
+  it('sends no preset once the subscription has expired', async () => {
+    await selectPreset('expired');
+    await startSession();
+
+    await shootFrames('a');
+
+    expect(server.photos.map((photo) => photo.presetId)).toEqual([undefined]);
   });
 });
 

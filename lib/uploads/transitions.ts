@@ -55,6 +55,14 @@ export function getTransferFailureChanges(
   if (hasErrorCode(error, 'payload_too_large')) {
     return { status: 'failed', failureMessage: 'The file is over 60 MB. Export a smaller copy.' };
   }
+  if (hasErrorCode(error, 'pro_required') || hasErrorCode(error, 'preset_not_found')) {
+    return {
+      status: 'failed',
+      failureMessage: 'Your Style is no longer available. Retry uploads without it.',
+      isRetryable: true,
+      presetId: null,
+    };
+  }
   const delayMs = RETRY_DELAYS_MS[upload.failureCount];
   if (delayMs === undefined || isRefusal(error)) {
     return { status: 'failed', failureMessage: getErrorMessage(error), isRetryable: true };

@@ -251,3 +251,15 @@ it('never reduces a frame that is not on the card', async () => {
 
   expect(server.photos[0].bytes.equals(FILE_BYTES)).toBe(true);
 });
+
+it('sends a frame without its refused preset on Retry', async () => {
+  const restoreRequests = server.interceptMethod('POST', () => createErrorResponse(403, 'pro_required'));
+  await addUploads(1, { presetId: 'preset' });
+  await getUploadAfter(100);
+  restoreRequests();
+
+  await app.uploadQueue.retryUploads('event');
+  await getUploadAfter(2000);
+
+  expect(server.photos.map((photo) => photo.presetId)).toEqual([undefined]);
+});
