@@ -14,6 +14,7 @@ const PRODUCTION_CODE = [
 
 /** These throw outside a phone, so the app reaches them only through `AppServices`. */
 const DEVICE_PACKAGES = [
+  '@/modules/camera-tether',
   '@react-native-ml-kit/face-detection',
   'expo-camera',
   'expo-file-system',

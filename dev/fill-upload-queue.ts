@@ -15,7 +15,8 @@ export function exposeQueueFiller(runtime: AppRuntime): void {
       id: undefined,
       filename: `COPY_${index}.JPG`,
     }));
-    for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await database.insert(uploads).values(batch);
+    for (const batch of chunk(rows, INSERT_BATCH_SIZE))
+      await database.insert(uploads).values(batch);
   }
 
   Object.assign(window, { fillUploadQueue });

@@ -32,28 +32,30 @@ function DiagramNode({ icon, label }: { icon: IconName; label: string }): ReactN
   );
 }
 
-function DiagramEdge({
-  isWireless,
-  isPulsing = false,
-}: {
+interface EdgeProps {
   isWireless: boolean;
-  isPulsing?: boolean;
-}): ReactNode {
+  state?: 'open' | 'searching' | 'blocked';
+}
+
+function DiagramEdge({ isWireless, state = 'open' }: EdgeProps): ReactNode {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const dotStyle = [styles.dot, state !== 'open' && styles.closedDot];
 
   useEffect(() => {
     opacity.set(
-      isPulsing ? withRepeat(withTiming(0.2, { duration: PULSE_DURATION_MS }), -1, true) : 1,
+      state === 'searching'
+        ? withRepeat(withTiming(0.2, { duration: PULSE_DURATION_MS }), -1, true)
+        : 1,
     );
-  }, [isPulsing, opacity]);
+  }, [state, opacity]);
 
   return (
     <Animated.View style={[styles.edge, pulseStyle]}>
       {isWireless ? (
-        range(DOT_COUNT).map((index) => <View key={index} style={styles.dot} />)
+        range(DOT_COUNT).map((index) => <View key={index} style={dotStyle} />)
       ) : (
-        <View style={[styles.dot, styles.cable]} />
+        <View style={[dotStyle, styles.cable]} />
       )}
     </Animated.View>
   );
@@ -62,15 +64,15 @@ function DiagramEdge({
 /** A shot's way from the camera to its buyers, for a `HeroCard`. Decorative. */
 export function LinkDiagram({
   link,
-  isSearching,
+  state,
 }: {
   link: TetherSetup['link'];
-  isSearching?: boolean;
+  state?: EdgeProps['state'];
 }): ReactNode {
   return (
     <Row align="flex-start" gap={10} aria-hidden>
       <DiagramNode icon="camera" label="Camera" />
-      <DiagramEdge isWireless={link === 'wifi'} isPulsing={isSearching} />
+      <DiagramEdge isWireless={link === 'wifi'} state={state} />
       <DiagramNode icon="phone-portrait-outline" label="Phone" />
       <DiagramEdge isWireless />
       <DiagramNode icon="pricetag" label="On sale" />
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: fixedColors.brightGreen },
+  closedDot: { backgroundColor: fixedColors.gold },
   cable: { flex: 1 },
 });

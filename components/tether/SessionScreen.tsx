@@ -46,7 +46,10 @@ export function SessionScreen({ setup }: { setup: TetherSetup }): ReactNode {
             {counts && hasBegun ? (
               <SessionCounters counts={counts} isPaused={pausedEventId !== null} />
             ) : (
-              <LinkDiagram link={setup.link} isSearching={status !== 'blocked'} />
+              <LinkDiagram
+                link={setup.link}
+                state={status === 'blocked' ? 'blocked' : 'searching'}
+              />
             )}
           </HeroCard>
           {counts && <QueueAlerts setup={setup} counts={counts} />}

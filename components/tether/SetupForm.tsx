@@ -92,7 +92,7 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
           <SetupSteps brand={brand} link={link} />
           <IconLine
             icon="shield-checkmark-outline"
-            text="Only new shots go on sale. Nothing on your card is changed."
+            text="Only new shots go on sale. Your card isn't changed."
           />
         </Section>
         {link === 'wifi' && (

@@ -11,30 +11,30 @@ interface BrandGuide {
 }
 
 const SONY_DESTINATION_STEP =
-  'Set Still Img. Save Dest. to PC+Camera, so the card keeps every shot.';
+  'Set “Still Img. Save Dest.” to “PC+Camera”, so the card keeps every shot.';
 
 export const BRAND_GUIDES: Record<TetherSetup['brand'], BrandGuide> = {
   canon: {
     label: 'Canon',
     cable: [
-      "Turn the camera's Wi-Fi off. If it has Choose USB connection app, pick Photo Import/Remote Control.",
+      "Turn the camera's Wi-Fi off. If it has “Choose USB connection app”, pick “Photo Import/Remote Control”.",
     ],
     wifi: [
-      'On the camera, open Wi-Fi connection, choose Remote control (EOS Utility), then Camera access point mode.',
+      'On the camera, open “Wi-Fi connection”, choose “Remote control (EOS Utility)”, then “Camera access point mode”.',
     ],
   },
   nikon: {
     label: 'Nikon',
-    cable: ["If the camera's network menu has a USB setting, choose MTP/PTP."],
+    cable: ["If the camera's network menu has a USB setting, choose “MTP/PTP”."],
     wifi: [
-      'On the camera, choose Connect to smart device, then Wi-Fi connection. Connect to computer does not work.',
+      'On the camera, choose “Connect to smart device”, then “Wi-Fi connection”. “Connect to computer” does not work.',
     ],
   },
   sony: {
     label: 'Sony',
-    cable: ["Set the camera's USB connection mode to PC Remote.", SONY_DESTINATION_STEP],
+    cable: ["Set the camera's USB connection mode to “PC Remote”.", SONY_DESTINATION_STEP],
     wifi: [
-      'Turn PC Remote on with Wi-Fi Direct, and turn Access Authentication off.',
+      'Turn “PC Remote” on with “Wi-Fi Direct”, and turn “Access Authentication” off.',
       SONY_DESTINATION_STEP,
     ],
   },
@@ -47,7 +47,7 @@ export const BRAND_GUIDES: Record<TetherSetup['brand'], BrandGuide> = {
   },
 };
 
-const JPEG_STEP = 'Shoot JPEG or RAW+JPEG. Only the JPEG is uploaded.';
+const JPEG_STEP = 'Set the camera to JPEG or RAW+JPEG.';
 
 const CONNECTION_STEPS: Record<TetherSetup['link'], string> = {
   cable: 'Plug the camera into this phone with a data cable, and switch it on.',

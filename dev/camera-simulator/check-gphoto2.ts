@@ -27,14 +27,19 @@ async function checkCamera(camera: SimulatedCamera, outputDirectory: string): Pr
   if (camera.brand !== 'sony') {
     const cardFrame = randomBytes(FRAME_BYTE_COUNT);
     camera.shootFrame(cardFrame);
-    assert.match(await runGphoto2(outputDirectory, '--list-files'), new RegExp(`${filenamePrefix}0001\\.JPG.*image/jpeg`));
+    assert.match(
+      await runGphoto2(outputDirectory, '--list-files'),
+      new RegExp(`${filenamePrefix}0001\\.JPG.*image/jpeg`),
+    );
     await assertDownload(cardFrame, '--get-file', '1');
   }
 
   // The shot repeats, since gphoto2 discards the events that precede its wait.
   const liveFrame = randomBytes(FRAME_BYTE_COUNT);
   const timer = setInterval(() => camera.shootFrame(liveFrame), SHOT_INTERVAL_MS);
-  await assertDownload(liveFrame, '--keep', '--wait-event-and-download=4s').finally(() => clearInterval(timer));
+  await assertDownload(liveFrame, '--keep', '--wait-event-and-download=4s').finally(() =>
+    clearInterval(timer),
+  );
 }
 
 async function main(): Promise<void> {

@@ -15,7 +15,10 @@ import type { SimulatedCamera } from './simulated-camera';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export function createSocketChannel(socket: Socket): ByteChannel {
-  const chunks: AsyncIterator<Uint8Array> = socket.setNoDelay().on('error', noop)[Symbol.asyncIterator]();
+  const chunks: AsyncIterator<Uint8Array> = socket
+    .setNoDelay()
+    .on('error', noop)
+    [Symbol.asyncIterator]();
   return {
     async readBytes() {
       const chunk = await chunks.next();
@@ -47,10 +50,14 @@ export async function serveOnLoopback(
 /** Runs gphoto2 against the loopback camera, and returns its output. */
 export async function runGphoto2(outputDirectory: string, ...actions: string[]): Promise<string> {
   const connection = ['--port', `ptpip:${LOOPBACK_HOST}`, '--camera', 'PTP/IP Camera'];
-  const { stdout } = await promisify(execFile)('gphoto2', [...connection, '--force-overwrite', ...actions], {
-    cwd: outputDirectory,
-    env: { ...process.env, HOME: outputDirectory, LANG: 'C' },
-    timeout: 120_000,
-  });
+  const { stdout } = await promisify(execFile)(
+    'gphoto2',
+    [...connection, '--force-overwrite', ...actions],
+    {
+      cwd: outputDirectory,
+      env: { ...process.env, HOME: outputDirectory, LANG: 'C' },
+      timeout: 120_000,
+    },
+  );
   return stdout;
 }

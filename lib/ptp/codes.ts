@@ -15,6 +15,7 @@ export const RESPONSES = {
   ok: 0x2001,
   sessionNotOpen: 0x2003,
   operationNotSupported: 0x2005,
+  incompleteTransfer: 0x2007,
   invalidObjectHandle: 0x2009,
   accessDenied: 0x200f,
   storeNotAvailable: 0x2013,

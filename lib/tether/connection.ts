@@ -53,11 +53,12 @@ export async function runWithCamera(
   }
 }
 
-export function getCameraProblem(error: unknown): CameraProblem {
+export function getCameraProblem(error: unknown, wasConnected: boolean): CameraProblem {
   if (error instanceof CameraConnectionError) return error.reason;
   if (hasResponseCode(error, RESPONSES.deviceBusy)) return 'cameraBusy';
   if (hasResponseCode(error, RESPONSES.storeNotAvailable)) return 'noCard';
   if (hasResponseCode(error, RESPONSES.accessDenied, RESPONSES.operationNotSupported))
     return 'transferRefused';
-  return 'noResponse';
+  // Unplugging shows only as a failed transaction. The next attempt tells the two apart.
+  return wasConnected ? 'noCamera' : 'noResponse';
 }

@@ -115,7 +115,7 @@ export class FrameCopier {
     const info = object.info ?? (await client.getObjectInfo(object.handle));
     if (object.isLive) this.formatMonitor.recordFile(info.filename);
 
-    const isJpeg = getStillFormat(info.filename) === 'JPEG';
+    const isJpeg = getStillFormat(info.filename) === 'JPEG' && info.sizeBytes > 0;
     const frameClass = isJpeg ? await this.baseline.classifyFrame(info, object.isLive) : null;
     if (frameClass === 'new') return this.copyFrame(object, info);
     if (frameClass === 'existing') {

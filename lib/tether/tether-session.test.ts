@@ -188,6 +188,7 @@ describe('a disconnection', () => {
   it.each([
     ['the camera reconnects', () => link.setPluggedIn(true)],
     ['the user asks', () => app.uploadQueue.setPausedEvent(null)],
+    ['an hour has passed', () => waitForIdle(HOUR_MS)],
     ['the session ends', () => app.tether.endSession()],
   ])('lets the copied frames upload once %s', async (_name, resumeQueue) => {
     await unplugDuringUploads();
@@ -240,6 +241,16 @@ describe('problems', () => {
     await shootFrames('a');
 
     expect(getState().camera.unsupportedFormat).toBe(format);
+  });
+
+  it('reports a damaged file and copies the next one', async () => {
+    await startSession();
+
+    link.camera.shootFrame({ length: 100, subarray: () => [] });
+    await shootFrames('b');
+
+    expect(getState().camera.unreadableFrameCount).toBe(1);
+    expect(listUploadedFrames()).toEqual(['b']);
   });
 
   it('leaves frames on the camera until a full phone has space again', async () => {

@@ -29,6 +29,8 @@ interface TetherDependencies {
 const RECONNECT_DELAY_MS = 1000;
 /** A refusal takes the user a while to resolve, and its instruction must stay readable. */
 const REFUSAL_RECONNECT_DELAY_MS = 5000;
+/** At least an hour. A forgotten session would otherwise drain the battery and hold the queue. */
+const MAX_FAILED_ATTEMPT_COUNT = 3600;
 const RESUME_WINDOW_MS = 24 * 60 * 60 * 1000;
 /** Another attempt would repeat a question that the user has declined. */
 const BLOCKING_PROBLEMS: CameraProblem[] = ['permissionDenied', 'pairingRejected'];
@@ -47,6 +49,7 @@ export class TetherSession {
   private controller = new AbortController();
   private copier: FrameCopier | null = null;
   private shouldPauseOnFailure = false;
+  private failedAttemptCount = 0;
 
   constructor(private readonly dependencies: TetherDependencies) {}
 
@@ -78,6 +81,7 @@ export class TetherSession {
     this.controller.abort();
     this.controller = new AbortController();
     const { signal } = this.controller;
+    this.failedAttemptCount = 0;
     this.store.setState({ status: 'searching', problem: null });
     void this.cameraMutex.runExclusive(() => this.maintainConnection(setup, signal));
   }
@@ -114,7 +118,8 @@ export class TetherSession {
         );
       } catch (error) {
         if (signal.aborted) return;
-        const problem = getCameraProblem(error);
+        if (++this.failedAttemptCount > MAX_FAILED_ATTEMPT_COUNT) return this.endSession();
+        const problem = getCameraProblem(error, this.store.getState().status === 'connected');
         this.reportProblem(setup, problem);
         if (BLOCKING_PROBLEMS.includes(problem)) return;
         const delayMs =
@@ -151,6 +156,7 @@ export class TetherSession {
       const camera = createCameraState(device.model, driver.listingIntervalMs !== null);
       this.store.setState({ status: 'connected', problem: null, camera });
       this.shouldPauseOnFailure = true;
+      this.failedAttemptCount = 0;
       uploadQueue.setPausedEvent(null);
       await this.copier.copyFrames(signal);
     } finally {

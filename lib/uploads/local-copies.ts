@@ -20,10 +20,6 @@ export async function deleteStoredFile(files: FileService, fileKey: string): Pro
   await files.deleteFile(await files.getStoredFileUri(fileKey));
 }
 
-export async function getStoredSizeBytes(files: FileService, fileKey: string): Promise<number> {
-  return files.getSizeBytes(await files.getStoredFileUri(fileKey));
-}
-
 /** Stores a 4,000 px copy with the same EXIF data and returns its key, or null if there is no need. */
 export function storeReducedCopy(
   { files, images }: Pick<AppServices, 'files' | 'images'>,

@@ -4,7 +4,7 @@ import { NetworkError } from '@/lib/api/errors';
 import type { UploadRow } from '@/lib/database/schema/uploads';
 import type { AppServices } from '@/lib/services/app-services';
 import type { SettingsStore } from '@/lib/settings/settings-store';
-import { deleteStoredFile, getStoredSizeBytes, storeReducedCopy } from './local-copies';
+import { deleteStoredFile, storeReducedCopy } from './local-copies';
 import type { UploadChanges } from './transitions';
 import { appendToUpload, createUpload, fetchUploadOffset } from './tus';
 
@@ -15,7 +15,7 @@ export interface TransferDependencies {
   settings: SettingsStore;
 }
 
-const PROGRESS_STEP_BYTES = 256 * 1024;
+const PROGRESS_STEP_COUNT = 20;
 const STALL_TIMEOUT_MS = 60_000;
 
 /** One attempt to send the bytes of an upload. `upload` follows each change that it saves. */
@@ -75,7 +75,9 @@ export class Transfer {
     const originalKey = this.upload.fileKey;
     const fileKey = await storeReducedCopy(services, originalKey);
     if (!fileKey) return;
-    const sizeBytes = await getStoredSizeBytes(services.files, fileKey);
+    const sizeBytes = await services.files.getSizeBytes(
+      await services.files.getStoredFileUri(fileKey),
+    );
     await this.saveChanges({ fileKey, sizeBytes, photoId: null });
     await deleteStoredFile(services.files, originalKey);
   }
@@ -95,7 +97,7 @@ export class Transfer {
 
   private recordProgress(sentBytes: number): void {
     this.lastProgressAtMs = Date.now();
-    if (sentBytes - this.upload.sentBytes < PROGRESS_STEP_BYTES) return;
+    if (sentBytes - this.upload.sentBytes < this.upload.sizeBytes / PROGRESS_STEP_COUNT) return;
     // `sentBytes` only draws the progress bar, so a failed write is harmless.
     this.saveChanges({ sentBytes }).catch(noop);
   }

@@ -253,7 +253,9 @@ it('never reduces a frame that is not on the card', async () => {
 });
 
 it('sends a frame without its refused preset on Retry', async () => {
-  const restoreRequests = server.interceptMethod('POST', () => createErrorResponse(403, 'pro_required'));
+  const restoreRequests = server.interceptMethod('POST', () =>
+    createErrorResponse(403, 'pro_required'),
+  );
   await addUploads(1, { presetId: 'preset' });
   await getUploadAfter(100);
   restoreRequests();
@@ -262,4 +264,18 @@ it('sends a frame without its refused preset on Retry', async () => {
   await getUploadAfter(2000);
 
   expect(server.photos.map((photo) => photo.presetId)).toEqual([undefined]);
+});
+
+it('leaves no file behind after a restart in the middle of adding one', async () => {
+  const { storeFile } = services.files;
+  services.files.storeFile = (uri, key) => storeFile(uri, key).then(app.killApp);
+  void addUploads();
+  await jest.advanceTimersByTimeAsync(100);
+  services.files.storeFile = storeFile;
+
+  app = await launchPhotoTransfers(services);
+  await addUploads();
+
+  expect(await countStatusesAfter(2000)).toEqual({ onSale: 1 });
+  expect(services.files.contents.size).toBe(0);
 });

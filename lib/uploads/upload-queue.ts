@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { readData } from '@/lib/api/client';
 import type { LocalDatabase } from '@/lib/database/database';
 import { uploads, type UploadRow } from '@/lib/database/schema/uploads';
-import { deleteStoredFile, getStoredSizeBytes } from './local-copies';
+import { deleteStoredFile } from './local-copies';
 import { Transfer, type TransferDependencies } from './transfer';
 import {
   getProcessingChanges,
@@ -18,8 +18,10 @@ import {
 import {
   claimNextUpload,
   findActiveEventId,
+  insertUpload,
   isUploadSettled,
   listProcessingUploads,
+  type NewUpload,
 } from './upload-rows';
 
 export interface QueueConditions {
@@ -29,11 +31,6 @@ export interface QueueConditions {
   pausedEventId: string | null;
   isAppSuspended: boolean;
 }
-
-type NewUpload = Pick<
-  typeof uploads.$inferInsert,
-  'eventId' | 'filename' | 'isFromCamera' | 'isOnlyCopy' | 'presetId'
->;
 
 const MAX_TRANSFER_COUNT = 3;
 /** iOS continues only the transfers that it was given before it suspended the app. */
@@ -59,10 +56,9 @@ export class UploadQueue {
   private readonly claimMutex = new Mutex();
   private isStarted = false;
   private isPollScheduled = false;
-  private addedFileCount = 0;
 
   constructor(
-    private readonly dependencies: TransferDependencies,
+    private readonly dependencies: TransferDependencies & { userId: string },
     private readonly database: LocalDatabase,
   ) {}
 
@@ -98,12 +94,11 @@ export class UploadQueue {
     upload: NewUpload,
     writeRelatedRows?: (transaction: LocalDatabase) => Promise<void>,
   ): Promise<void> {
-    const { files } = this.dependencies.services;
-    const fileKey = `${upload.eventId}-${Date.now()}-${this.addedFileCount++}.jpg`;
-    await files.storeFile(temporaryUri, fileKey);
-    const sizeBytes = await getStoredSizeBytes(files, fileKey);
+    const { services, userId } = this.dependencies;
+    const sizeBytes = await services.files.getSizeBytes(temporaryUri);
     await this.database.transaction(async (transaction) => {
-      await transaction.insert(uploads).values({ ...upload, fileKey, sizeBytes });
+      const fileKey = await insertUpload(transaction, userId, { ...upload, sizeBytes });
+      await services.files.storeFile(temporaryUri, fileKey);
       await writeRelatedRows?.(transaction);
     });
     this.publishChange();

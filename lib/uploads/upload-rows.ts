@@ -5,6 +5,29 @@ import { uploads, type UploadRow } from '@/lib/database/schema/uploads';
 
 export type UploadStatus = UploadRow['status'];
 export type UploadCounts = Record<UploadStatus, number>;
+export type NewUpload = Pick<
+  typeof uploads.$inferInsert,
+  'eventId' | 'filename' | 'isFromCamera' | 'isOnlyCopy' | 'presetId'
+>;
+
+/**
+ * Inserts an upload and returns the key for its file. The key contains the row's id, which the next
+ * insert reuses after a rollback, so a file that a restart left without a row gets overwritten.
+ */
+export async function insertUpload(
+  transaction: LocalDatabase,
+  userId: string,
+  upload: NewUpload & Pick<UploadRow, 'sizeBytes'>,
+): Promise<string> {
+  const { id } = await transaction
+    .insert(uploads)
+    .values({ ...upload, fileKey: '' })
+    .returning({ id: uploads.id })
+    .get();
+  const fileKey = `upload-${id}-${userId}.jpg`;
+  await transaction.update(uploads).set({ fileKey }).where(eq(uploads.id, id));
+  return fileKey;
+}
 
 /** Marks the oldest due upload as uploading and returns it, in one statement. */
 export async function claimNextUpload(

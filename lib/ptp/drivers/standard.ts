@@ -1,6 +1,7 @@
 import type { ByteReader } from '../bytes';
-import { OPERATIONS, PROPERTIES } from '../codes';
+import { OPERATIONS, PROPERTIES, RESPONSES } from '../codes';
 import { readDateTime, type DeviceInfo } from '../datasets';
+import { PtpResponseError } from '../errors';
 import type { PtpClient } from '../ptp-client';
 import type { CameraDriver, ChunkHandler } from './driver';
 
@@ -20,9 +21,7 @@ export async function readObjectRanges(
   while (offset < sizeBytes) {
     const length = Math.min(RANGE_SIZE_BYTES, sizeBytes - offset);
     const bytes = await client.runOperation(operationCode, handle, offset, length);
-    if (bytes.length === 0) {
-      throw new RangeError(`Object ${handle} ends at offset ${offset} of ${sizeBytes}`);
-    }
+    if (bytes.length === 0) throw new PtpResponseError(operationCode, RESPONSES.incompleteTransfer);
     await handleChunk(bytes);
     // A camera may return fewer bytes than requested.
     offset += bytes.length;
