@@ -36,30 +36,35 @@ interface SamplingGrid extends Size {
   rowStep: Point;
 }
 
-function samplePlane(
-  image: RgbImage,
-  grid: SamplingGrid,
-  plane: InputPlane,
-  output: Float32Array,
-): void {
+function sampleGrid(image: RgbImage, grid: SamplingGrid, planes: InputPlane[]): Float32Array {
   const { data, width, height } = image;
   const { origin, columnStep, rowStep } = grid;
-  const { channelIndex, mean, deviation } = plane;
-  let outputIndex = 0;
+  const planeLength = grid.width * grid.height;
+  const samples = new Float32Array(planes.length * planeLength);
   for (let row = 0; row < grid.height; row++) {
-    for (let column = 0; column < grid.width; column++, outputIndex++) {
+    for (let column = 0; column < grid.width; column++) {
       const x = origin.x + column * columnStep.x + row * rowStep.x;
       const y = origin.y + column * columnStep.y + row * rowStep.y;
       if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
+      // `| 0` keeps the index arithmetic of this hot loop in 32-bit integers.
       const left = x | 0;
       const top = y | 0;
-      const upper = (top * width + left) * 3 + channelIndex;
-      const lower = upper + width * 3;
-      const upperValue = data[upper]! + (data[upper + 3]! - data[upper]!) * (x - left);
-      const lowerValue = data[lower]! + (data[lower + 3]! - data[lower]!) * (x - left);
-      output[outputIndex] = (upperValue + (lowerValue - upperValue) * (y - top) - mean) / deviation;
+      const upperPixel = ((top * width + left) * 3) | 0;
+      const lowerPixel = (upperPixel + width * 3) | 0;
+      let sampleIndex = (row * grid.width + column) | 0;
+      for (let planeIndex = 0; planeIndex < planes.length; planeIndex++) {
+        const { channelIndex, mean, deviation } = planes[planeIndex]!;
+        const upper = upperPixel + channelIndex;
+        const lower = lowerPixel + channelIndex;
+        const upperValue = data[upper]! + (data[upper + 3]! - data[upper]!) * (x - left);
+        const lowerValue = data[lower]! + (data[lower + 3]! - data[lower]!) * (x - left);
+        samples[sampleIndex] =
+          (upperValue + (lowerValue - upperValue) * (y - top) - mean) / deviation;
+        sampleIndex = (sampleIndex + planeLength) | 0;
+      }
     }
   }
+  return samples;
 }
 
 /**
@@ -86,9 +91,5 @@ export function sampleBox(
     columnStep: rotatePoint({ x: (box.width / width) * scale, y: 0 }, box.angleRad),
     rowStep: rotatePoint({ x: 0, y: (box.height / height) * scale }, box.angleRad),
   };
-  const samples = new Float32Array(planes.length * width * height);
-  for (const [index, plane] of planes.entries()) {
-    samplePlane(pyramid[level]!, grid, plane, samples.subarray(index * width * height));
-  }
-  return samples;
+  return sampleGrid(pyramid[level]!, grid, planes);
 }

@@ -3,14 +3,13 @@ import { uniq } from 'es-toolkit';
 import { getSingleRow, type QueryExecutor } from '../../db/database.js';
 import { faceLinks, faces } from '../../db/schema/faces.js';
 import { photos } from '../../db/schema/photos.js';
-import { normalizeVector } from '../../vision/vectors.js';
 import { isPhotoOnSale } from '../photos/visibility.js';
 
 export interface IndexedFace {
   faceIndex: number;
   photoId: string;
   bib: string | null;
-  embedding: Float32Array;
+  embedding: Int8Array;
 }
 
 export interface LinkedFace extends IndexedFace {
@@ -40,7 +39,7 @@ export async function listFaces(
     .from(faces)
     .innerJoin(photos, eq(photos.id, photoId))
     .where(and(eq(faces.eventId, eventId), isNotNull(embedding), isPhotoOnSale(), filter));
-  return rows.map((row) => ({ ...row, embedding: normalizeVector(row.embedding!) }));
+  return rows.map((row) => ({ ...row, embedding: row.embedding! }));
 }
 
 export function isLinkOfFaces(eventId: string, faceIndexes: number[]): SQL | undefined {

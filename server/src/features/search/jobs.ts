@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { faceLinks, faces } from '../../db/schema/faces.js';
 import type { Job } from '../../jobs/job.js';
+import { normalizeVector } from '../../vision/vectors.js';
 import type { PhotoReference } from '../photos/files.js';
 import { countFaces, listFaces } from './face-repository.js';
 import { getFaceThresholds } from './matching-rules.js';
@@ -17,7 +18,8 @@ export const linkFacesJob: Job<PhotoReference> = {
   async runJob({ database, faceCache }, { id: photoId, eventId }) {
     const { strong } = getFaceThresholds(await countFaces(database, eventId));
     for (const face of await listFaces(database, eventId, eq(faces.photoId, photoId))) {
-      const links = (await faceCache.findSimilarFaces(eventId, face.embedding))
+      const query = normalizeVector(face.embedding);
+      const links = (await faceCache.findSimilarFaces(eventId, query))
         .filter(({ faceIndex, similarity }) => faceIndex < face.faceIndex && similarity >= strong)
         .slice(0, MAX_LINK_COUNT_PER_FACE)
         .map(({ faceIndex, similarity }) => ({

@@ -7,8 +7,8 @@ export interface FaceThresholds {
 
 const BASE_THRESHOLD = 0.45;
 const BASE_FACE_COUNT = 2000;
-/** Strangers become ten times rarer with each step of this size in similarity. */
-const THRESHOLD_STEP_PER_DECADE = 0.055;
+/** Strangers become about seven times rarer with each step of this size in similarity. */
+const THRESHOLD_STEP_PER_DECADE = 0.045;
 const STRONG_MARGIN = 0.08;
 
 /** For a typical face, the nearest 1.5% of strangers are above a cosine of 0.23. */
@@ -34,7 +34,7 @@ export function computeCrowdBias(neighborCosines: number[], faceCount: number): 
   return (nearCosine - TYPICAL_NEAR_STRANGER_COSINE) * weight;
 }
 
-/** The thresholds rise with `faceCount` so that the strangers per search do not. */
+/** The thresholds rise with `faceCount` to keep strangers under one per search. */
 export function getFaceThresholds(faceCount: number): FaceThresholds {
   const decadeCount = Math.log10(Math.max(1, faceCount / BASE_FACE_COUNT));
   const match = BASE_THRESHOLD + THRESHOLD_STEP_PER_DECADE * decadeCount;

@@ -2,7 +2,7 @@ import { eq, inArray } from 'drizzle-orm';
 import { compact, intersection, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context.js';
 import { faces } from '../../db/schema/faces.js';
-import { averageVectors, computeDotProduct } from '../../vision/vectors.js';
+import { averageVectors, computeDotProduct, normalizeVector } from '../../vision/vectors.js';
 import { countFaces, listFaces, type IndexedFace } from './face-repository.js';
 import { getFaceThresholds, wearsOtherBib, type FaceThresholds } from './matching-rules.js';
 import { listPhotoIdsWithBib, type FoundPhotos } from './results.js';
@@ -71,7 +71,7 @@ async function isBibOfPerson(
 ): Promise<boolean> {
   const wearers = await listFaces(context.database, eventId, eq(faces.bib, bib));
   const similarWearers = wearers.filter(
-    ({ embedding }) => computeDotProduct(embedding, selfie) >= MIN_RESEMBLANCE,
+    ({ embedding }) => computeDotProduct(normalizeVector(embedding), selfie) >= MIN_RESEMBLANCE,
   );
   return similarWearers.length >= wearers.length / 2;
 }
@@ -97,7 +97,9 @@ export async function matchSelfie(
   const bibPhotoIds = isBibConfirmed ? await listPhotoIdsWithBib(context, eventId, bib) : [];
 
   // The strong matches show how the person looked on race day, which the selfie does not.
-  const raceDayEmbeddings = strongMatches.filter(agreesWithBib).map(({ embedding }) => embedding);
+  const raceDayEmbeddings = strongMatches
+    .filter(agreesWithBib)
+    .map(({ embedding }) => normalizeVector(embedding));
   const raceDayMatches = await findFaceMatches(
     context,
     eventId,
