@@ -28,7 +28,7 @@ export class MemoryPaymentService implements PaymentService {
   /** By idempotency key. */
   readonly refunds = new Map<string, PaymentRefund>();
 
-  private readonly signingKey = randomBytes(32);
+  constructor(private readonly signingKey: Buffer = randomBytes(32)) {}
 
   createPayment({
     orderId,
