@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { CurrentBanner } from '@/components/ui/BannerHost';
@@ -9,7 +9,7 @@ import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { applyOpacity, fixedColors } from '@/constants/colors';
+import { fixedColors } from '@/constants/colors';
 import { gutters } from '@/constants/layout';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Schemas } from '@/lib/api/types';
@@ -37,7 +37,7 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
   onClose,
 }: PhotoViewerProps<Photo>): ReactNode {
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
+  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const galleryRef = useRef<GalleryRefType>(null);
   // Photos that arrive while the viewer is open must not change the one on screen.
   const [photos] = useState(currentPhotos);
@@ -51,7 +51,7 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
         <RemoteImage
           url={previewUrl}
           thumbhash={thumbhash}
-          style={fitContainer(width / height, windowSize)}
+          style={fitContainer(width / height, stageSize)}
         />
       </View>
     );
@@ -62,22 +62,27 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <View style={styles.page}>
-          <Gallery
-            key={windowSize.width}
-            ref={galleryRef}
-            data={photos}
-            initialIndex={index}
-            keyExtractor={({ id }) => id}
-            renderItem={renderPhoto}
-            onIndexChange={setIndex}
-            maxScale={4}
-          />
-          <Row justify="space-between" style={[styles.bar, { top: 0, paddingTop: insets.top + 8 }]}>
+          <Row justify="space-between" style={[styles.bar, { paddingTop: insets.top + 8 }]}>
             <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
             <Text variant="header" aria-live="polite">{`${index + 1} of ${photos.length}`}</Text>
             {renderHeaderAction(photo)}
           </Row>
-          <Column gap={14} style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + 12 }]}>
+          <View
+            style={styles.stage}
+            onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+          >
+            <Gallery
+              key={stageSize.height}
+              ref={galleryRef}
+              data={photos}
+              initialIndex={index}
+              keyExtractor={({ id }) => id}
+              renderItem={renderPhoto}
+              onIndexChange={setIndex}
+              maxScale={4}
+            />
+          </View>
+          <Column gap={14} style={[styles.bar, { paddingBottom: insets.bottom + 12 }]}>
             <Row gap={12}>
               <IconButton
                 icon="chevron-back"
@@ -116,12 +121,6 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: fixedColors.black },
   photo: { pointerEvents: 'none' },
-  bar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    paddingHorizontal: gutters.list,
-    paddingVertical: 12,
-    backgroundColor: applyOpacity(fixedColors.black, 0.82),
-  },
+  stage: { flex: 1, overflow: 'hidden' },
+  bar: { paddingHorizontal: gutters.list, paddingVertical: 12 },
 });
