@@ -1,6 +1,14 @@
 import sharp from 'sharp';
 import { expect, test } from '../support/app';
-import { createEvent, drawRacePhoto, pickFiles } from '../support/events';
+import { setSubscription } from '../support/commerce';
+import { API_URL } from '../support/environment';
+import {
+  createEvent,
+  createPhotographerSession,
+  drawRacePhoto,
+  pickFiles,
+} from '../support/events';
+import { buildTemplateFile } from '../support/presets';
 import {
   connectCamera,
   getShots,
@@ -9,25 +17,33 @@ import {
   waitUntilOnSale,
 } from '../support/tether';
 
+/** Delays the bytes of every upload until the returned function is called. */
+async function holdTransfers(app) {
+  let releaseTransfers;
+  const release = new Promise((resolve) => (releaseTransfers = resolve));
+  await app.page.route(`${API_URL}/uploads/*`, (route) => release.then(() => route.continue()));
+  return releaseTransfers;
+}
+
 /** Leaves five copied frames in a paused queue. */
 async function unplugDuringUploads(app) {
-  const tether = await openTether(app, { controls: { isUploadSlow: true } });
+  const tether = await openTether(app);
+  const releaseTransfers = await holdTransfers(app);
   await connectCamera(app);
   await shootFrames(app, 5);
   await expect(getShots(app, 'Uploading')).toHaveCount(3);
   await expect(getShots(app, 'Queued')).toHaveCount(2);
   await app.setControls({ isCameraUnplugged: true });
   await expect(app.getByText('Uploads paused')).toBeVisible();
-  await app.setControls({ isUploadSlow: false });
+  releaseTransfers();
   return tether;
 }
 
 test('acceptance check 9: five tethered frames move from queued to on sale, and the live activity shows 5/5', async ({
   app,
 }) => {
-  const { listPhotos } = await openTether(app, {
-    controls: { isDevUiHidden: false, isUploadSlow: true },
-  });
+  const { listPhotos } = await openTether(app, { controls: { isDevUiHidden: false } });
+  const releaseTransfers = await holdTransfers(app);
   await connectCamera(app);
 
   await app.pressButton('Dev panel');
@@ -36,7 +52,7 @@ test('acceptance check 9: five tethered frames move from queued to on sale, and 
 
   await expect(getShots(app, 'Queued')).toHaveCount(2);
   await expect(app.getByRole('button', 'Live activity')).toContainText('0/5');
-  await app.setControls({ isUploadSlow: false });
+  releaseTransfers();
   await waitUntilOnSale(app, 5);
   await expect(getShots(app, 'On sale')).toHaveCount(5);
   await expect(app.getByRole('button', 'Live activity')).toContainText('5/5');
@@ -132,4 +148,18 @@ test('tether: an event’s own page leads to the set-up for that event', async (
   await expect(app.page.getByRole('heading', { name: 'Tether' }).locator('..')).toContainText(
     event.name,
   );
+});
+
+test('tether: a frame shot with Style on goes on sale with its preset', async ({ app }) => {
+  await openTether(app, { session: await setSubscription(await createPhotographerSession()) });
+  await connectCamera(app);
+  await app.getByRole('switch', 'Style').click();
+  await pickFiles(app, 'Import a preset', [buildTemplateFile('Vivid')]);
+  await app.pressButton('Use on camera photos');
+  const creation = app.page.waitForRequest(`${API_URL}/events/*/photos`);
+
+  await shootFrames(app, 1);
+
+  expect((await creation).headers()['upload-metadata']).toContain(',presetId ');
+  await waitUntilOnSale(app, 1);
 });

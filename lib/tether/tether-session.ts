@@ -164,16 +164,21 @@ export class TetherSession {
     }
   }
 
+  /** Each poll and each attempt reports its result, which mostly changes nothing. */
+  private updateState(changes: Partial<TetherState>): void {
+    const state = this.store.getState();
+    if (!isEqual(state, { ...state, ...changes })) this.store.setState(changes);
+  }
+
   private updateCamera(changes: Partial<CameraState>): void {
     const { camera } = this.store.getState();
-    const nextCamera = camera && { ...camera, ...changes };
-    if (!isEqual(camera, nextCamera)) this.store.setState({ camera: nextCamera });
+    this.updateState({ camera: camera && { ...camera, ...changes } });
   }
 
   private reportProblem({ eventId }: TetherSetup, problem: CameraProblem): void {
     const { uploadQueue } = this.dependencies;
     const waitingStatus = this.store.getState().camera ? 'disconnected' : 'searching';
-    this.store.setState({
+    this.updateState({
       status: BLOCKING_PROBLEMS.includes(problem) ? 'blocked' : waitingStatus,
       problem,
     });

@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { delay, throttle } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -41,22 +41,38 @@ const MAX_PICKED_PHOTO_COUNT = 100;
 const LOCAL_REFRESH_INTERVAL_MS = 200;
 const GALLERY_REFRESH_INTERVAL_MS = 3000;
 
+/** An invalidation cancels the read before it, so under constant change a slow read would never finish. */
+function createSerialRefresh(invalidateQueries: () => Promise<void>): () => Promise<void> {
+  let isOutdated = false;
+  let isRefreshing = false;
+  return async () => {
+    isOutdated = true;
+    if (isRefreshing) return;
+    isRefreshing = true;
+    while (isOutdated) {
+      isOutdated = false;
+      await invalidateQueries();
+      await delay(LOCAL_REFRESH_INTERVAL_MS);
+    }
+    isRefreshing = false;
+  };
+}
+
 /** Refreshes the queries that the queue's progress outdates. */
 export function useUploadRefresh(): void {
   const { uploadQueue } = useAccount();
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const refreshUploads = throttle(
-      () => void queryClient.invalidateQueries({ queryKey: uploadKeys.all }),
-      LOCAL_REFRESH_INTERVAL_MS,
+    const refreshUploads = createSerialRefresh(() =>
+      queryClient.invalidateQueries({ queryKey: uploadKeys.all }),
     );
     const refreshGalleries = throttle(
       () => void invalidateGalleries(queryClient),
       GALLERY_REFRESH_INTERVAL_MS,
     );
     return uploadQueue.changes.subscribe((state, previousState) => {
-      refreshUploads();
+      void refreshUploads();
       if (state.processedCount > previousState.processedCount) refreshGalleries();
     });
   }, [uploadQueue, queryClient]);
