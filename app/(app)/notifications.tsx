@@ -37,7 +37,7 @@ export default function NotificationsScreen(): ReactNode {
           <EmptyState
             icon="notifications-outline"
             title="Nothing new"
-            message="New photos of your bib and other news about your account land here."
+            message="New photos of your bib, followers, comments and other news about your account land here."
           >
             {mode === 'runner' && (
               <Button

@@ -1,39 +1,38 @@
 import { useState, type ReactNode } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { ProfileHeader } from '@/components/people/ProfileHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useUser } from '@/contexts/AccountContext';
+import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
+import { usePublicProfile } from '@/lib/people/queries';
+import { AvatarEditor } from './AvatarEditor';
 import { NameForm } from './NameForm';
 
 export function ProfileCard(): ReactNode {
-  const { displayName, email } = useUser();
+  const user = useUser();
+  const profileQuery = usePublicProfile(user.id);
   const [isEditing, setIsEditing] = useState(false);
+  useRefreshOnReturn(profileQuery.refetch);
   return (
-    <Card>
-      <Row gap={14}>
-        <Avatar name={displayName} size={60} />
-        <Column flex={1}>
-          <Text variant="sheetTitle" numberOfLines={2}>
-            {displayName}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {email}
-          </Text>
-        </Column>
-        <IconButton
-          icon="create-outline"
-          accessibilityLabel="Edit name"
-          onPress={() => setIsEditing(true)}
-        />
-      </Row>
+    <>
+      <ProfileHeader
+        person={user}
+        profile={profileQuery.data}
+        subtitle={user.email}
+        avatar={<AvatarEditor />}
+        action={
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel="Edit name"
+            onPress={() => setIsEditing(true)}
+          />
+        }
+      />
       {isEditing && (
         <Sheet title="Edit name" onClose={() => setIsEditing(false)}>
           <NameForm submitLabel="Save" onSaved={() => setIsEditing(false)} />
         </Sheet>
       )}
-    </Card>
+    </>
   );
 }

@@ -1,5 +1,7 @@
+import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { RunReport } from '@/components/runs/RunReport';
+import { RunShareActions } from '@/components/runs/RunShareActions';
 import { RunNotesField, RunTitleField, useRunTextForm } from '@/components/runs/RunTextFields';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -14,12 +16,27 @@ import { useRecorderCommand, useSaveRecording } from '@/lib/recording/hooks';
 import { formatRunStart } from '@/lib/runs/format';
 import type { Run } from '@/lib/runs/run-repository';
 
+interface FinishedRunProps {
+  run: Run;
+  /** Sets the screen that replaces the summary once it closes; null goes back. */
+  onNextHrefChange: (href: Href | null) => void;
+}
+
 /** The summary of a run that is finished and not yet saved. */
-export function FinishedRun({ run }: { run: Run }): ReactNode {
+export function FinishedRun({ run, onNextHrefChange }: FinishedRunProps): ReactNode {
   const { control, handleSubmit, formState } = useRunTextForm(run);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const saveRecording = useSaveRecording();
   const discardRecording = useRecorderCommand('discardRecording');
+
+  function saveRun(nextHref: Href | null): void {
+    if (saveRecording.isPending) return;
+    void handleSubmit((text) => {
+      // Saving unmounts this screen, so the destination is set beforehand.
+      onNextHrefChange(nextHref);
+      saveRecording.mutate(text, { onError: () => onNextHrefChange(null) });
+    })();
+  }
 
   const footer = (
     <>
@@ -35,7 +52,7 @@ export function FinishedRun({ run }: { run: Run }): ReactNode {
           label="Save run"
           icon="checkmark"
           isBusy={saveRecording.isPending}
-          onPress={handleSubmit((text) => saveRecording.mutate(text))}
+          onPress={() => saveRun(null)}
           style={{ flex: 2 }}
         />
       </Row>
@@ -50,6 +67,7 @@ export function FinishedRun({ run }: { run: Run }): ReactNode {
       <ScrollContent>
         <RunReport run={run}>
           <RunTitleField control={control} />
+          <RunShareActions runId={run.id} onOpen={saveRun} />
         </RunReport>
         <RunNotesField control={control} />
       </ScrollContent>

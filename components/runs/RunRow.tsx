@@ -58,10 +58,16 @@ function RunBadges({ runId }: { runId: string }): ReactNode {
   );
 }
 
-export function RunRow({ run }: { run: HistoryRun }): ReactNode {
+export function RunRow({
+  run,
+  onPress = () => router.push(`/runs/${run.id}`),
+}: {
+  run: HistoryRun;
+  onPress?: () => void;
+}): ReactNode {
   const { units } = useUser();
   return (
-    <Card onPress={() => router.push(`/runs/${run.id}`)} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <RouteThumbnail polylines={run.polylines} />
       <Column flex={1} gap={2}>
         <Text variant="metadata" color="secondaryText">

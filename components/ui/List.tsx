@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { gaps, gutters } from '@/constants/layout';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
@@ -10,6 +10,7 @@ import { QueryFallback } from './QueryState';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   gutter?: number;
   onRefresh?: () => Promise<unknown>;
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
 import { createBinaryBody, readData, type ApiClient } from '@/lib/api/client';
-import { resizeImage } from '@/lib/images/resize-image';
+import { readResizedImage } from '@/lib/images/resize-image';
 import type { FileService, LocalImage } from '@/lib/services/files';
 import type { EventFormOutput } from './event-form';
 import { cacheSavedEvent, type RaceEvent } from './queries';
@@ -16,9 +16,7 @@ async function uploadCover(
   id: string,
   image: LocalImage,
 ): Promise<RaceEvent> {
-  const cover = await resizeImage(image, COVER_LONG_SIDE_PX);
-  const bytes = await files.readBytes(cover.uri);
-  await files.deleteFile(cover.uri);
+  const bytes = await readResizedImage(files, image, COVER_LONG_SIDE_PX);
   return readData(
     api.PUT('/events/{id}/cover', {
       params: { path: { id } },

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { LocalImage } from '@/lib/services/files';
+import type { FileService, LocalImage } from '@/lib/services/files';
 
 /** Writes an upright JPEG copy without metadata, at most `longSidePx` long. The caller deletes it. */
 export async function resizeImage(image: LocalImage, longSidePx: number): Promise<LocalImage> {
@@ -25,4 +25,16 @@ export async function reduceImage(uri: string, longSidePx: number): Promise<stri
   context.release();
   if (Math.max(width, height) <= longSidePx) return null;
   return (await resizeImage({ uri, width, height }, longSidePx)).uri;
+}
+
+/** Returns the bytes of a `resizeImage` copy, and leaves no file behind. */
+export async function readResizedImage(
+  files: FileService,
+  image: LocalImage,
+  longSidePx: number,
+): Promise<Uint8Array> {
+  const copy = await resizeImage(image, longSidePx);
+  const bytes = await files.readBytes(copy.uri);
+  await files.deleteFile(copy.uri);
+  return bytes;
 }

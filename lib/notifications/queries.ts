@@ -4,7 +4,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useAccount } from '@/contexts/AccountContext';
 import { readData } from '@/lib/api/client';
 import type { PagedQuery, Schemas } from '@/lib/api/types';
@@ -56,8 +56,10 @@ export function useOpenNotification(): (
   notification: Pick<InboxNotification, 'id' | 'path'>,
 ) => void {
   const markRead = useMarkRead();
+  const currentPath = usePathname();
   return ({ id, path }) => {
     markRead.mutate({ ids: [id] });
-    router.push(path as Href);
+    // A notification with no screen of its own leads to the inbox, which may be open already.
+    if (path !== currentPath) router.push(path as Href);
   };
 }

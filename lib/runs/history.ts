@@ -63,6 +63,11 @@ export async function listHistoryPage(
   };
 }
 
+export async function getLifetimeTotals(database: LocalDatabase): Promise<RunTotals> {
+  const [totals = EMPTY_TOTALS] = await database.select(totalsSelection).from(runs);
+  return totals;
+}
+
 export async function getMonthTotals(database: LocalDatabase, month: string): Promise<RunTotals> {
   const [totals = EMPTY_TOTALS] = await database
     .select(totalsSelection)

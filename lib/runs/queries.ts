@@ -13,6 +13,7 @@ import type { PagedQuery } from '@/lib/api/types';
 import { usePagedQuery } from '@/lib/api/use-paged-query';
 import type { LocalDatabase } from '@/lib/database/database';
 import {
+  getLifetimeTotals,
   getMonthTotals,
   listHistoryPage,
   listUnsyncedRuns,
@@ -60,6 +61,10 @@ export function useRun(runId: string): UseQueryResult<Run> {
     if (!run) throw new ApiError(404, 'not_found', `Run ${runId} is not on this phone`);
     return run;
   });
+}
+
+export function useLifetimeTotals(): UseQueryResult<RunTotals> {
+  return useRunQuery(['lifetime'], getLifetimeTotals);
 }
 
 export function useMonthTotals(month: string): UseQueryResult<RunTotals> {

@@ -1,27 +1,53 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ClubStrip } from '@/components/clubs/ClubStrip';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { PostList } from '@/components/posts/PostList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
+import { useFeed } from '@/lib/posts/queries';
 
 export default function CommunityScreen(): ReactNode {
+  const feedQuery = useFeed();
+  useRefreshOnReturn(() => feedQuery.isStale && feedQuery.refetch({ cancelRefetch: false }));
+
+  const actions = (
+    <>
+      <InboxButton />
+      <IconButton
+        icon="add"
+        variant="primary"
+        accessibilityLabel="New post"
+        onPress={() => router.push('/posts/new')}
+      />
+    </>
+  );
+
   return (
-    <Screen header={<TabHeader title="Community" />}>
-      <ScrollContent>
-        <EmptyState
-          icon="people-outline"
-          title="No posts yet"
-          message="Races are where runners meet. Find yours."
-        >
-          <Button
-            label="Find your race photos"
-            variant="outlined"
-            onPress={() => router.navigate('/photos')}
-          />
-        </EmptyState>
-      </ScrollContent>
+    <Screen header={<TabHeader title="Community" actions={actions} />}>
+      <PostList
+        query={feedQuery}
+        header={<ClubStrip />}
+        emptyState={
+          <EmptyState
+            icon="people-outline"
+            title="No posts yet"
+            message="Follow runners and join clubs to see their runs and photos here."
+          >
+            <Button label="Find runners" icon="search" onPress={() => router.push('/discover')} />
+            <Button
+              label="Find a club"
+              icon="people-outline"
+              variant="outlined"
+              onPress={() => router.push('/discover?list=clubs')}
+            />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { ModeSection } from '@/components/profile/ModeSection';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { SignOutRow } from '@/components/profile/SignOutRow';
+import { TotalsCard } from '@/components/profile/TotalsCard';
+import { RecordTiles } from '@/components/runs/RecordTiles';
 import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -14,11 +17,20 @@ import { useMode } from '@/lib/profile/mode';
 
 export default function ProfileScreen(): ReactNode {
   const mode = useMode();
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      accessibilityLabel="Settings"
+      onPress={() => router.push('/settings')}
+    />
+  );
   return (
-    <Screen header={<TabHeader title="Profile" />}>
+    <Screen header={<TabHeader title="Profile" actions={settingsButton} />}>
       <ScrollContent>
         <ProfileCard />
         <ModeSection />
+        {mode === 'runner' && <TotalsCard />}
+        {mode === 'runner' && <RecordTiles />}
         <Section title="Account" variant="overline">
           <RowGroup>
             <SubscriptionRow />
@@ -36,11 +48,6 @@ export default function ProfileScreen(): ReactNode {
                 onPress={() => router.push('/alerts')}
               />
             )}
-            <ListRow
-              icon="settings-outline"
-              title="Settings"
-              onPress={() => router.push('/settings')}
-            />
             <SignOutRow />
           </RowGroup>
         </Section>

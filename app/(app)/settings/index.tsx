@@ -1,9 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { NotificationsSection } from '@/components/notifications/NotificationsSection';
 import { ThemeSection, UnitsSection } from '@/components/profile/DisplaySections';
 import { RecordingSection } from '@/components/recording/RecordingSection';
 import { StackHeader } from '@/components/ui/Headers';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Section } from '@/components/ui/Section';
 import { UploadSizeSection } from '@/components/uploads/UploadSizeSection';
 
 export default function SettingsScreen(): ReactNode {
@@ -14,6 +19,21 @@ export default function SettingsScreen(): ReactNode {
         <RecordingSection />
         <UploadSizeSection />
         <ThemeSection />
+        <NotificationsSection />
+        <Section title="Privacy" variant="overline">
+          <RowGroup>
+            <ListRow
+              icon="shield-checkmark-outline"
+              title="Your privacy"
+              onPress={() => router.push('/settings/privacy')}
+            />
+            <ListRow
+              icon="ban-outline"
+              title="Blocked people"
+              onPress={() => router.push('/settings/blocked')}
+            />
+          </RowGroup>
+        </Section>
       </ScrollContent>
     </Screen>
   );

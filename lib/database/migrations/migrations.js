@@ -5,6 +5,7 @@ import m0000 from './0000_upload_queue.sql';
 import m0001 from './0001_runs.sql';
 import m0002 from './0002_cart.sql';
 import m0003 from './0003_tethering.sql';
+import m0004 from './0004_post_drafts.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_tethering.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

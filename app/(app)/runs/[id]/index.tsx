@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DeleteRunButton } from '@/components/runs/DeleteRunButton';
 import { RunReport, RunReportSkeleton } from '@/components/runs/RunReport';
+import { RunShareActions } from '@/components/runs/RunShareActions';
 import { RunSyncNotice } from '@/components/runs/RunSyncNotice';
 import { Column } from '@/components/ui/Flex';
 import { StackHeader } from '@/components/ui/Headers';
@@ -40,6 +41,7 @@ export default function RunScreen(): ReactNode {
                 </Column>
                 {run.notes ? <Text selectable>{run.notes}</Text> : null}
                 <RunSyncNotice runId={id} />
+                <RunShareActions runId={id} onOpen={router.push} />
               </RunReport>
               <DeleteRunButton runId={id} />
             </>

@@ -1,0 +1,25 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { gaps } from '@/constants/layout';
+
+interface RunShareActionsProps {
+  runId: string;
+  /** Opens a screen that reads the run from the phone's saved runs. */
+  onOpen: (href: Href) => void;
+}
+
+export function RunShareActions({ runId, onOpen }: RunShareActionsProps): ReactNode {
+  return (
+    <Row gap={gaps.row}>
+      <Button
+        label="Post"
+        icon="paper-plane-outline"
+        variant="tinted"
+        onPress={() => onOpen(`/posts/new?runId=${runId}`)}
+        style={{ flex: 1 }}
+      />
+    </Row>
+  );
+}
