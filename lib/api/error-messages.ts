@@ -52,6 +52,7 @@ const API_MESSAGES: Record<ErrorCode, string> = {
 
   // Runs
   impossible_run: "Its date, distance or time isn't possible for a run.",
+  challenge_not_open: 'This challenge is not open. Check the date on your phone.',
   run_deleted: 'This run was deleted on another phone.',
 
   // Community

@@ -1,11 +1,13 @@
 import type { Route } from '../http/route.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { challengeRoutes } from './challenges/routes.js';
 import { clubRoutes } from './clubs/routes.js';
 import { commentRoutes } from './comments/routes.js';
 import { correctionRoutes } from './corrections/routes.js';
 import { earningsRoutes } from './earnings/routes.js';
 import { eventRoutes } from './events/routes.js';
+import { goalRoutes } from './goals/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { linkRoutes } from './links/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
@@ -21,19 +23,23 @@ import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
 import { subscriptionRoutes } from './subscriptions/routes.js';
 import { teamRoutes } from './teams/routes.js';
+import { territoryRoutes } from './territory/routes.js';
 import { uploadRoutes } from './uploads/routes.js';
 import { userRoutes } from './users/routes.js';
 import { withdrawalRoutes } from './withdrawals/routes.js';
+import { workoutRoutes } from './workouts/routes.js';
 
 /** Every route of the API, in alphabetical order of feature. */
 export const routes: Route[] = [
   ...alertRoutes,
   ...authRoutes,
+  ...challengeRoutes,
   ...clubRoutes,
   ...commentRoutes,
   ...correctionRoutes,
   ...earningsRoutes,
   ...eventRoutes,
+  ...goalRoutes,
   ...healthRoutes,
   ...linkRoutes,
   ...notificationRoutes,
@@ -49,7 +55,9 @@ export const routes: Route[] = [
   ...socialSignInRoutes,
   ...subscriptionRoutes,
   ...teamRoutes,
+  ...territoryRoutes,
   ...uploadRoutes,
   ...userRoutes,
   ...withdrawalRoutes,
+  ...workoutRoutes,
 ];

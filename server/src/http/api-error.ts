@@ -39,6 +39,7 @@ const ERROR_STATUSES = {
   // Runs
   impossible_run: 422,
   run_deleted: 410,
+  challenge_not_open: 409,
 
   // Community
   club_membership_required: 403,

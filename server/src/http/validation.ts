@@ -22,6 +22,14 @@ export const calendarDateSchema = z.iso
   .date()
   .refine((date) => date >= '1900' && date < '2200', 'The year must be from 1900 to 2199');
 
+export const calendarMonthSchema = z
+  .string()
+  .regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, 'Must be YYYY-MM');
+
+export const monthQuerySchema = z.object({
+  month: calendarMonthSchema.describe('The current month on the caller’s phone'),
+});
+
 /** Parses one part of a request, or throws `invalid_request` naming each invalid field. */
 export function parseRequestPart<Output>(
   schema: z.ZodType<Output>,

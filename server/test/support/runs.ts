@@ -44,3 +44,13 @@ export async function createRun(runner, overrides = {}) {
   await putRun(runner, runId, overrides).expect(204);
   return runId;
 }
+
+/** The fields of a run that starts at the Luxon `dateTime`, in that value's time zone. */
+export function getStartFields(dateTime) {
+  return {
+    startedAt: dateTime.toUTC().toISO(),
+    timeZone: dateTime.zoneName,
+    localDate: dateTime.toISODate(),
+    localTime: dateTime.toFormat('HH:mm'),
+  };
+}

@@ -4,6 +4,7 @@ import type { QueryExecutor } from '../../db/database.js';
 import { runs, runTracks } from '../../db/schema/runs.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
+import { addRunCoverage, removeRunCoverage } from '../territory/coverage.js';
 import { commitRunChange, hasTombstone } from './changes.js';
 import { assertPlausibleRun } from './plausibility.js';
 import type { RunText, RunUpload } from './schemas.js';
@@ -41,9 +42,10 @@ export async function saveRun(
       .insert(runs)
       .values({ ...fields, id: runId, userId: user.id, startedAt: new Date(fields.startedAt) })
       .onConflictDoNothing()
-      .returning({ id: runs.id });
+      .returning();
     if (!run) throw new ApiError('forbidden', `Run ${runId} belongs to another user`);
     await transaction.insert(runTracks).values({ runId, points, pauses });
+    await addRunCoverage(transaction, run);
   });
 }
 
@@ -62,6 +64,7 @@ export function updateRunText(
 /** Also leaves a tombstone for an unknown `runId`, whose upload may still be in flight. */
 export function deleteRun(context: AppContext, user: UserRow, runId: string): Promise<void> {
   return commitRunChange(context, user, runId, async (transaction) => {
+    await removeRunCoverage(transaction, user.id, runId);
     await transaction.delete(runs).where(and(eq(runs.id, runId), eq(runs.userId, user.id)));
   });
 }
