@@ -38,7 +38,7 @@ export class Baseline {
       .get();
     if (frame) return frame.status === 'requested' ? 'new' : frame.status;
     if (isLive || (this.isContinued && info.captureTime >= this.row.startTime)) return 'new';
-    await this.writeStatus(this.database, info, 'existing');
+    await this.markExisting(info);
     return 'existing';
   }
 
@@ -55,14 +55,29 @@ export class Baseline {
 
   async markCopied(transaction: LocalDatabase, info: ObjectInfo, isLive: boolean): Promise<void> {
     await this.writeStatus(transaction, info, 'copied');
-    // The start may have come from the phone's clock, and the camera's can be behind it.
-    if (isLive && info.captureTime && info.captureTime < this.row.startTime) {
-      this.row.startTime = info.captureTime;
-    }
-    await transaction
-      .update(cameraBaselines)
-      .set({ startTime: this.row.startTime, lastUsedAtMs: Date.now() })
-      .where(eq(cameraBaselines.id, this.row.id));
+    const { captureTime } = info;
+    const isClockBehind = isLive && captureTime !== '' && captureTime < this.row.startTime;
+    await this.updateRow(transaction, {
+      startTime: isClockBehind ? captureTime : this.row.startTime,
+      lastUsedAtMs: Date.now(),
+    });
+  }
+
+  private async markExisting(info: ObjectInfo): Promise<void> {
+    await this.writeStatus(this.database, info, 'existing');
+    const { firstStartTime, startTime } = this.row;
+    const isClockAhead = info.captureTime > startTime;
+    if (!isClockAhead) return;
+    await this.updateRow(this.database, {
+      firstStartTime: firstStartTime === startTime ? info.captureTime : firstStartTime,
+      startTime: info.captureTime,
+    });
+  }
+
+  /** The start may have come from the phone's clock, so the capture times of frames correct it. */
+  private async updateRow(database: LocalDatabase, changes: Partial<BaselineRow>): Promise<void> {
+    Object.assign(this.row, changes);
+    await database.update(cameraBaselines).set(changes).where(eq(cameraBaselines.id, this.row.id));
   }
 
   private async writeStatus(

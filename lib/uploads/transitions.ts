@@ -53,7 +53,11 @@ export function getTransferFailureChanges(
     return { status: 'queued', nextAttemptAtMs: nowMs + 1000 };
   }
   if (hasErrorCode(error, 'payload_too_large')) {
-    return { status: 'failed', failureMessage: 'The file is over 60 MB. Export a smaller copy.' };
+    return {
+      status: 'failed',
+      failureMessage: 'The file is over 60 MB. Set the upload size to 4,000 px, then retry.',
+      isRetryable: true,
+    };
   }
   if (hasErrorCode(error, 'pro_required') || hasErrorCode(error, 'preset_not_found')) {
     return {

@@ -210,11 +210,25 @@ it('names the size limit for a file that is too large', async () => {
   expect((await getUploadAfter(100)).failureMessage).toContain('60 MB');
 });
 
+it('sends a file that was too large once the reduced size is selected', async () => {
+  const restoreRequests = server.interceptMethod('POST', () =>
+    createErrorResponse(413, 'payload_too_large'),
+  );
+  await addUploads();
+  await getUploadAfter(100);
+  restoreRequests();
+
+  selectReducedSize();
+  await app.uploadQueue.retryUploads('event');
+
+  expect((await getUploadAfter(2000)).status).toBe('onSale');
+});
+
 it('keeps a refused frame that is not on the card', async () => {
-  server.interceptMethod('POST', () => createErrorResponse(413, 'payload_too_large'));
+  server.outcome = { status: 'failed', failureReason: 'tooManyPixels' };
   await addUploads(1, { isOnlyCopy: true });
 
-  await getUploadAfter(100);
+  await getUploadAfter(2000);
   await app.uploadQueue.clearSettledUploads('event');
 
   expect([...services.files.contents.keys()]).toEqual([
