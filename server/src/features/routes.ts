@@ -18,6 +18,7 @@ import { postRoutes } from './posts/routes.js';
 import { presetRoutes } from './presets/routes.js';
 import { purchaseRoutes } from './purchases/routes.js';
 import { reportRoutes } from './reports/routes.js';
+import { runArtRoutes } from './run-art/routes.js';
 import { runRoutes } from './runs/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { socialSignInRoutes } from './social-sign-in/routes.js';
@@ -50,6 +51,7 @@ export const routes: Route[] = [
   ...presetRoutes,
   ...purchaseRoutes,
   ...reportRoutes,
+  ...runArtRoutes,
   ...runRoutes,
   ...searchRoutes,
   ...socialSignInRoutes,

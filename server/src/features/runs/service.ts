@@ -1,9 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
+import { runArt } from '../../db/schema/run-art.js';
 import { runs, runTracks } from '../../db/schema/runs.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
+import { deleteArtWithFiles } from '../run-art/files.js';
 import { addRunCoverage, removeRunCoverage } from '../territory/coverage.js';
 import { commitRunChange, hasTombstone } from './changes.js';
 import { assertPlausibleRun } from './plausibility.js';
@@ -65,6 +67,7 @@ export function updateRunText(
 export function deleteRun(context: AppContext, user: UserRow, runId: string): Promise<void> {
   return commitRunChange(context, user, runId, async (transaction) => {
     await removeRunCoverage(transaction, user.id, runId);
+    await deleteArtWithFiles(transaction, eq(runArt.runId, runId), eq(runArt.userId, user.id));
     await transaction.delete(runs).where(and(eq(runs.id, runId), eq(runs.userId, user.id)));
   });
 }
