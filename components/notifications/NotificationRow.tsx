@@ -18,6 +18,7 @@ const TYPE_ICONS: Record<InboxNotification['type'], IconName> = {
   review: 'shield-checkmark',
   follow: 'person-add',
   comment: 'chatbubble',
+  ownership: 'key',
 };
 
 export function NotificationRow({

@@ -59,6 +59,14 @@ export const browserFiles: FileService = {
 
   getFreeBytes: async () => (getDevControls().isPhoneFull ? 0 : Infinity),
 
+  async listStoredKeys() {
+    const requests = await (await openFileCache()).keys();
+    return requests.map(({ url }) => new URL(url).pathname.slice(1));
+  },
+
+  // A page has no access to the browser's HTTP cache.
+  clearImageCache: async () => {},
+
   async getStoredFileUri(key) {
     const response = !storedFileUris.has(key) && (await (await openFileCache()).match(`/${key}`));
     if (response) storedFileUris.set(key, URL.createObjectURL(await response.blob()));

@@ -85,6 +85,7 @@ const API_MESSAGES: Record<ErrorCode, string> = {
   insufficient_balance: 'That is more than your available balance.',
   invalid_iban: "That IBAN isn't valid. Check it for typos.",
   bank_code_required: 'Enter your bank code, or use an IBAN.',
+  destination_required: 'We still owe you money. Close this and tell us where to send it.',
   withdrawal_already_requested:
     'Your earlier request went through. Check your withdrawals before making another.',
 

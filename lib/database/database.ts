@@ -16,12 +16,16 @@ function createDrizzleDatabase(runQuery: AsyncRemoteCallback): LocalDatabase {
   return drizzle(runQuery, undefined, { casing: 'snake_case' });
 }
 
+function getDatabaseName(userId: string): string {
+  return `${userId}.db`;
+}
+
 /** Opens and migrates the database of one account. Accounts on one phone share nothing. */
 export async function openAccountDatabase(
   sqlite: SqliteService,
   userId: string,
 ): Promise<LocalDatabase> {
-  const connection = await sqlite.openDatabase(`${userId}.db`);
+  const connection = await sqlite.openDatabase(getDatabaseName(userId));
 
   const runQuery: AsyncRemoteCallback = async (sql, params, method) => {
     const rows = await connection.runStatement(sql, params);
@@ -44,4 +48,8 @@ export async function openAccountDatabase(
   await migrateDatabase(database);
   await database.run('pragma foreign_keys = on');
   return database;
+}
+
+export function deleteAccountDatabase(sqlite: SqliteService, userId: string): Promise<void> {
+  return sqlite.deleteDatabase(getDatabaseName(userId));
 }

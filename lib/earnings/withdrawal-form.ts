@@ -15,7 +15,7 @@ export interface WithdrawalFormOutput {
   destination: Destination;
 }
 
-const destinationSchema = z.discriminatedUnion('type', [
+export const destinationSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('bankAccount'),
     accountHolder: z

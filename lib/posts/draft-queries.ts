@@ -16,9 +16,9 @@ import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { resizeImage } from '@/lib/images/resize-image';
 import { listUnsyncedRuns } from '@/lib/runs/history';
+import { deleteStoredFile } from '@/lib/uploads/local-copies';
 import {
   deleteDraft,
-  deleteDraftImage,
   openDraft,
   storeDraftImage,
   writeDraft,
@@ -30,13 +30,13 @@ const IMAGE_LONG_SIDE_PX = 1920;
 
 /** Opens the draft once for each composer that mounts. */
 export function useOpenedDraft(additions: DraftAdditions): UseQueryResult<PostDraft> {
-  const { database } = useAccount();
+  const account = useAccount();
   const { files } = useServices();
   const [composerId] = useState(() => randomUUID());
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: ['post-draft', composerId],
-    queryFn: () => openDraft(database, files, additions),
+    queryFn: () => openDraft(account, files, additions),
   });
 }
 
@@ -67,12 +67,13 @@ export function useDraftImageUri(key: string): string | undefined {
 export function usePickDraftImages(
   onImageStored: (key: string) => void,
 ): UseMutationResult<void, Error, number> {
+  const { userId } = useAccount();
   const { files, photoLibrary } = useServices();
   return useMutation({
     async mutationFn(maxCount) {
       for (const photo of await photoLibrary.pickPhotos({ maxCount })) {
         const copy = await resizeImage(photo, IMAGE_LONG_SIDE_PX);
-        onImageStored(await storeDraftImage(files, copy.uri));
+        onImageStored(await storeDraftImage(files, userId, copy.uri));
         await files.deleteFile(photo.uri);
       }
     },
@@ -82,7 +83,7 @@ export function usePickDraftImages(
 
 export function useDeleteDraftImage(): (key: string) => void {
   const { files } = useServices();
-  return (key) => void deleteDraftImage(files, key).catch(showErrorBanner);
+  return (key) => void deleteStoredFile(files, key).catch(showErrorBanner);
 }
 
 /** Sends the draft and then deletes it. After a failure the draft is unchanged. */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { LocalDatabase } from '@/lib/database/database';
 import { postDrafts } from '@/lib/database/schema/post-drafts';
 import type { FileService } from '@/lib/services/files';
+import type { Account } from '@/lib/session/account';
+import { deleteStoredFile } from '@/lib/uploads/local-copies';
 
 export const MAX_POST_LENGTH = 2000;
 export const MAX_POST_IMAGE_COUNT = 6;
@@ -31,14 +33,14 @@ export function hasDraftContent({
 }
 
 /** Moves the temporary file at `uri` to storage, and returns its key. */
-export async function storeDraftImage(files: FileService, uri: string): Promise<string> {
-  const key = `post-${randomUUID()}.jpg`;
+export async function storeDraftImage(
+  files: FileService,
+  userId: string,
+  uri: string,
+): Promise<string> {
+  const key = `post-${randomUUID()}-${userId}.jpg`;
   await files.storeFile(uri, key);
   return key;
-}
-
-export async function deleteDraftImage(files: FileService, key: string): Promise<void> {
-  await files.deleteFile(await files.getStoredFileUri(key));
 }
 
 export function writeDraft(database: LocalDatabase, draft: PostDraft): Promise<void> {
@@ -50,7 +52,7 @@ export function writeDraft(database: LocalDatabase, draft: PostDraft): Promise<v
 
 /** Returns the stored draft, or a new one, with the additions applied. */
 export async function openDraft(
-  database: LocalDatabase,
+  { database, userId }: Account,
   files: FileService,
   { runId, clubId, imageUri }: DraftAdditions,
 ): Promise<PostDraft> {
@@ -62,7 +64,7 @@ export async function openDraft(
     runId: null,
     clubId: null,
   };
-  const addedKeys = imageUri ? [await storeDraftImage(files, imageUri)] : [];
+  const addedKeys = imageUri ? [await storeDraftImage(files, userId, imageUri)] : [];
   const openedDraft = {
     ...draft,
     imageKeys: [...addedKeys, ...draft.imageKeys],
@@ -75,5 +77,5 @@ export async function openDraft(
 
 export async function deleteDraft(database: LocalDatabase, files: FileService): Promise<void> {
   const drafts = await database.delete(postDrafts).returning();
-  for (const key of drafts.flatMap((draft) => draft.imageKeys)) await deleteDraftImage(files, key);
+  for (const key of drafts.flatMap((draft) => draft.imageKeys)) await deleteStoredFile(files, key);
 }

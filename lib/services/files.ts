@@ -25,13 +25,19 @@ export interface FileService {
   ): Promise<string>;
   /** Does nothing if the file is missing. */
   deleteFile(uri: string): Promise<void>;
-  /** Moves a temporary file to storage that the system never clears, under the file name `key`. */
+  /**
+   * Moves a temporary file to storage that the system never clears, under the file name `key`.
+   * A key contains its account's user id, by which deleting the account finds the file.
+   */
   storeFile(temporaryUri: string, key: string): Promise<void>;
   /** Creates the stored file `key` if it is missing. */
   appendBytes(key: string, bytes: Uint8Array): Promise<void>;
   getFreeBytes(): Promise<number>;
   /** Persist keys, never URIs: on iOS the app's directory moves with each update. */
   getStoredFileUri(key: string): Promise<string>;
+  listStoredKeys(): Promise<string[]>;
+  /** Deletes the cached copies of the images that screens have shown. */
+  clearImageCache(): Promise<void>;
 }
 
 export interface PhotoLibrary {

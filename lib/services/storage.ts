@@ -13,4 +13,6 @@ export interface SqliteConnection {
 
 export interface SqliteService {
   openDatabase(name: string): Promise<SqliteConnection>;
+  /** Closes the database's connection, and deletes its files. */
+  deleteDatabase(name: string): Promise<void>;
 }

@@ -38,5 +38,10 @@ export default {
   '(app)/clubs/[id]/edit': { url: '/clubs/club/edit', responses, expectedText: 'Save' },
   '(app)/clubs/[id]/members': { url: '/clubs/club/members', responses, expectedText: 'Club owner' },
   '(app)/settings/blocked': { url: '/settings/blocked', responses, expectedText: 'Unblock' },
+  '(app)/settings/delete-account': {
+    url: '/settings/delete-account',
+    responses: { 'GET /earnings/balances': { items: [] } },
+    expectedText: 'Deleted for good',
+  },
   '(app)/settings/privacy': { url: '/settings/privacy', expectedText: 'Your selfie' },
 };

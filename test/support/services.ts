@@ -36,6 +36,9 @@ function createMemoryFiles() {
       const uri = `stored:${key}`;
       contents.set(uri, concatBytes([contents.get(uri) ?? [], bytes]));
     },
+    listStoredKeys: async () =>
+      [...contents.keys()].flatMap((uri) => uri.match(/^stored:(.*)/)?.[1] ?? []),
+    clearImageCache: async () => {},
     getFreeBytes: async () => 10e9,
     getStoredFileUri: async (key) => `stored:${key}`,
   };

@@ -4,6 +4,8 @@ import Sqlite from 'better-sqlite3';
 export function createMemorySqlite() {
   const databases = new Map();
   return {
+    databases,
+    deleteDatabase: async (name) => void databases.delete(name),
     async openDatabase(name) {
       if (!databases.has(name)) databases.set(name, new Sqlite(':memory:'));
       return {

@@ -34,6 +34,14 @@ export default function SettingsScreen(): ReactNode {
             />
           </RowGroup>
         </Section>
+        <RowGroup>
+          <ListRow
+            icon="trash-outline"
+            iconColor="danger"
+            title="Delete account"
+            onPress={() => router.push('/settings/delete-account')}
+          />
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );

@@ -1,8 +1,13 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { FileService } from '../files';
 
+function getStorageDirectory(): Directory {
+  return new Directory(Paths.document, 'files');
+}
+
 function getStoredFile(key: string): File {
-  return new File(Paths.document, 'files', key);
+  return new File(getStorageDirectory(), key);
 }
 
 export const deviceFiles: FileService = {
@@ -49,4 +54,13 @@ export const deviceFiles: FileService = {
   getFreeBytes: async () => Paths.availableDiskSpace,
 
   getStoredFileUri: async (key) => getStoredFile(key).uri,
+
+  async listStoredKeys() {
+    const directory = getStorageDirectory();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+
+  async clearImageCache() {
+    await Image.clearDiskCache();
+  },
 };

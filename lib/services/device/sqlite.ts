@@ -1,9 +1,12 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqliteService, SqlValue } from '../storage';
+
+const openDatabases = new Map<string, SQLiteDatabase>();
 
 export const deviceSqlite: SqliteService = {
   async openDatabase(name) {
     const database = await openDatabaseAsync(name);
+    openDatabases.set(name, database);
     await database.execAsync('pragma journal_mode = wal');
     return {
       async runStatement(sql, params) {
@@ -16,5 +19,11 @@ export const deviceSqlite: SqliteService = {
         }
       },
     };
+  },
+
+  async deleteDatabase(name) {
+    await openDatabases.get(name)?.closeAsync();
+    openDatabases.delete(name);
+    await deleteDatabaseAsync(name);
   },
 };

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { DevContext } from '../dev-context.js';
 import { findOrCreateTestUser, TEST_ACCOUNTS } from '../test-accounts.js';
+import { seedCommunity } from './community.js';
 import { seedEvents } from './events.js';
 import { seedPresets } from './presets.js';
 import { seedSales, seedSubscription } from './sales.js';
@@ -16,6 +17,7 @@ const SEED_STEPS: Record<string, (context: DevContext) => Promise<void>> = {
   sales: seedSales,
   subscription: seedSubscription,
   presets: seedPresets,
+  community: seedCommunity,
 };
 
 /** Runs each seed step that this database has not completed yet. */

@@ -1,5 +1,6 @@
 import type { Job } from '../jobs/job.js';
 import { deleteMediaJob } from '../media/deletion.js';
+import { erasePhotosJob } from './account-deletion/events.js';
 import { notifyAlertMatchesJob } from './alerts/matches.js';
 import { deleteExpiredRowsJob } from './maintenance/jobs.js';
 import { sendPushJob } from './notifications/push.js';
@@ -19,6 +20,7 @@ export const jobs: Job[] = [
   deleteMediaJob,
   deletePhotoFilesJob,
   deleteUnattachedImagesJob,
+  erasePhotosJob,
   expireOrderJob,
   failStalledPhotosJob,
   linkFacesJob,

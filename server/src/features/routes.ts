@@ -1,4 +1,5 @@
 import type { Route } from '../http/route.js';
+import { accountDeletionRoutes } from './account-deletion/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { challengeRoutes } from './challenges/routes.js';
@@ -32,6 +33,7 @@ import { workoutRoutes } from './workouts/routes.js';
 
 /** Every route of the API, in alphabetical order of feature. */
 export const routes: Route[] = [
+  ...accountDeletionRoutes,
   ...alertRoutes,
   ...authRoutes,
   ...challengeRoutes,

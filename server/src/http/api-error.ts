@@ -68,6 +68,7 @@ const ERROR_STATUSES = {
   insufficient_balance: 422,
   invalid_iban: 422,
   bank_code_required: 422,
+  destination_required: 422,
   withdrawal_already_requested: 409,
 
   // Subscription

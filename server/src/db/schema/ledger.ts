@@ -19,7 +19,7 @@ export const withdrawals = pgTable(
     amountCents: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
     maskedDestination: text().notNull(),
-    /** An output of `encryptDestination`. */
+    /** An output of `encryptDestination`; empty once a deleted account's withdrawal is settled. */
     encryptedDestination: text().notNull(),
     rejectionReason: text(),
     ...createdAtColumn,

@@ -13,6 +13,7 @@ export const notificationType = pgEnum('notification_type', [
   'review',
   'follow',
   'comment',
+  'ownership',
 ]);
 export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
 

@@ -10,8 +10,12 @@ import { getEvent } from './service.js';
 
 const COVER_SIZE = { width: 1600, height: 900 };
 
+export function getCoverDirectoryKey(eventId: string): string {
+  return `covers/${eventId}`;
+}
+
 function getCoverKey(eventId: string, coverId: string): string {
-  return `covers/${eventId}/${coverId}.jpg`;
+  return `${getCoverDirectoryKey(eventId)}/${coverId}.jpg`;
 }
 
 export async function setEventCover(

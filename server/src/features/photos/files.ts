@@ -21,6 +21,11 @@ export function getOriginalKey(photo: PhotoReference): string {
   return `${getOriginalsDirectoryKey(photo.eventId)}/${photo.id}`;
 }
 
+/** The tus file store keeps an upload's length and metadata beside it. */
+export function getUploadInfoKey(photo: PhotoReference): string {
+  return `${getOriginalKey(photo)}.json`;
+}
+
 /** The full-size JPEG with the photographer's preset applied. */
 export function getStyledKey(photo: PhotoReference): string {
   return `photos/${photo.eventId}/styled/${photo.id}.jpg`;
@@ -41,14 +46,16 @@ export const deletePhotoFilesJob: Job<PhotoReference> = {
   payloadSchema: z.object({ id: z.uuid(), eventId: z.uuid() }),
   async runJob({ database, mediaStore }, photo) {
     if ((await database.$count(purchases, eq(purchases.photoId, photo.id))) > 0) return;
-    const originalKey = getOriginalKey(photo);
-    // The tus file store keeps an upload's length and metadata beside it.
-    const uploadInfoKey = `${originalKey}.json`;
     const renditionKeys = RENDITIONS.flatMap((rendition) => [
       getRenditionKey(photo, rendition),
       getUnwatermarkedKey(photo, rendition),
     ]);
-    for (const key of [uploadInfoKey, originalKey, getStyledKey(photo), ...renditionKeys]) {
+    for (const key of [
+      getUploadInfoKey(photo),
+      getOriginalKey(photo),
+      getStyledKey(photo),
+      ...renditionKeys,
+    ]) {
       await mediaStore.deleteFile(key);
     }
   },

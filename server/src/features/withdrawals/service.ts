@@ -1,10 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { isMatch } from 'es-toolkit/compat';
+import type { Config } from '../../config.js';
 import type { AppContext } from '../../context.js';
 import { getSingleRow, type QueryExecutor } from '../../db/database.js';
 import { getCreationSortKey, isOlderThanCursor, orderNewestFirst } from '../../db/newest-first.js';
 import { withdrawals, type WithdrawalRow } from '../../db/schema/ledger.js';
-import type { UserRow } from '../../db/schema/users.js';
+import { users, type UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { formatMoney } from '../../text/money.js';
@@ -12,7 +14,7 @@ import { getLedgerBalances, recordWithdrawal } from '../earnings/ledger.js';
 import { notifyUser } from '../notifications/service.js';
 import { lockUser } from '../users/locks.js';
 import { assertValidDestination, encryptDestination, maskDestination } from './destinations.js';
-import type { NewWithdrawal, Withdrawal } from './schemas.js';
+import type { Destination, NewWithdrawal, Withdrawal } from './schemas.js';
 
 export const MINIMUM_WITHDRAWAL_CENTS = 5000;
 
@@ -48,6 +50,26 @@ async function assertWithdrawable(
   if (amountCents > availableCents) throw new ApiError('insufficient_balance', values);
 }
 
+async function insertWithdrawal(
+  transaction: QueryExecutor,
+  config: Config,
+  user: UserRow,
+  { destination, ...request }: NewWithdrawal,
+): Promise<WithdrawalRow> {
+  const rows = await transaction
+    .insert(withdrawals)
+    .values({
+      ...request,
+      photographerId: user.id,
+      maskedDestination: maskDestination(destination),
+      encryptedDestination: encryptDestination(config, request.id, destination),
+    })
+    .returning();
+  const withdrawal = getSingleRow(rows);
+  await recordWithdrawal(transaction, withdrawal);
+  return withdrawal;
+}
+
 export function requestWithdrawal(
   context: AppContext,
   user: UserRow,
@@ -79,16 +101,47 @@ export function requestWithdrawal(
     }
 
     await assertWithdrawable(transaction, user, request);
-    const encryptedDestination = encryptDestination(context.config, id, destination);
-    const withdrawal = getSingleRow(
-      await transaction
-        .insert(withdrawals)
-        .values({ ...values, encryptedDestination })
-        .returning(),
-    );
-    await recordWithdrawal(transaction, withdrawal);
-    return mapWithdrawal(withdrawal);
+    return mapWithdrawal(await insertWithdrawal(transaction, context.config, user, request));
   });
+}
+
+/** Withdraws everything owed to a locked `user`, also what is pending or below the minimum. */
+export async function requestFinalWithdrawals(
+  transaction: QueryExecutor,
+  config: Config,
+  user: UserRow,
+  destination: Destination | undefined,
+): Promise<void> {
+  const balances = await getLedgerBalances(transaction, user.id);
+  for (const { currency, availableCents, pendingCents } of balances) {
+    const amountCents = availableCents + pendingCents;
+    if (amountCents <= 0) continue;
+    if (!destination)
+      throw new ApiError(
+        'destination_required',
+        `body.destination is required for ${amountCents} cents in ${currency}`,
+      );
+    assertValidDestination(destination);
+    await insertWithdrawal(transaction, config, user, {
+      id: randomUUID(),
+      amountCents,
+      currency,
+      destination,
+    });
+  }
+}
+
+/** Erases the destinations of a deleted photographer's paid and rejected withdrawals. */
+export async function eraseSettledDestinations(
+  transaction: QueryExecutor,
+  photographerId: string,
+): Promise<void> {
+  await transaction
+    .update(withdrawals)
+    .set({ maskedDestination: '', encryptedDestination: '', rejectionReason: null })
+    .where(
+      and(eq(withdrawals.photographerId, photographerId), ne(withdrawals.status, 'requested')),
+    );
 }
 
 export async function listWithdrawals(
@@ -124,8 +177,15 @@ export function settleWithdrawal(
 
     const isRejected = decision.status === 'rejected';
     if (isRejected) await recordWithdrawal(transaction, withdrawal);
+
+    const { photographerId } = withdrawal;
+    await lockUser(transaction, photographerId);
+    const isDeletedUser = and(eq(users.id, photographerId), isNotNull(users.deletedAt));
+    if ((await transaction.$count(users, isDeletedUser)) > 0)
+      return eraseSettledDestinations(transaction, photographerId);
+
     const amount = formatMoney(withdrawal.amountCents, withdrawal.currency);
-    await notifyUser(transaction, withdrawal.photographerId, {
+    await notifyUser(transaction, photographerId, {
       type: 'withdrawal',
       title: isRejected ? `${amount} is back in your balance` : `${amount} is on its way`,
       body: isRejected

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { destinationSchema } from '../withdrawals/schemas.js';
+
+export const accountDeletionSchema = z.object({
+  /** Receives the final withdrawals. Required if any balance is positive. */
+  destination: destinationSchema.optional(),
+});
+
+export type AccountDeletion = z.output<typeof accountDeletionSchema>;
