@@ -68,7 +68,7 @@ export function ClubEditor({ club }: { club?: Club }): ReactNode {
           control={control}
           name="description"
           label="Description"
-          placeholder="Where and when you run, and who it's for"
+          placeholder="Where and when you run"
           multiline
         />
         <IconLine

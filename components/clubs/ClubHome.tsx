@@ -75,6 +75,7 @@ export function ClubHome({ club }: { club: Club }): ReactNode {
       <PostList
         query={usePostsOf('clubs', club.id)}
         header={header}
+        showsClubs={false}
         emptyState={
           <EmptyState
             icon="chatbubbles-outline"

@@ -148,7 +148,7 @@ export function Composer({ initialDraft }: { initialDraft: PostDraft }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  input: { fontSize: 18, paddingVertical: 4 },
+  input: { minHeight: 72, fontSize: 18, paddingVertical: 4 },
   sendButton: { flexGrow: 1 },
   locked: { pointerEvents: 'none', opacity: 0.6 },
 });

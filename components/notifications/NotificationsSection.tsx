@@ -45,7 +45,7 @@ export function NotificationsSection(): ReactNode {
             <ListRow
               icon="notifications-outline"
               title="Allow notifications"
-              subtitle="Until then, they only reach your inbox here"
+              subtitle="For now they only reach your inbox"
               onPress={requestPermission}
             />
           )}

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MeasureText } from '@/components/runs/Stat';
@@ -33,11 +33,14 @@ function CountLink({
   count?: number;
   href: Href;
 }): ReactNode {
+  const isCurrentScreen = usePathname() === href;
   const countText = count === undefined ? '–' : formatInteger(count);
   return (
     <Touchable
       aria-label={`${label}: ${countText}`}
-      onPress={() => router.navigate(href)}
+      role={isCurrentScreen ? 'summary' : 'button'}
+      disabled={isCurrentScreen}
+      onPress={() => router.push(href)}
       style={useStyles().count}
     >
       <MeasureText value={countText} />

@@ -16,6 +16,7 @@ import { RunCard } from './RunCard';
 
 interface PostCardProps {
   post: Post;
+  showsClub?: boolean;
   /** In a list, long text is cut short, and a tap on the text or the run calls this. */
   onOpen?: () => void;
   onComment: () => void;
@@ -57,7 +58,13 @@ function ClubLink({ club }: { club: NonNullable<Post['club']> }): ReactNode {
   );
 }
 
-export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps): ReactNode {
+export function PostCard({
+  post,
+  showsClub = true,
+  onOpen,
+  onComment,
+  onRemoved,
+}: PostCardProps): ReactNode {
   const { author, club, images } = post;
   const hasOnlyImages = images.length > 0 && !post.text && !post.run;
   const body = onOpen ? (
@@ -69,7 +76,7 @@ export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps):
   );
   return (
     <Column testID="post" gap={12} style={styles.post}>
-      {club && <ClubLink club={club} />}
+      {showsClub && club && <ClubLink club={club} />}
       <Row style={styles.header}>
         <Touchable
           accessibilityHint="Opens their profile"

@@ -13,7 +13,9 @@ import { PostCard } from './PostCard';
 
 interface PostListProps {
   query: PagedQuery<Post>;
-  header: ReactElement;
+  header: ReactElement | null;
+  /** False in a club's own feed, where every post has the same club. */
+  showsClubs?: boolean;
   emptyState: ReactElement;
 }
 
@@ -38,7 +40,7 @@ export function PostSkeleton(): ReactNode {
 }
 
 /** Posts from edge to edge below `header`. Pulling refreshes the header's data too. */
-export function PostList({ query, header, emptyState }: PostListProps): ReactNode {
+export function PostList({ query, header, showsClubs, emptyState }: PostListProps): ReactNode {
   const styles = useStyles();
   const openPost = useOpenPost();
   return (
@@ -50,10 +52,12 @@ export function PostList({ query, header, emptyState }: PostListProps): ReactNod
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={2}
       ListHeaderComponent={
-        <>
-          {header}
-          <PostDivider />
-        </>
+        header && (
+          <>
+            {header}
+            <PostDivider />
+          </>
+        )
       }
       ItemSeparatorComponent={PostDivider}
       ListEmptyComponent={
@@ -63,7 +67,12 @@ export function PostList({ query, header, emptyState }: PostListProps): ReactNod
       }
       ListFooterComponent={<NextPageFooter query={query} />}
       renderItem={({ item }) => (
-        <PostCard post={item} onOpen={() => openPost(item)} onComment={() => openPost(item)} />
+        <PostCard
+          post={item}
+          showsClub={showsClubs}
+          onOpen={() => openPost(item)}
+          onComment={() => openPost(item)}
+        />
       )}
     />
   );

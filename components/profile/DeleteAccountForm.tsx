@@ -81,7 +81,7 @@ export function DeleteAccountForm({ balances, onRefused }: DeleteAccountFormProp
           <Section title="Your final withdrawal">
             <Notice
               icon="wallet"
-              message={`We owe you ${owedAmounts.join(' and ')}, including pending sales. We delete these details once it's paid.`}
+              message={`We owe you ${owedAmounts.join(' + ')}, including pending sales. We delete these details once it's paid.`}
             />
             <Column gap={16}>
               <FormProvider {...form}>

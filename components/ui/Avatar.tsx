@@ -16,7 +16,7 @@ interface AvatarProps {
   shape?: 'circle' | 'square';
 }
 
-const FILL_COLORS: ColorName[] = ['buttonFill', 'distance', 'pace', 'record'];
+const FILL_COLORS: ColorName[] = ['buttonFill', 'distance', 'pace'];
 
 function getInitials(name: string): string {
   const firstLetters = name.split(' ').flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);

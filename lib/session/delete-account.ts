@@ -5,13 +5,14 @@ import type { Schemas } from '@/lib/api/types';
 import { deleteAccountDatabase } from '@/lib/database/database';
 import { showSuccessBanner } from '@/lib/feedback/banners';
 import type { AppServices } from '@/lib/services/app-services';
+import { PARTIAL_FILE_KEY } from '@/lib/tether/frame-copier';
 import { deleteStoredFile } from '@/lib/uploads/local-copies';
 
 export type Destination = Schemas['WithdrawalDestination'];
 
 async function deleteLocalData({ files, sqlite }: AppServices, userId: string): Promise<void> {
   const accountKeys = (await files.listStoredKeys()).filter((key) => key.includes(userId));
-  for (const key of accountKeys) await deleteStoredFile(files, key);
+  for (const key of [...accountKeys, PARTIAL_FILE_KEY]) await deleteStoredFile(files, key);
   await files.clearImageCache();
   await deleteAccountDatabase(sqlite, userId);
 }

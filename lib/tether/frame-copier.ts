@@ -24,7 +24,7 @@ interface CopierListener {
   reportState(changes: Partial<CameraState>): void;
 }
 
-const PARTIAL_FILE_KEY = 'camera-frame.part';
+export const PARTIAL_FILE_KEY = 'camera-frame.part';
 const POLL_INTERVAL_MS = 200;
 const FULL_PHONE_POLL_INTERVAL_MS = 2000;
 const BATTERY_INTERVAL_MS = 60_000;

@@ -121,9 +121,11 @@ describe('deleting a photographer', () => {
 
     await deleteAccount(shop.photographer);
 
-    const [{ purchaseId, photographerName }] = await listPurchases(shop);
-    expect(photographerName).toBe('a Splitframe photographer');
-    expect((await shop.buyer.api.get(`/purchases/${purchaseId}/original`)).body).toEqual(shop.file);
+    const [purchase] = await listPurchases(shop);
+    expect(purchase.photo.photographerName).toBe('a Splitframe photographer');
+    expect((await shop.buyer.api.get(`/purchases/${purchase.id}/original`)).body).toEqual(
+      shop.file,
+    );
   });
 
   it('refunds a payment that is confirmed afterwards', async () => {

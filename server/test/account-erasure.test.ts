@@ -37,14 +37,12 @@ function createJpeg() {
 
 async function useAccountFeatures(user) {
   await server.api.post('/auth/request-code').send({ email: user.email }).expect(204);
-  await server.database
-    .insert(exchangeCodes)
-    .values({
-      codeHash: 'hash',
-      userId: user.id,
-      appCodeChallenge: 'challenge',
-      expiresAt: new Date(),
-    });
+  await server.database.insert(exchangeCodes).values({
+    codeHash: 'hash',
+    userId: user.id,
+    appCodeChallenge: 'challenge',
+    expiresAt: new Date(),
+  });
   await user.api
     .put('/me/avatar')
     .type('jpeg')

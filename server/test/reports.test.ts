@@ -27,7 +27,7 @@ describe.each(['post', 'comment'])('a reported %s', (contentType) => {
       .select()
       .from(reports)
       .where(eq(reports.reporterId, reporter.id));
-    return { author, reporter, report, contentId, listPath };
+    return { author, reporter, post, report, contentId, listPath };
   }
 
   it('is hidden from the reporter alone', async () => {
@@ -45,6 +45,17 @@ describe.each(['post', 'comment'])('a reported %s', (contentType) => {
     expect(output.split('\n').find((line) => line.includes(report.id))).toContain(
       'Red \\x1B[31m text',
     );
+  });
+
+  it('cannot be replaced by its author', async () => {
+    const { author, post, contentId, listPath } = await createReport('Reported text');
+
+    await author.api
+      .put(`/${contentType}s/${contentId}`)
+      .send({ postId: post.id, text: 'Other text' })
+      .expect(403);
+
+    expect(await listItems(author, listPath)).toMatchObject([{ text: 'Reported text' }]);
   });
 
   it('is removed for everyone when upheld', async () => {

@@ -9,10 +9,14 @@ import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
+import { useJoinedClubs } from '@/lib/clubs/queries';
 import { useFeed } from '@/lib/posts/queries';
 
 export default function CommunityScreen(): ReactNode {
   const feedQuery = useFeed();
+  const clubs = useJoinedClubs().data;
+  // The empty state has its own links to search, so a strip without clubs would repeat them.
+  const isStripHidden = feedQuery.data?.length === 0 && !clubs?.length;
   useRefreshOnReturn(() => feedQuery.isStale && feedQuery.refetch({ cancelRefetch: false }));
 
   const actions = (
@@ -31,7 +35,7 @@ export default function CommunityScreen(): ReactNode {
     <Screen header={<TabHeader title="Community" actions={actions} />}>
       <PostList
         query={feedQuery}
-        header={<ClubStrip />}
+        header={isStripHidden ? null : <ClubStrip />}
         emptyState={
           <EmptyState
             icon="people-outline"

@@ -2,14 +2,14 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
 import { getCreationSortKey, isOlderThanCursor, orderNewestFirst } from '../../db/newest-first.js';
-import { comments, posts } from '../../db/schema/posts.js';
+import { comments, posts, reports } from '../../db/schema/posts.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { notifyUser } from '../notifications/service.js';
 import { authorColumns, mapAuthor } from '../people/mapping.js';
-import { isCommentVisibleTo, requireVisiblePost } from '../posts/visibility.js';
+import { isCommentVisibleTo, isUnreported, requireVisiblePost } from '../posts/visibility.js';
 import type { CommentFields, PostComment } from './schemas.js';
 
 const COMMENT_LIMIT_PER_USER: RateLimit = {
@@ -63,9 +63,16 @@ async function updateCommentText(
   const [comment] = await transaction
     .update(comments)
     .set({ text })
-    .where(and(eq(comments.id, commentId), eq(comments.authorId, user.id)))
+    .where(
+      and(
+        eq(comments.id, commentId),
+        eq(comments.authorId, user.id),
+        isUnreported(reports.commentId, commentId),
+      ),
+    )
     .returning();
-  if (!comment) throw new ApiError('forbidden', `Comment ${commentId} belongs to another user`);
+  if (!comment)
+    throw new ApiError('forbidden', `Comment ${commentId} is reported or is another user’s`);
 }
 
 /** A repeat replaces the text and notifies nobody. */

@@ -2,7 +2,14 @@ import { and, eq } from 'drizzle-orm';
 import type { Config } from '../../config.js';
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
-import { postImages, postLikes, postRuns, posts, type PostRow } from '../../db/schema/posts.js';
+import {
+  postImages,
+  postLikes,
+  postRuns,
+  posts,
+  reports,
+  type PostRow,
+} from '../../db/schema/posts.js';
 import { runs } from '../../db/schema/runs.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
@@ -12,7 +19,7 @@ import { deletePostImages, replacePostImages } from './images.js';
 import { getPost } from './lists.js';
 import { trimRoute } from './route-trimming.js';
 import type { Post, PostFields } from './schemas.js';
-import { requireVisiblePost } from './visibility.js';
+import { isUnreported, requireVisiblePost } from './visibility.js';
 
 const POST_LIMIT_PER_USER: RateLimit = { name: 'post', maxRequestCount: 60, windowS: 60 * 60 };
 
@@ -50,10 +57,10 @@ export async function savePost(
       .onConflictDoUpdate({
         target: posts.id,
         set: { text, clubId },
-        setWhere: eq(posts.authorId, user.id),
+        setWhere: and(eq(posts.authorId, user.id), isUnreported(reports.postId, postId)),
       })
       .returning();
-    if (!post) throw new ApiError('forbidden', `Post ${postId} belongs to another user`);
+    if (!post) throw new ApiError('forbidden', `Post ${postId} is reported or is another user’s`);
     await replacePostImages(transaction, post, imageIds);
     await replacePostRun(transaction, context.config, post, runId);
   });

@@ -28,6 +28,11 @@ export function isCommentVisibleTo(viewer: UserRow): SQL {
   return isContentVisibleTo(viewer, comments, reports.commentId);
 }
 
+/** Reported content cannot be replaced, so that the operator reviews what the reporter saw. */
+export function isUnreported(reportedIdColumn: Column, contentId: string): SQL {
+  return sql`not exists (select from ${reports} where ${reportedIdColumn} = ${contentId})`;
+}
+
 /** Inside a transaction, the post cannot be deleted until the transaction ends. */
 export async function requireVisiblePost(
   executor: QueryExecutor,
