@@ -101,6 +101,16 @@ describe('deleting the account', () => {
     expect(await files.listStoredKeys()).toEqual([OTHER_KEY]);
   });
 
+  it('removes its database when the session is rejected after a lost response', async () => {
+    const { network, sqlite } = await requestDeletion(() => Promise.reject(new TypeError()));
+    await screen.findByText(/You're offline/);
+    network.responses['POST /me/deletion'] = createErrorResponse(401, 'unauthenticated');
+
+    fireEvent.press(screen.getByText('Delete for good'));
+
+    await waitFor(() => expect([...sqlite.databases.keys()]).toEqual([`${PHOTOGRAPHER.id}.db`]));
+  });
+
   it('removes nothing if the server fails', async () => {
     const { files, sqlite } = await requestDeletion(createErrorResponse(500, 'internal_error'));
 

@@ -62,6 +62,12 @@ async function useBuyerFeatures(user) {
 
 /** Returns the id of the run. */
 async function useRunnerFeatures(user) {
+  const localDate = new Date().toISOString().slice(0, 10);
+  const month = localDate.slice(0, 7);
+  await user.api.put('/goals/2026-03-09').send({ metric: 'runs', target: 3 }).expect(204);
+  await user.api.put(`/workout-starts/${randomUUID()}`).send({ localDate });
+  const [{ kind }] = (await user.api.get('/challenges').query({ month }).expect(200)).body.items;
+  await user.api.put(`/challenges/${month}/${kind}/entry`);
   return createRun(user, { title: MARKER, notes: MARKER });
 }
 
