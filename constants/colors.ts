@@ -54,6 +54,20 @@ export const fixedColors = {
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
+/** The gradients of hero cards and badges, each with the bright colour that is drawn on it. */
+export const heroTones = {
+  green: {
+    start: fixedColors.darkGreen,
+    end: fixedColors.darkestGreen,
+    highlight: fixedColors.brightGreen,
+  },
+  blue: { start: '#0E3A6B', end: '#050F1F', highlight: darkColors.distance },
+  gold: { start: '#573C00', end: '#171000', highlight: darkColors.record },
+  orange: { start: '#6E2004', end: '#1A0702', highlight: darkColors.pace },
+};
+
+export type HeroTone = keyof typeof heroTones;
+
 /** Returns the six-digit `hexColor` at `opacity`, from 0 to 1. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);

@@ -1,4 +1,4 @@
-import { darkColors, fixedColors } from './colors';
+import { applyOpacity, darkColors, fixedColors } from './colors';
 
 export const mapColors = {
   land: '#0C1810',
@@ -10,6 +10,12 @@ export const mapColors = {
   start: fixedColors.brightGreen,
   finish: fixedColors.white,
 };
+
+/** A territory cell is gold in the month in which it was first covered. */
+export function getCellColors(isNew: boolean): { fill: string; stroke: string } {
+  const color = isNew ? fixedColors.gold : fixedColors.brightGreen;
+  return { fill: applyOpacity(color, 0.4), stroke: applyOpacity(color, 0.85) };
+}
 
 export const ROUTE_WIDTH = 4;
 /** The space between a route and the edge of its map. */

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { WorkoutPlayer } from '@/components/workouts/WorkoutPlayer';
 import { gutters } from '@/constants/layout';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { getLiveStatus, type LiveState, type LiveStatus } from '@/lib/recording/recorder-state';
@@ -39,6 +40,9 @@ export function LiveRun({ state }: { state: LiveState }): ReactNode {
   if (status === 'countdown') {
     return <Countdown remainingS={Math.ceil((state.recording.startedAtMs - nowMs) / 1000)} />;
   }
+  const progress = state.tracker.getProgress(nowMs);
+  const { workout } = state.recording;
+  const step = workout?.steps[workout.stepIndex];
   return (
     <Screen
       header={<LiveHeader status={status} />}
@@ -51,12 +55,24 @@ export function LiveRun({ state }: { state: LiveState }): ReactNode {
             message="Splitframe closed during this run. It is safe: resume it or finish it."
           />
         )}
-        <LiveStats
-          progress={state.tracker.getProgress(nowMs)}
-          status={status}
-          altitudeM={state.latestFix?.altM ?? null}
-        />
-        <LiveRoute state={state} />
+        {workout && !step && (
+          <Notice
+            icon="checkmark-circle"
+            message={`${workout.name} complete. Finish now, or keep running.`}
+          />
+        )}
+        {workout && step ? (
+          <WorkoutPlayer playback={workout} step={step} progress={progress} status={status} />
+        ) : (
+          <>
+            <LiveStats
+              progress={progress}
+              status={status}
+              altitudeM={state.latestFix?.altM ?? null}
+            />
+            <LiveRoute state={state} />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -19,7 +19,7 @@ export function RecordingSection(): ReactNode {
         <SwitchRow
           icon="volume-high-outline"
           title="Voice cues"
-          subtitle={`Hear your time after every ${UNIT_NAMES[units]}`}
+          subtitle={`Hear workout steps, and your time after every ${UNIT_NAMES[units]}`}
           isOn={areVoiceCuesEnabled}
           onChange={setAreVoiceCuesEnabled}
         />

@@ -4,6 +4,7 @@ import { StartRunButton } from '@/components/recording/StartRunButton';
 import { Column } from '@/components/ui/Flex';
 import { RowSkeletons, Skeleton } from '@/components/ui/Skeleton';
 import { gaps, radii } from '@/constants/layout';
+import { InsightLinks } from './InsightLinks';
 import { RecordTiles } from './RecordTiles';
 import { WeekCard } from './WeekCard';
 
@@ -14,6 +15,7 @@ export function RunsOverview(): ReactNode {
       <Column gap={14}>
         <WeekCard />
         <StartRunButton label="Start run" />
+        <InsightLinks />
       </Column>
       <RecordTiles />
     </Column>
@@ -23,7 +25,7 @@ export function RunsOverview(): ReactNode {
 export function RunsSkeleton(): ReactNode {
   return (
     <Column gap={14}>
-      <Skeleton height={192} borderRadius={radii.panel} />
+      <Skeleton height={250} borderRadius={radii.panel} />
       <Skeleton height={54} borderRadius={radii.row} />
       <RowSkeletons rowCount={4} />
     </Column>

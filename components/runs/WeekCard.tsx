@@ -1,22 +1,19 @@
-import { sumBy } from 'es-toolkit';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GoalProgressRow } from '@/components/goals/GoalProgressRow';
 import { Column, Row } from '@/components/ui/Flex';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { applyOpacity, fixedColors } from '@/constants/colors';
-import { FLOATING_SHADOW, radii } from '@/constants/layout';
 import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useUser } from '@/contexts/AccountContext';
-import { ThemeContext } from '@/contexts/ThemeContext';
-import { formatLocalDate, getLocalDateTime, getWeekStart } from '@/lib/runs/calendar';
+import { formatLocalDate, getWeekStart } from '@/lib/runs/calendar';
 import { formatDistance, formatDuration, formatPace, joinMeasure } from '@/lib/runs/format';
-import type { DayTotals } from '@/lib/runs/history';
+import { sumTotals, type DayTotals } from '@/lib/runs/history';
 import { useWeekTotals } from '@/lib/runs/queries';
-import { useClockTime } from '@/lib/runs/use-clock-time';
+import { useToday } from '@/lib/runs/use-clock-time';
 import { MeasureText, Stat } from './Stat';
 
-const DATE_REFRESH_INTERVAL_MS = 30_000;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 56;
 
@@ -56,40 +53,31 @@ function DayBars({ days, today }: { days: DayTotals[]; today: string }): ReactNo
 
 export function WeekCard(): ReactNode {
   const { units } = useUser();
-  const today = getLocalDateTime(useClockTime(DATE_REFRESH_INTERVAL_MS)).localDate;
+  const today = useToday();
   const { data: days = [] } = useWeekTotals(getWeekStart(today));
-  const distanceM = sumBy(days, (day) => day.distanceM);
-  const durationS = sumBy(days, (day) => day.durationS);
-  const runCount = sumBy(days, (day) => day.runCount);
+  const { distanceM, durationS, runCount } = sumTotals(days);
   return (
-    <ThemeContext value="dark">
-      <LinearGradient
-        colors={[fixedColors.darkGreen, fixedColors.darkestGreen]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
-        <Row gap={12} align="flex-start">
-          <Column flex={1} gap={6}>
-            <Text role="heading" variant="overline" style={styles.overline}>
-              This week
-            </Text>
-            <MeasureText variant="heroStat" {...formatDistance(distanceM, units, 1)} />
-          </Column>
-          <DayBars days={days} today={today} />
-        </Row>
-        <Row gap={12} align="flex-start" style={styles.totals}>
-          <Stat label={runCount === 1 ? 'Run' : 'Runs'} value={String(runCount)} />
-          <Stat label="Time" value={formatDuration(durationS)} />
-          <Stat label="Pace" {...formatPace({ distanceM, durationS }, units)} />
-        </Row>
-      </LinearGradient>
-    </ThemeContext>
+    <HeroCard gap={10}>
+      <Row gap={12} align="flex-start">
+        <Column flex={1} gap={6}>
+          <Text role="heading" variant="overline" style={styles.overline}>
+            This week
+          </Text>
+          <MeasureText variant="heroStat" {...formatDistance(distanceM, units, 1)} />
+        </Column>
+        <DayBars days={days} today={today} />
+      </Row>
+      <Row gap={12} align="flex-start" style={styles.totals}>
+        <Stat label={runCount === 1 ? 'Run' : 'Runs'} value={String(runCount)} />
+        <Stat label="Time" value={formatDuration(durationS)} />
+        <Stat label="Pace" {...formatPace({ distanceM, durationS }, units)} />
+      </Row>
+      <GoalProgressRow />
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: 18, borderRadius: radii.panel, boxShadow: FLOATING_SHADOW },
   overline: { color: fixedColors.brightGreen },
   bars: { minHeight: MAX_BAR_HEIGHT + 28 },
   bar: { width: 15, borderRadius: 5, backgroundColor: fixedColors.brightGreen },

@@ -4,6 +4,7 @@ import { useUserRefresh } from '@/lib/profile/queries';
 import { useRecordingEffects } from '@/lib/recording/hooks';
 import { useRunSync } from '@/lib/runs/queries';
 import { useTetherEffects } from '@/lib/tether/hooks';
+import { useTrainingSync } from '@/lib/training/queries';
 import { useUploadRefresh } from '@/lib/uploads/queries';
 
 /** The work that runs on every screen while a user is signed in. */
@@ -16,5 +17,6 @@ export function AccountEffects(): null {
   useUserRefresh();
   useRecordingEffects();
   useRunSync();
+  useTrainingSync();
   return null;
 }

@@ -1,17 +1,25 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, fixedColors } from '@/constants/colors';
+import { applyOpacity, heroTones, type HeroTone } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { ThemeContext } from '@/contexts/ThemeContext';
 
 const LANE_RADII = [70, 100, 130, 160];
 
-/** The dark green card that leads a screen. Its content uses the dark theme. */
-export function HeroCard({ gap, children }: { gap?: number; children: ReactNode }): ReactNode {
+interface HeroCardProps {
+  gap?: number;
+  tone?: HeroTone;
+  children: ReactNode;
+}
+
+/** The dark card that leads a screen. Its content uses the dark theme. */
+export function HeroCard({ gap, tone = 'green', children }: HeroCardProps): ReactNode {
+  const { start, end, highlight } = heroTones[tone];
+  const borderColor = applyOpacity(highlight, 0.14);
   return (
     <LinearGradient
-      colors={[fixedColors.darkGreen, fixedColors.darkestGreen]}
+      colors={[start, end]}
       start={{ x: 1, y: 0 }}
       end={{ x: 0, y: 1.6 }}
       style={[styles.card, { gap }]}
@@ -19,7 +27,7 @@ export function HeroCard({ gap, children }: { gap?: number; children: ReactNode 
       {LANE_RADII.map((radius) => (
         <View
           key={radius}
-          style={[styles.lane, { width: 2 * radius, top: -radius, right: -radius }]}
+          style={[styles.lane, { width: 2 * radius, top: -radius, right: -radius, borderColor }]}
         />
       ))}
       <ThemeContext value="dark">{children}</ThemeContext>
@@ -34,6 +42,5 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radii.pill,
     borderWidth: 1.5,
-    borderColor: applyOpacity(fixedColors.brightGreen, 0.14),
   },
 });

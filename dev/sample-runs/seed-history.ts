@@ -1,13 +1,15 @@
 import type { LocalDatabase } from '@/lib/database/database';
 import type { Recording } from '@/lib/database/schema/runs';
 import { readData } from '@/lib/api/client';
+import { saveGoal } from '@/lib/goals/goals';
 import { buildRun } from '@/lib/recording/build-run';
 import { insertTrackPoints, writeRecording } from '@/lib/recording/recording-repository';
-import { getLocalDateTime } from '@/lib/runs/calendar';
+import { getLocalDateTime, getMonth, getPeriodStart } from '@/lib/runs/calendar';
 import { listHistoryPage } from '@/lib/runs/history';
 import { refreshRuns } from '@/lib/runs/queries';
 import { saveRun } from '@/lib/runs/run-repository';
 import type { AppRuntime } from '@/lib/runtime';
+import type { Account } from '@/lib/session/account';
 import type { User } from '@/lib/session/session';
 import { generateTrack } from './generate-track';
 import { planTraining, type PlannedRun } from './training-plan';
@@ -36,6 +38,7 @@ async function savePlannedRun(
     pauses: [],
     pausedAtMs: null,
     finishedAtMs,
+    workout: null,
   };
   await writeRecording(database, recording);
   await insertTrackPoints(database, id, points);
@@ -43,13 +46,29 @@ async function savePlannedRun(
   await saveRun(database, { ...run, title: plan.title ?? run.title, notes: plan.notes ?? '' });
 }
 
+async function seedGoalAndChallenge({ api, database }: Account, today: string): Promise<void> {
+  const weekStart = getPeriodStart(today, 'week', -8);
+  await saveGoal(database, { weekStart, metric: 'distance', target: 15_000 });
+  await saveGoal(database, {
+    weekStart: getPeriodStart(today, 'week', 0),
+    metric: 'distance',
+    target: 30_000,
+  });
+  await api.PUT('/challenges/{month}/{kind}/entry', {
+    params: { path: { month: getMonth(today), kind: '100k' } },
+  });
+}
+
 async function seedHistory(runtime: AppRuntime, user: User, easyPaceS: number): Promise<void> {
-  const { api, database } = await runtime.getAccount(user.id);
+  const account = await runtime.getAccount(user.id);
+  const { api, database } = account;
   if ((await listHistoryPage(database)).items.length > 0) return;
   const changes = await readData(api.GET('/runs/changes', { params: { query: { limit: 1 } } }));
   if (changes.items.length > 0) return;
 
-  const plans = planTraining(user.email, easyPaceS, runtime.services.clock.getTimeMs());
+  const nowMs = runtime.services.clock.getTimeMs();
+  await seedGoalAndChallenge(account, getLocalDateTime(nowMs).localDate);
+  const plans = planTraining(user.email, easyPaceS, nowMs);
   await database.transaction(async (transaction) => {
     for (const [index, plan] of plans.entries()) {
       // With fixed ids, two devices that seed at the same time produce one history.

@@ -10,13 +10,18 @@ export interface PlanePoint {
   y: number;
 }
 
-function wrapLongitude(degrees: number): number {
+/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 
 /** Treats the ground as flat, which over a few kilometres is within a centimetre of the sphere. */
 export function getDistanceM(from: Position, to: Position): number {
-  const lngScale = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
+  const lngScale = getLongitudeScale((from.lat + to.lat) / 2);
   const eastDegrees = wrapLongitude(to.lng - from.lng) * lngScale;
   const northDegrees = to.lat - from.lat;
   return Math.sqrt(eastDegrees * eastDegrees + northDegrees * northDegrees) * METRES_PER_DEGREE;
@@ -32,7 +37,7 @@ export function getImpliedSpeedMps(from: TrackPoint, to: TrackPoint): number {
 
 /** An equirectangular projection, which keeps proportions over the extent of a run. */
 export function projectPosition(origin: Position, { lat, lng }: Position): PlanePoint {
-  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const lngScale = getLongitudeScale(origin.lat);
   return {
     x: wrapLongitude(lng - origin.lng) * lngScale * METRES_PER_DEGREE,
     y: (lat - origin.lat) * METRES_PER_DEGREE,
@@ -40,7 +45,7 @@ export function projectPosition(origin: Position, { lat, lng }: Position): Plane
 }
 
 export function unprojectPoint(origin: Position, { x, y }: PlanePoint): Position {
-  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const lngScale = getLongitudeScale(origin.lat);
   return {
     lat: origin.lat + y / METRES_PER_DEGREE,
     lng: wrapLongitude(origin.lng + x / lngScale / METRES_PER_DEGREE),

@@ -2,6 +2,7 @@ import type { LocalDatabase } from '@/lib/database/database';
 import type { AppServices } from '@/lib/services/app-services';
 import type { Session } from '@/lib/session/session';
 import type { SettingsStore } from '@/lib/settings/settings-store';
+import { getStepCue } from '@/lib/workouts/step-cues';
 import { Recorder } from './recorder';
 import { getSplitCue } from './split-cues';
 
@@ -27,8 +28,12 @@ export async function openRecorder({
     ({ status }) => void session.setExpiryDeferred(userId, status !== 'idle'),
   );
   recorder.store.subscribe((state, previousState) => {
-    const cue = getSplitCue(state, previousState, session.getCredentials()?.user.units ?? 'km');
-    if (cue && settings.getState().areVoiceCuesEnabled) services.speech.speakText(cue);
+    if (!settings.getState().areVoiceCuesEnabled) return;
+    const units = session.getCredentials()?.user.units ?? 'km';
+    for (const getCue of [getStepCue, getSplitCue]) {
+      const cue = getCue(state, previousState, units);
+      if (cue) services.speech.speakText(cue);
+    }
   });
 
   await recorder.restoreRecording();

@@ -1,9 +1,10 @@
-import { mapValues, maxBy } from 'es-toolkit';
+import { mapValues, maxBy, sortBy } from 'es-toolkit';
 import type { Recording } from '@/lib/database/schema/runs';
 import type { Run } from '@/lib/runs/run-repository';
 import { UNIT_DISTANCES_M, type Units } from '@/lib/runs/units';
+import { advancePlayback, type WorkoutPlayback } from '@/lib/workouts/playback';
 import { isAccurateFix } from './fix-filter';
-import { RunTracker } from './run-tracker';
+import { RunTracker, type RunProgress } from './run-tracker';
 import { computeSplits, countSplits, type Split } from './splits';
 import type { TrackPoint } from './track';
 
@@ -31,7 +32,7 @@ export function isLiveState(state: RecorderState): state is LiveState {
 }
 
 /** Adds `fixes` to the tracker of `state`. The splits are recomputed only when one is completed. */
-export function applyFixes(state: LiveState, fixes: TrackPoint[]): LiveState {
+function applyFixes(state: LiveState, fixes: TrackPoint[]): LiveState {
   const { tracker } = state;
   tracker.addFixes(fixes);
   const latestFix = maxBy(fixes.filter(isAccurateFix), ({ t }) => t);
@@ -44,6 +45,31 @@ export function applyFixes(state: LiveState, fixes: TrackPoint[]): LiveState {
       : splits,
   );
   return { ...state, latestFix, completedSplits };
+}
+
+export type PlaybackTransition = (
+  playback: WorkoutPlayback,
+  progress: RunProgress,
+) => WorkoutPlayback;
+
+/** Returns `state` itself for a free run, and if `getNextPlayback` changes nothing at `timeMs`. */
+export function updateWorkout(
+  state: LiveState,
+  timeMs: number,
+  getNextPlayback: PlaybackTransition,
+): LiveState {
+  const { recording, tracker } = state;
+  const workout =
+    recording.workout && getNextPlayback(recording.workout, tracker.getProgress(timeMs));
+  return workout === recording.workout ? state : { ...state, recording: { ...recording, workout } };
+}
+
+/** Takes new fixes one at a time, so that a workout's steps end alike however they are batched. */
+export function applyBatch(state: LiveState, fixes: TrackPoint[]): LiveState {
+  return sortBy(fixes, ['t']).reduce(
+    (currentState, fix) => updateWorkout(applyFixes(currentState, [fix]), fix.t, advancePlayback),
+    state,
+  );
 }
 
 export function createLiveState(

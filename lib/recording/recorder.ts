@@ -6,12 +6,16 @@ import { getLocalDateTime } from '@/lib/runs/calendar';
 import { saveRun, type RunText } from '@/lib/runs/run-repository';
 import type { AppServices } from '@/lib/services/app-services';
 import type { FixBatch } from '@/lib/services/location';
+import { insertWorkoutStart } from '@/lib/workouts/allowance';
+import { advancePlayback, startNextStep } from '@/lib/workouts/playback';
 import { buildRun } from './build-run';
 import {
-  applyFixes,
+  applyBatch,
   createLiveState,
   isLiveState,
+  updateWorkout,
   type LiveState,
+  type PlaybackTransition,
   type RecorderState,
 } from './recorder-state';
 import {
@@ -28,7 +32,10 @@ const MAX_BRIDGED_GAP_MS = 30_000;
 /** A background relaunch after this time no longer resumes the run unasked. */
 const MAX_RESUMED_GAP_MS = 10 * 60_000;
 
-export type RecordingOptions = Pick<Recording, 'id' | 'source' | 'timeZone' | 'isAutopauseEnabled'>;
+export type RecordingOptions = Pick<
+  Recording,
+  'id' | 'source' | 'timeZone' | 'isAutopauseEnabled' | 'workout'
+>;
 
 /**
  * idle → recording ⇄ paused → finished → idle, with `interrupted` after the process has died.
@@ -75,7 +82,10 @@ export class Recorder {
         pausedAtMs: null,
         finishedAtMs: null,
       };
-      await writeRecording(this.database, recording);
+      await this.database.transaction(async (transaction) => {
+        await writeRecording(transaction, recording);
+        if (recording.workout) await insertWorkoutStart(transaction, recording);
+      });
       return createLiveState('recording', recording);
     });
   }
@@ -104,6 +114,15 @@ export class Recorder {
       if (!this.hasStartedUpdates) await this.startUpdates();
       return this.endPause(state, nowMs);
     });
+  }
+
+  skipWorkoutStep(): Promise<void> {
+    return this.runWorkoutTransition(startNextStep);
+  }
+
+  /** Ends a timed step while no fix arrives. With a signal, `handleBatch` does that. */
+  advanceWorkout(): Promise<void> {
+    return this.runWorkoutTransition(advancePlayback);
   }
 
   /** A paused run ends where its pause began. */
@@ -147,7 +166,7 @@ export class Recorder {
         return state;
       }
       await insertTrackPoints(this.database, state.recording.id, batch.fixes);
-      return applyFixes(state, batch.fixes);
+      return this.commitWorkout(applyBatch(state, batch.fixes), state);
     });
   }
 
@@ -175,6 +194,20 @@ export class Recorder {
     });
     state.tracker.startSegment(endMs);
     return { ...state, status: 'recording', recording };
+  }
+
+  private async commitWorkout(state: LiveState, previousState: LiveState): Promise<LiveState> {
+    if (state.recording.workout !== previousState.recording.workout)
+      await writeRecording(this.database, state.recording);
+    return state;
+  }
+
+  private runWorkoutTransition(getNextPlayback: PlaybackTransition): Promise<void> {
+    return this.runTransition(async (state, nowMs) =>
+      isLiveState(state)
+        ? this.commitWorkout(updateWorkout(state, nowMs, getNextPlayback), state)
+        : state,
+    );
   }
 
   private async updateRecording(state: LiveState, changes: Partial<Recording>): Promise<Recording> {

@@ -1,6 +1,15 @@
-import { addDays, format, parseISO, startOfISOWeek } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  format,
+  parseISO,
+  startOfISOWeek,
+} from 'date-fns';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
+
+export type Period = 'week' | 'month';
 
 /** A wall-clock reading: `2025-03-10` and `00:30`. */
 export interface LocalDateTime {
@@ -38,4 +47,18 @@ export function getWeekStart(localDate: string): string {
 /** Returns the month as `2025-03`. */
 export function getMonth(localDate: string): string {
   return localDate.slice(0, 7);
+}
+
+/** Returns the first day of the week or month that is `offset` periods after that of `localDate`. */
+export function getPeriodStart(localDate: string, period: Period, offset: number): string {
+  if (period === 'week') return addLocalDays(getWeekStart(localDate), 7 * offset);
+  return format(addMonths(parseISO(getMonth(localDate)), offset), DATE_PATTERN);
+}
+
+/** Counts the days from `localDate` to the end of its week or month, both included. */
+export function countDaysLeft(localDate: string, period: Period): number {
+  return differenceInCalendarDays(
+    parseISO(getPeriodStart(localDate, period, 1)),
+    parseISO(localDate),
+  );
 }

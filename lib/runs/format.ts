@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/format/counts';
 import { RECORD_DISTANCES_M, type RecordDistance } from '@/lib/recording/best-efforts';
 import { DISTANCE_TOLERANCE_M } from '@/lib/recording/track';
 import { formatLocalDate, type LocalDateTime } from './calendar';
@@ -41,8 +42,10 @@ export function formatDuration(durationS: number): string {
   return [first, ...rest.map((part) => String(part).padStart(2, '0'))].join(':');
 }
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Returns `3 h 20 min`, for a total in which seconds do not matter. */
+export function formatHours(durationS: number): string {
+  const { hour, minute } = divideDuration(60 * Math.round(durationS / 60));
+  return hour > 0 ? `${hour} h ${minute} min` : `${minute} min`;
 }
 
 /** For speech, which reads "5:00" as a time of day. */

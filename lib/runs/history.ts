@@ -1,9 +1,9 @@
-import { between, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { pick, range } from 'es-toolkit';
+import { between, count, desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { pick, range, sumBy } from 'es-toolkit';
 import type { Page } from '@/lib/api/types';
 import type { LocalDatabase } from '@/lib/database/database';
 import { runOutbox, runs } from '@/lib/database/schema/runs';
-import { addLocalDays } from './calendar';
+import { addLocalDays, type Period } from './calendar';
 import type { Run } from './run-repository';
 
 const PAGE_SIZE = 20;
@@ -30,19 +30,36 @@ export interface DayTotals extends RunTotals {
   localDate: string;
 }
 
+export interface PeriodTotals extends RunTotals {
+  startDate: string;
+}
+
 export interface UnsyncedRun {
   runId: string;
   /** Null while the run only waits for a connection. */
   refusalMessage: string | null;
 }
 
-const EMPTY_TOTALS: RunTotals = { runCount: 0, distanceM: 0, durationS: 0 };
+export const EMPTY_TOTALS: RunTotals = { runCount: 0, distanceM: 0, durationS: 0 };
 
 const totalsSelection = {
   runCount: count(),
   distanceM: sql<number>`total(${runs.distanceM})`,
   durationS: sql<number>`total(${runs.durationS})`,
 };
+
+const PERIOD_STARTS = {
+  week: sql<string>`date(${runs.localDate}, 'weekday 0', '-6 days')`,
+  month: sql<string>`date(${runs.localDate}, 'start of month')`,
+};
+
+export function sumTotals(totals: RunTotals[]): RunTotals {
+  return {
+    runCount: sumBy(totals, ({ runCount }) => runCount),
+    distanceM: sumBy(totals, ({ distanceM }) => distanceM),
+    durationS: sumBy(totals, ({ durationS }) => durationS),
+  };
+}
 
 /** Lists runs newest first. `cursor` is the sort key of the previous page's last run. */
 export async function listHistoryPage(
@@ -90,6 +107,19 @@ export async function listWeekTotals(
     const localDate = addLocalDays(weekStart, dayIndex);
     return rows.find((row) => row.localDate === localDate) ?? { ...EMPTY_TOTALS, localDate };
   });
+}
+
+/** Returns the totals of each week or month that has a run on or after `fromDate`. */
+export function listPeriodTotals(
+  database: LocalDatabase,
+  period: Period,
+  fromDate: string,
+): Promise<PeriodTotals[]> {
+  return database
+    .select({ startDate: PERIOD_STARTS[period], ...totalsSelection })
+    .from(runs)
+    .where(gte(runs.localDate, fromDate))
+    .groupBy(PERIOD_STARTS[period]);
 }
 
 export function listUnsyncedRuns(database: LocalDatabase): Promise<UnsyncedRun[]> {

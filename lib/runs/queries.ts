@@ -28,13 +28,15 @@ import { deleteRun, findRun, updateRunText, type Run, type RunText } from './run
 
 const SYNC_RETRY_INTERVAL_MS = 30_000;
 
-const runKeys = {
+export const runKeys = {
   /** The prefix of every query over the phone's runs. Each local change and sync invalidates it. */
   local: ['runs'] as const,
+  /** The prefix of every query that the server answers from its runs. Each run sync invalidates it. */
+  remote: ['server-runs'] as const,
   sync: ['run-sync'] as const,
 };
 
-function useRunQuery<Data>(
+export function useRunQuery<Data>(
   key: string[],
   readRuns: (database: LocalDatabase) => Promise<Data>,
 ): UseQueryResult<Data> {
@@ -89,20 +91,28 @@ export function useUnsyncedRun(runId: string): UnsyncedRun | undefined {
 }
 
 /** Syncs at launch, on reconnect, on return to the foreground, and repeatedly after a failure. */
-export function useRunSync(): UseQueryResult<null> {
-  const { runSync } = useAccount();
+export function useSyncQuery(name: string, syncData: () => Promise<void>): UseQueryResult<null> {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: runKeys.sync,
+    queryKey: [...runKeys.sync, name],
     async queryFn() {
-      // A sync that fails part-way has changed the local runs too.
-      await runSync
-        .syncRuns()
-        .finally(() => queryClient.invalidateQueries({ queryKey: runKeys.local }));
+      // A sync that fails part-way has changed the local data too.
+      await syncData().finally(() => queryClient.invalidateQueries({ queryKey: runKeys.local }));
       return null;
     },
     refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => state.status === 'error' && SYNC_RETRY_INTERVAL_MS,
+  });
+}
+
+export function useRunSync(): UseQueryResult<null> {
+  const { runSync } = useAccount();
+  const queryClient = useQueryClient();
+  return useSyncQuery('runs', async () => {
+    await runSync.syncRuns();
+    // Invalidation alone would keep the answer to a first request that was sent before the sync.
+    await queryClient.cancelQueries({ queryKey: runKeys.remote });
+    void queryClient.invalidateQueries({ queryKey: runKeys.remote });
   });
 }
 

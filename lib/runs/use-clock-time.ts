@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/RuntimeContext';
+import { getLocalDateTime } from './calendar';
+
+const DATE_REFRESH_INTERVAL_MS = 30_000;
 
 /** Returns the time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useClockTime(intervalMs: number): number {
@@ -12,4 +15,9 @@ export function useClockTime(intervalMs: number): number {
   }, [clock, intervalMs]);
 
   return nowMs;
+}
+
+/** Returns the phone's local date, and follows it past midnight. */
+export function useToday(): string {
+  return getLocalDateTime(useClockTime(DATE_REFRESH_INTERVAL_MS)).localDate;
 }

@@ -7,6 +7,7 @@ import { RunSync } from '@/lib/runs/run-sync';
 import type { AppServices } from '@/lib/services/app-services';
 import type { SettingsStore } from '@/lib/settings/settings-store';
 import { createPhotoTransfers, type PhotoTransfers } from '@/lib/tether/photo-transfers';
+import { TrainingSync } from '@/lib/training/training-sync';
 import type { Session } from './session';
 
 /** The long-lived objects of one account on this phone, shared by screens and background tasks. */
@@ -16,6 +17,7 @@ export interface Account extends PhotoTransfers {
   database: LocalDatabase;
   recorder: Recorder;
   runSync: RunSync;
+  trainingSync: TrainingSync;
 }
 
 /** Credentials that act only as `userId`: once that user has signed out, nothing is sent. */
@@ -45,6 +47,7 @@ export async function openAccount(
     database,
     recorder: await openRecorder({ services, session, settings, database, userId }),
     runSync: new RunSync(api, database),
+    trainingSync: new TrainingSync(api, database, services.clock),
     ...createPhotoTransfers({ services, session, settings, database, userId, api, credentials }),
   };
 }

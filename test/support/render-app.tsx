@@ -20,6 +20,8 @@ export async function renderApp({
   const network = createFakeNetwork({
     'GET /me': user,
     'GET /runs/changes': { items: [], nextCursor: null, syncCursor: null },
+    'GET /goals': { items: [] },
+    'GET /workout-starts': { items: [] },
     ...responses,
   });
   const services = createTestServices({ network, ...overrides });

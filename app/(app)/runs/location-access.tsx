@@ -6,8 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { PermissionDenied } from '@/components/ui/PermissionDenied';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StartWorkoutButton } from '@/components/workouts/StartWorkoutButton';
 import { useStartRun } from '@/lib/recording/hooks';
 import type { LocationProblem } from '@/lib/services/location';
+import { findWorkout } from '@/lib/workouts/catalogue';
 
 const EXPLANATIONS: Record<LocationProblem, { title: string; message: string }> = {
   denied: {
@@ -28,7 +30,11 @@ const EXPLANATIONS: Record<LocationProblem, { title: string; message: string }> 
 };
 
 export default function LocationAccessScreen(): ReactNode {
-  const { problem } = useLocalSearchParams<{ problem: LocationProblem }>();
+  const { problem, workoutId } = useLocalSearchParams<{
+    problem: LocationProblem;
+    workoutId?: string;
+  }>();
+  const workout = findWorkout(workoutId);
   const startRun = useStartRun('dismissTo');
   return (
     <Screen header={<StackHeader />}>
@@ -37,12 +43,16 @@ export default function LocationAccessScreen(): ReactNode {
           icon="location-outline"
           {...(EXPLANATIONS[problem] ?? EXPLANATIONS.denied)}
         >
-          <Button
-            label="Try again"
-            variant="outlined"
-            isBusy={startRun.isPending}
-            onPress={startRun.mutate}
-          />
+          {workout ? (
+            <StartWorkoutButton workout={workout} isRetry />
+          ) : (
+            <Button
+              label="Try again"
+              variant="outlined"
+              isBusy={startRun.isPending}
+              onPress={startRun.mutate}
+            />
+          )}
         </PermissionDenied>
         <Notice icon="shield-checkmark" message="Location is used only during a run." />
       </ScrollContent>

@@ -2,6 +2,7 @@ import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm
 import type { Schemas } from '@/lib/api/types';
 import type { BestEfforts, RecordDistance } from '@/lib/recording/best-efforts';
 import type { Pause } from '@/lib/recording/track';
+import type { WorkoutPlayback } from '@/lib/workouts/playback';
 
 /** The raw data of a run, kept from Start until the server has it. */
 export const recordings = sqliteTable('recordings', {
@@ -18,6 +19,8 @@ export const recordings = sqliteTable('recordings', {
   pauses: text({ mode: 'json' }).$type<Pause[]>().notNull(),
   pausedAtMs: integer(),
   finishedAtMs: integer(),
+  /** Null for a free run. */
+  workout: text({ mode: 'json' }).$type<WorkoutPlayback>(),
 });
 
 /** Every fix of a recording, unfiltered. */

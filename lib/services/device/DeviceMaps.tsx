@@ -1,16 +1,40 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
-import { GOOGLE_MAP_STYLE, mapColors, ROUTE_PADDING, ROUTE_WIDTH } from '@/constants/map-style';
+import MapView, {
+  Marker,
+  Polygon,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapViewProps,
+  type Region,
+} from 'react-native-maps';
+import {
+  getCellColors,
+  GOOGLE_MAP_STYLE,
+  mapColors,
+  ROUTE_PADDING,
+  ROUTE_WIDTH,
+} from '@/constants/map-style';
 import { fonts } from '@/constants/typography';
 import type { Position } from '@/lib/recording/track';
-import type { MapService, RouteMapProps } from '../maps';
+import type { Viewport } from '@/lib/territory/viewport';
+import type { CellMapProps, MapService, RouteMapProps } from '../maps';
 
 const EDGE_PADDING = {
   top: ROUTE_PADDING,
   right: ROUTE_PADDING,
   bottom: ROUTE_PADDING,
   left: ROUTE_PADDING,
+};
+
+const COMMON_MAP_PROPS: MapViewProps = {
+  provider: PROVIDER_GOOGLE,
+  customMapStyle: GOOGLE_MAP_STYLE,
+  rotateEnabled: false,
+  pitchEnabled: false,
+  toolbarEnabled: false,
+  style: StyleSheet.absoluteFill,
 };
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
@@ -41,13 +65,9 @@ function RouteMap({
   return (
     <MapView
       ref={mapRef}
-      provider={PROVIDER_GOOGLE}
-      customMapStyle={GOOGLE_MAP_STYLE}
+      {...COMMON_MAP_PROPS}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() =>
         mapRef.current?.fitToCoordinates(coordinates, {
@@ -56,7 +76,6 @@ function RouteMap({
         })
       }
       onMapLoaded={onTilesLoaded}
-      style={StyleSheet.absoluteFill}
     >
       {segments.map((segment, index) => (
         <Polyline
@@ -81,7 +100,56 @@ function RouteMap({
   );
 }
 
-export const deviceMaps: MapService = { RouteMap };
+function mapViewport(viewport: Viewport): Region {
+  return {
+    ...mapPosition(viewport),
+    latitudeDelta: viewport.latDelta,
+    longitudeDelta: viewport.lngDelta,
+  };
+}
+
+function mapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Viewport {
+  // The difference of the two edges is negative for a map across the antimeridian.
+  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta };
+}
+
+function CellMap({
+  shapes,
+  requestedViewport,
+  onViewportChange,
+  onTilesLoaded,
+}: CellMapProps): ReactNode {
+  const mapRef = useRef<MapView>(null);
+
+  useEffect(() => {
+    mapRef.current?.animateToRegion(mapViewport(requestedViewport));
+  }, [requestedViewport]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      {...COMMON_MAP_PROPS}
+      initialRegion={mapViewport(requestedViewport)}
+      onRegionChangeComplete={(region) => onViewportChange(mapRegion(region))}
+      onMapLoaded={onTilesLoaded}
+    >
+      {shapes.map(({ id, isNew, boundary }) => {
+        const { fill, stroke } = getCellColors(isNew);
+        return (
+          <Polygon
+            key={id}
+            coordinates={boundary.map(mapPosition)}
+            fillColor={fill}
+            strokeColor={stroke}
+          />
+        );
+      })}
+    </MapView>
+  );
+}
+
+export const deviceMaps: MapService = { RouteMap, CellMap };
 
 const styles = StyleSheet.create({
   marker: { width: 16, height: 16, borderRadius: 8, borderWidth: 3, borderColor: mapColors.land },

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { AnalysisReport } from '@/components/analysis/AnalysisReport';
+import { LockedAnalysis } from '@/components/analysis/LockedAnalysis';
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
+
+export default function AnalysisScreen(): ReactNode {
+  const isPro = useIsPro();
+  const requirePro = useProGate();
+  return (
+    <Screen
+      header={<StackHeader title="Analysis" />}
+      footer={!isPro && <Button label="Unlock with Pro" onPress={() => requirePro('analysis')} />}
+    >
+      {isPro ? <AnalysisReport /> : <LockedAnalysis />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useUser } from '@/contexts/AccountContext';
+import { useGoalStatus } from '@/lib/goals/queries';
+import { formatProgress } from '@/lib/training/metrics';
+
+/** The weekly goal inside the card of the Runs tab. A tap opens the Train tab. */
+export function GoalProgressRow(): ReactNode {
+  const { units } = useUser();
+  const { data: goal } = useGoalStatus();
+  return (
+    <Touchable onPress={() => router.navigate('/train')} style={styles.row}>
+      <Row gap={6}>
+        <Icon name={goal?.isMet ? 'checkmark-circle' : 'flag'} size={15} color="accent" />
+        <Text variant="label" style={styles.title}>
+          {goal ? 'Weekly goal' : 'Set a weekly goal'}
+        </Text>
+        {goal && <Text variant="label">{formatProgress(goal, units)}</Text>}
+        <Icon name="chevron-forward" size={15} color="secondaryText" />
+      </Row>
+      {goal && (
+        <ProgressBar fraction={goal.progress / goal.target} accessibilityLabel="Goal progress" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 8, marginBottom: -4 },
+  title: { flexGrow: 1 },
+});
