@@ -4,6 +4,7 @@ import { LockedAnalysis } from '@/components/analysis/LockedAnalysis';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { useIsPro, useProGate } from '@/lib/subscription/pro-gate';
 
 export default function AnalysisScreen(): ReactNode {
   const isPro = useIsPro();

@@ -5,6 +5,7 @@ import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
+import { useProGate } from '@/lib/subscription/pro-gate';
 import { useTerritory } from '@/lib/territory/queries';
 
 export default function TerritoryScreen(): ReactNode {

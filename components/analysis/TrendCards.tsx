@@ -17,6 +17,7 @@ import {
   formatHours,
   formatPace,
   joinMeasure,
+  type Measure,
 } from '@/lib/runs/format';
 import { sumTotals, type RunTotals } from '@/lib/runs/history';
 import { UNIT_DISTANCES_M } from '@/lib/runs/units';

@@ -1,4 +1,4 @@
-import { line } from 'd3-shape';
+import { curveMonotoneX, line } from 'd3-shape';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';

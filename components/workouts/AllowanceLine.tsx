@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/Flex';
 import { IconLine } from '@/components/ui/IconLine';
+import { useIsPro } from '@/lib/subscription/pro-gate';
 import { FREE_WORKOUTS_PER_WEEK } from '@/lib/workouts/allowance';
 import { useRemainingWorkoutCount } from '@/lib/workouts/hooks';
 

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/contexts/AccountContext';
 import { formatDistance, joinMeasure } from '@/lib/runs/format';
+import { useIsPro } from '@/lib/subscription/pro-gate';
 import { useThresholdPaceS } from '@/lib/workouts/hooks';
 import { estimateTotals, planSteps, type Workout } from '@/lib/workouts/workout';
 import { CATEGORIES } from './categories';

@@ -37,3 +37,16 @@ export async function listServerRuns({ token }) {
   const { items } = await callApi('GET', '/runs/changes?limit=200', { token });
   return items.flatMap(({ run }) => run ?? []);
 }
+
+export function scrollToHeading(app, name) {
+  return app
+    .getByRole('heading', name)
+    .first()
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+export async function launchWithHistory(app, controls, email = 'runner@splitframe.test') {
+  await app.launchSignedIn('/', { email, controls });
+  await expect(getByLabel(app, /^10K record: \d/)).toBeVisible({ timeout: 90_000 });
+  await expect(app.getByText('Waiting to sync')).toHaveCount(0, { timeout: 90_000 });
+}
