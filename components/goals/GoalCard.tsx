@@ -1,4 +1,3 @@
-import { line } from 'd3-shape';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MeasureText } from '@/components/runs/Stat';
