@@ -35,7 +35,7 @@ function createJpeg() {
   return createNoiseImage().jpeg().toBuffer();
 }
 
-async function useAccountFeatures(user) {
+async function exerciseAccountFeatures(user) {
   await server.api.post('/auth/request-code').send({ email: user.email }).expect(204);
   await server.database.insert(exchangeCodes).values({
     codeHash: 'hash',
@@ -53,7 +53,7 @@ async function useAccountFeatures(user) {
   await subscribeUser(server, user);
 }
 
-async function useBuyerFeatures(user) {
+async function exerciseBuyerFeatures(user) {
   const { event, photos } = await createShop(server);
   await user.api.post('/alerts').send({ eventId: event.id, bib: '77' });
   await buyPhotos(server, { buyer: user, event, photos: [photos[0]] });
@@ -61,17 +61,24 @@ async function useBuyerFeatures(user) {
 }
 
 /** Returns the id of the run. */
-async function useRunnerFeatures(user) {
+async function exerciseRunnerFeatures(user) {
   const localDate = new Date().toISOString().slice(0, 10);
   const month = localDate.slice(0, 7);
   await user.api.put('/goals/2026-03-09').send({ metric: 'runs', target: 3 }).expect(204);
   await user.api.put(`/workout-starts/${randomUUID()}`).send({ localDate });
   const [{ kind }] = (await user.api.get('/challenges').query({ month }).expect(200)).body.items;
   await user.api.put(`/challenges/${month}/${kind}/entry`);
-  return createRun(user, { title: MARKER, notes: MARKER });
+  const runId = await createRun(user, { title: MARKER, notes: MARKER });
+  await user.api
+    .put(`/run-art/${randomUUID()}`)
+    .query({ runId, template: 'minimal', createdAt: new Date().toISOString() })
+    .type('jpeg')
+    .send(await createJpeg())
+    .expect(204);
+  return runId;
 }
 
-async function useCommunityFeatures(user, runId) {
+async function exerciseCommunityFeatures(user, runId) {
   const friend = await createRunner(server);
   await followPerson(user, friend);
   await followPerson(friend, user);
@@ -96,7 +103,7 @@ async function useCommunityFeatures(user, runId) {
 }
 
 /** Returns the id of the one photo that is sold. */
-async function usePhotographerFeatures(user) {
+async function exercisePhotographerFeatures(user) {
   const { body: preset } = await user.api
     .post('/presets')
     .query({ filename: `${MARKER}.xmp` })
@@ -144,10 +151,10 @@ const user = await createRunner(server, {
   roles: ['runner', 'photographer'],
 });
 const personalTexts = [MARKER, user.email, MASKED_DESTINATION];
-await useAccountFeatures(user);
-await useBuyerFeatures(user);
-await useCommunityFeatures(user, await useRunnerFeatures(user));
-const soldPhotoId = await usePhotographerFeatures(user);
+await exerciseAccountFeatures(user);
+await exerciseBuyerFeatures(user);
+await exerciseCommunityFeatures(user, await useRunnerFeatures(user));
+const soldPhotoId = await exercisePhotographerFeatures(user);
 const columnsUsedBeforeDeletion = await searchTables(server, [user.id]);
 
 await user.api.post('/me/deletion').send({ destination: DESTINATION }).expect(204);
