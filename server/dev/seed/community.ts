@@ -113,8 +113,7 @@ export async function seedCommunity(context: DevContext): Promise<void> {
     await findOrCreateTestUser(context, TEST_ACCOUNTS.runner),
     await findOrCreateTestUser(context, TEST_ACCOUNTS.proRunner),
   ];
-  for (const key of PERSON_KEYS) await seedPerson(context, key, testRunners);
+  await Promise.all(PERSON_KEYS.map((key) => seedPerson(context, key, testRunners)));
   const clubIds = await seedClubs(context, testRunners);
-  for (const sample of SAMPLE_POSTS)
-    await seedPost(context, sample, (sample.clubKey && clubIds.get(sample.clubKey)) ?? null);
+  await Promise.all(SAMPLE_POSTS.map((sample) => seedPost(context, sample, (sample.clubKey && clubIds.get(sample.clubKey)) ?? null)));
 }
