@@ -153,7 +153,7 @@ const user = await createRunner(server, {
 const personalTexts = [MARKER, user.email, MASKED_DESTINATION];
 await exerciseAccountFeatures(user);
 await exerciseBuyerFeatures(user);
-await exerciseCommunityFeatures(user, await useRunnerFeatures(user));
+await exerciseCommunityFeatures(user, await exerciseRunnerFeatures(user));
 const soldPhotoId = await exercisePhotographerFeatures(user);
 const columnsUsedBeforeDeletion = await searchTables(server, [user.id]);
 

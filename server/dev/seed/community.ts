@@ -115,5 +115,9 @@ export async function seedCommunity(context: DevContext): Promise<void> {
   ];
   await Promise.all(PERSON_KEYS.map((key) => seedPerson(context, key, testRunners)));
   const clubIds = await seedClubs(context, testRunners);
-  await Promise.all(SAMPLE_POSTS.map((sample) => seedPost(context, sample, (sample.clubKey && clubIds.get(sample.clubKey)) ?? null)));
+  await Promise.all(
+    SAMPLE_POSTS.map((sample) =>
+      seedPost(context, sample, (sample.clubKey && clubIds.get(sample.clubKey)) ?? null),
+    ),
+  );
 }
