@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import Sqlite from 'libsql';
 
 /** A `SqliteService` in memory. Opening a name again returns its data, as after a restart. */
 export function createMemorySqlite() {
@@ -11,8 +11,8 @@ export function createMemorySqlite() {
       return {
         async runStatement(sql, params) {
           const statement = databases.get(name).prepare(sql);
-          if (statement.reader) return statement.raw().all(...params);
-          statement.run(...params);
+          if (statement.columns().length > 0) return statement.raw().all(params);
+          statement.run(params);
           return [];
         },
       };
