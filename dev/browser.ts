@@ -15,6 +15,7 @@ import { BrowserControls } from './panel/BrowserControls';
 import { DevOverlay } from './panel/DevOverlay';
 import { seedHistoryOnSignIn } from './sample-runs/seed-history';
 import { browserBackground } from './stand-ins/browser-background';
+import { captureViewInBrowser } from './stand-ins/browser-capture';
 import { browserClock } from './stand-ins/browser-clock';
 import { sendFileFromBrowser } from './stand-ins/browser-file-transfer';
 import { browserFiles } from './stand-ins/browser-files';
@@ -44,7 +45,7 @@ function startApp(): void {
     faceDetector: browserFaceDetector,
     files: browserFiles,
     gallery: browserGallery,
-    images: { reduceImage },
+    images: { captureView: captureViewInBrowser, reduceImage },
     keepAwake: { keepScreenOn: () => noop },
     liveProgress: drawnLiveProgress,
     location: new ReplayLocation(() => runtime),

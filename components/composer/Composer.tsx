@@ -29,6 +29,7 @@ import {
   type PostDraft,
 } from '@/lib/posts/drafts';
 import { ClubPicker } from './ClubPicker';
+import { CreateImageButtons } from './CreateImageButtons';
 import { DraftGuard } from './DraftGuard';
 import { DraftImages } from './DraftImages';
 import { DraftRun } from './DraftRun';
@@ -134,6 +135,7 @@ export function Composer({ initialDraft }: { initialDraft: PostDraft }): ReactNo
           </Row>
           {imageKeys.length > 0 && <DraftImages imageKeys={imageKeys} onRemove={removeImage} />}
           {runId ? <DraftRun runId={runId} onRemove={() => setValue('runId', null)} /> : null}
+          {imageKeys.length < MAX_POST_IMAGE_COUNT && <CreateImageButtons runId={runId} />}
         </Column>
       </ScrollContent>
       {isChoosingRun && (

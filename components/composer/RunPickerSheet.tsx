@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { RunRow } from '@/components/runs/RunRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/List';
+import { RunPickerList } from '@/components/runs/RunPickerList';
 import { Sheet } from '@/components/ui/Sheet';
-import { RowSkeletons } from '@/components/ui/Skeleton';
-import { useRunHistory } from '@/lib/runs/queries';
 
 export function RunPickerSheet({
   onSelect,
@@ -15,25 +11,12 @@ export function RunPickerSheet({
 }): ReactNode {
   return (
     <Sheet title="Choose a run" onClose={onClose} isFullHeight>
-      <PagedList
-        query={useRunHistory()}
-        skeleton={<RowSkeletons />}
-        emptyState={
-          <EmptyState
-            icon="footsteps-outline"
-            title="No runs yet"
-            message="Once you've recorded a run, you can add it to a post."
-          />
-        }
-        renderItem={({ item }) => (
-          <RunRow
-            run={item}
-            onPress={() => {
-              onSelect(item.id);
-              onClose();
-            }}
-          />
-        )}
+      <RunPickerList
+        emptyMessage="Once you've recorded a run, you can add it to a post."
+        onSelect={(runId) => {
+          onSelect(runId);
+          onClose();
+        }}
       />
     </Sheet>
   );

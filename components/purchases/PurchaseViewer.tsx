@@ -3,6 +3,7 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Purchase } from '@/lib/purchases/queries';
 import { usePhotoExport } from '@/lib/purchases/use-photo-export';
+import { CreateArtButton } from './CreateArtButton';
 import { SavePhotosButton } from './SavePhotosButton';
 
 interface PurchaseViewerProps {
@@ -27,11 +28,14 @@ export function PurchaseViewer({ purchases, ...viewerProps }: PurchaseViewerProp
         />
       )}
       renderActions={({ purchase }) => (
-        <SavePhotosButton
-          label="Save to gallery"
-          purchases={[purchase]}
-          photoExport={photoExport}
-        />
+        <>
+          <SavePhotosButton
+            label="Save to gallery"
+            purchases={[purchase]}
+            photoExport={photoExport}
+          />
+          <CreateArtButton purchase={purchase} onLeave={viewerProps.onClose} />
+        </>
       )}
     />
   );

@@ -21,6 +21,10 @@ const buildPath = line<PlanePoint>(
   ({ y }) => y,
 );
 
+export function buildRoutePath(segments: PlanePoint[][]): string {
+  return segments.map((points) => buildPath(points)).join('');
+}
+
 function RouteMarker({ point, color }: { point?: PlanePoint; color: string }): ReactNode {
   return (
     point && (
@@ -51,7 +55,7 @@ export function RouteDrawing({
   // The markers lie on the route, so fitting them with it leaves its scale unchanged.
   const segments = fitRoute([...route, distanceMarkers], frame);
   const markerPoints = segments.pop() ?? [];
-  const path = segments.map((points) => buildPath(points)).join('');
+  const path = buildRoutePath(segments);
   return (
     <Svg width={frame.width} height={frame.height}>
       <G fill="none" stroke={color} strokeLinecap="round" strokeLinejoin="round">

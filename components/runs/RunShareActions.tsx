@@ -14,6 +14,13 @@ export function RunShareActions({ runId, onOpen }: RunShareActionsProps): ReactN
   return (
     <Row gap={gaps.row}>
       <Button
+        label="Create art"
+        icon="color-palette-outline"
+        variant="tinted"
+        onPress={() => onOpen(`/art/new?runId=${runId}`)}
+        style={{ flex: 1 }}
+      />
+      <Button
         label="Post"
         icon="paper-plane-outline"
         variant="tinted"

@@ -1,3 +1,4 @@
+import { useArtSync } from '@/lib/art/queries';
 import { usePendingLinkNavigation } from '@/lib/navigation/pending-link';
 import { usePushListeners, usePushRegistration } from '@/lib/notifications/push';
 import { useUserRefresh } from '@/lib/profile/queries';
@@ -9,6 +10,7 @@ import { useUploadRefresh } from '@/lib/uploads/queries';
 
 /** The work that runs on every screen while a user is signed in. */
 export function AccountEffects(): null {
+  useArtSync();
   usePendingLinkNavigation();
   usePushListeners();
   usePushRegistration();

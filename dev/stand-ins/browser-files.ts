@@ -36,6 +36,8 @@ export const browserFiles: FileService = {
     return uri;
   },
 
+  copyFile: async (uri) => URL.createObjectURL(await readBlob(uri)),
+
   async deleteFile(uri) {
     URL.revokeObjectURL(uri);
     const key = [...storedFileUris].find(([, storedUri]) => storedUri === uri)?.[0];

@@ -1,19 +1,34 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import type { FileService, LocalImage } from '@/lib/services/files';
 
-/** Writes an upright JPEG copy without metadata, at most `longSidePx` long. The caller deletes it. */
-export async function resizeImage(image: LocalImage, longSidePx: number): Promise<LocalImage> {
-  const context = ImageManipulator.manipulate(image.uri);
-  if (Math.max(image.width, image.height) > longSidePx) {
-    context.resize(image.width > image.height ? { width: longSidePx } : { height: longSidePx });
-  }
+const RESIZE_QUALITY = 0.88;
+
+/** Writes an upright, edited JPEG copy without metadata. The caller deletes it. */
+export async function editImage(
+  uri: string,
+  quality: number,
+  applyEdits: (context: ImageManipulatorContext) => void,
+): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri);
+  applyEdits(context);
   const rendered = await context.renderAsync();
   try {
-    return await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.88 });
+    return await rendered.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   } finally {
     rendered.release();
     context.release();
   }
+}
+
+/** Writes an upright JPEG copy without metadata, at most `longSidePx` long. The caller deletes it. */
+export function resizeImage(
+  { uri, width, height }: LocalImage,
+  longSidePx: number,
+): Promise<LocalImage> {
+  return editImage(uri, RESIZE_QUALITY, (context) => {
+    if (Math.max(width, height) > longSidePx)
+      context.resize(width > height ? { width: longSidePx } : { height: longSidePx });
+  });
 }
 
 /** `ImageService.reduceImage`. The image is decoded first, since EXIF can swap its stored sides. */

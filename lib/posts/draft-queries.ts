@@ -28,14 +28,14 @@ import {
 
 const IMAGE_LONG_SIDE_PX = 1920;
 
-/** Opens the draft once for each composer that mounts. */
+/** Opens the draft once for each composer that mounts, and for each image that returns to it. */
 export function useOpenedDraft(additions: DraftAdditions): UseQueryResult<PostDraft> {
   const account = useAccount();
   const { files } = useServices();
   const [composerId] = useState(() => randomUUID());
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['post-draft', composerId],
+    queryKey: ['post-draft', composerId, additions.imageUri],
     queryFn: () => openDraft(account, files, additions),
   });
 }

@@ -6,9 +6,12 @@ export interface CameraHandle {
   takePhoto(): Promise<LocalImage>;
 }
 
+export type FlashMode = 'off' | 'auto' | 'on';
+
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   facing: 'front' | 'back';
+  flash?: FlashMode;
   onReady: () => void;
 }
 

@@ -1,7 +1,12 @@
-export interface LocalImage {
-  uri: string;
+import type { View } from 'react-native';
+
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+export interface LocalImage extends ImageSize {
+  uri: string;
 }
 
 export interface PickedPhoto extends LocalImage {
@@ -23,6 +28,8 @@ export interface FileService {
     filename: string,
     onProgress?: (fraction: number) => void,
   ): Promise<string>;
+  /** Returns the URI of a temporary copy named `filename`. */
+  copyFile(uri: string, filename: string): Promise<string>;
   /** Does nothing if the file is missing. */
   deleteFile(uri: string): Promise<void>;
   /**
@@ -57,4 +64,6 @@ export interface ImageService {
    * Returns null if the image is no longer than that.
    */
   reduceImage(uri: string, longSidePx: number): Promise<string | null>;
+  /** Writes `view` as a temporary JPEG of exactly `size` pixels, without metadata, and returns its URI. */
+  captureView(view: View, size: ImageSize): Promise<string>;
 }

@@ -1,5 +1,6 @@
 import { createApiClient, type ApiClient, type ApiCredentials } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
+import { ArtStore } from '@/lib/art/art-store';
 import { openAccountDatabase, type LocalDatabase } from '@/lib/database/database';
 import { openRecorder } from '@/lib/recording/open-recorder';
 import type { Recorder } from '@/lib/recording/recorder';
@@ -14,6 +15,7 @@ import type { Session } from './session';
 export interface Account extends PhotoTransfers {
   userId: string;
   api: ApiClient;
+  artStore: ArtStore;
   database: LocalDatabase;
   recorder: Recorder;
   runSync: RunSync;
@@ -44,6 +46,7 @@ export async function openAccount(
   return {
     userId,
     api,
+    artStore: new ArtStore(services, api, database, userId),
     database,
     recorder: await openRecorder({ services, session, settings, database, userId }),
     runSync: new RunSync(api, database),

@@ -1,3 +1,6 @@
+import { BarlowCondensed_800ExtraBold } from '@expo-google-fonts/barlow-condensed/800ExtraBold';
+import { BarlowCondensed_800ExtraBold_Italic } from '@expo-google-fonts/barlow-condensed/800ExtraBold_Italic';
+import { DMSerifDisplay_400Regular } from '@expo-google-fonts/dm-serif-display/400Regular';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
@@ -9,7 +12,15 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { revokePendingTokens } from '@/lib/session/sign-out';
 
-const FONT_SOURCES = { Outfit_400Regular, Outfit_600SemiBold, Outfit_700Bold, ...Ionicons.font };
+const FONT_SOURCES = {
+  BarlowCondensed_800ExtraBold,
+  BarlowCondensed_800ExtraBold_Italic,
+  DMSerifDisplay_400Regular,
+  Outfit_400Regular,
+  Outfit_600SemiBold,
+  Outfit_700Bold,
+  ...Ionicons.font,
+};
 
 /** Loads fonts, the session and settings behind the splash screen, and returns true when done. */
 export function useAppStartup(): boolean {

@@ -27,6 +27,10 @@ function createMemoryFiles() {
       contents.set(`temporary:${filename}`, Uint8Array.of(1));
       return `temporary:${filename}`;
     },
+    async copyFile(uri, filename) {
+      contents.set(`temporary:${filename}`, contents.get(uri));
+      return `temporary:${filename}`;
+    },
     deleteFile: async (uri) => void contents.delete(uri),
     async storeFile(temporaryUri, key) {
       contents.set(`stored:${key}`, contents.get(temporaryUri));

@@ -23,6 +23,11 @@ export default function CommunityScreen(): ReactNode {
     <>
       <InboxButton />
       <IconButton
+        icon="camera-outline"
+        accessibilityLabel="Camera"
+        onPress={() => router.push('/camera')}
+      />
+      <IconButton
         icon="add"
         variant="primary"
         accessibilityLabel="New post"

@@ -3,7 +3,12 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraPreviewProps, CameraService } from '../camera';
 
-function DeviceCameraPreview({ ref, facing, onReady }: CameraPreviewProps): ReactNode {
+function DeviceCameraPreview({
+  ref,
+  facing,
+  flash = 'off',
+  onReady,
+}: CameraPreviewProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -18,6 +23,8 @@ function DeviceCameraPreview({ ref, facing, onReady }: CameraPreviewProps): Reac
     <CameraView
       ref={cameraRef}
       facing={facing}
+      // A front camera has no lamp, so the screen lights the face.
+      flash={facing === 'front' && flash === 'on' ? 'screen' : flash}
       onCameraReady={onReady}
       style={StyleSheet.absoluteFill}
     />

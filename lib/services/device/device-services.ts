@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { captureView } from '@/lib/images/capture-view';
 import { reduceImage } from '@/lib/images/resize-image';
 import type { AppServices } from '../app-services';
 import { deviceBackground } from './background';
@@ -36,7 +37,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): AppService
     faceDetector: deviceFaceDetector,
     files: deviceFiles,
     gallery: deviceGallery,
-    images: { reduceImage },
+    images: { captureView, reduceImage },
     keepAwake: deviceKeepAwake,
     liveProgress: deviceLiveProgress,
     location: deviceLocation,

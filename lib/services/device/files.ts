@@ -34,6 +34,12 @@ export const deviceFiles: FileService = {
     return file.uri;
   },
 
+  async copyFile(uri, filename) {
+    const copy = new File(Paths.cache, filename);
+    await new File(uri).copy(copy, { overwrite: true });
+    return copy.uri;
+  },
+
   async deleteFile(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SavedArtSection } from '@/components/art/SavedArtSection';
 import { DeleteRunButton } from '@/components/runs/DeleteRunButton';
 import { RunReport, RunReportSkeleton } from '@/components/runs/RunReport';
 import { RunShareActions } from '@/components/runs/RunShareActions';
@@ -42,6 +43,7 @@ export default function RunScreen(): ReactNode {
                 {run.notes ? <Text selectable>{run.notes}</Text> : null}
                 <RunSyncNotice runId={id} />
                 <RunShareActions runId={id} onOpen={router.push} />
+                <SavedArtSection runId={id} />
               </RunReport>
               <DeleteRunButton runId={id} />
             </>

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChipBar } from '@/components/ui/Chip';
+import { PhotoLabel } from '@/components/ui/PhotoLabel';
+import { ThumbnailOption } from '@/components/ui/ThumbnailOption';
+import { ART_THUMBNAIL_SIZE } from '@/constants/art';
+import { ART_TEMPLATES, type ArtTemplate } from '@/lib/art/design';
+import type { ArtDraft } from '@/lib/art/use-art-draft';
+import { useIsPro } from '@/lib/subscription/pro-gate';
+import { ArtCanvas } from './ArtCanvas';
+
+export function TemplatePanel({ design, crop, content, changeDesign }: ArtDraft): ReactNode {
+  const isPro = useIsPro();
+  return (
+    <ChipBar>
+      {(Object.keys(ART_TEMPLATES) as ArtTemplate[]).map((template) => {
+        const { name, isFree } = ART_TEMPLATES[template];
+        const isLocked = !isFree && !isPro;
+        return (
+          <ThumbnailOption
+            key={template}
+            label={name}
+            accessibilityLabel={isLocked ? `${name}, Pro` : name}
+            isSelected={template === design.template}
+            onPress={() => changeDesign({ template })}
+          >
+            <ArtCanvas
+              design={{ ...design, template }}
+              crop={crop}
+              content={content}
+              width={ART_THUMBNAIL_SIZE.width}
+              photoProps={{ allowDownscaling: true }}
+            />
+            {isLocked && <PhotoLabel text="Pro" icon="lock-closed" style={styles.lock} />}
+          </ThumbnailOption>
+        );
+      })}
+    </ChipBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  lock: {
+    position: 'absolute',
+    top: 3,
+    alignSelf: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+  },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import { Path } from 'react-native-svg';
+import { artColors, artFonts } from '@/constants/art';
+import type { ArtContent } from '@/lib/art/content';
+import { Numeral, StatRow, Title } from './figures';
+import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea } from './parts';
+import { Box, Caption, Drawing } from './primitives';
+
+function PinHole(position: ViewStyle): ReactNode {
+  return (
+    <Box
+      position="absolute"
+      width={9}
+      height={9}
+      borderRadius={5}
+      backgroundColor={artColors.ink}
+      {...position}
+    />
+  );
+}
+
+export function BibTemplate(content: ArtContent): ReactNode {
+  const { title, runnerName, accent } = content;
+  const [mainStat, ...otherStats] = content.stats;
+  return (
+    <SafeArea gap={18}>
+      <RouteSpace content={content} height={220} />
+      <Box
+        borderRadius={14}
+        overflow="hidden"
+        backgroundColor={artColors.white}
+        transform={[{ rotate: '-3deg' }]}
+      >
+        <Box
+          minHeight={44}
+          paddingHorizontal={32}
+          paddingVertical={6}
+          justifyContent="center"
+          backgroundColor={accent}
+        >
+          <Title
+            fontFamily={artFonts.italic}
+            fontSize={23}
+            color={artColors.ink}
+            textAlign="center"
+            textTransform="uppercase"
+          >
+            {title}
+          </Title>
+        </Box>
+        <Box alignItems="center" gap={9} paddingHorizontal={16} paddingTop={16} paddingBottom={10}>
+          {mainStat && (
+            <Numeral
+              measure={mainStat}
+              maxSize={108}
+              maxWidth={266}
+              color={artColors.ink}
+              fontFamily={artFonts.condensed}
+            />
+          )}
+          <Caption fontSize={12} color={artColors.ink} maxLineCount={1}>
+            {runnerName}
+          </Caption>
+        </Box>
+        <Drawing width={CONTENT_WIDTH} height={2}>
+          <Path
+            d={`M0 1H${CONTENT_WIDTH}`}
+            stroke={artColors.mutedInk}
+            strokeWidth={0.8}
+            strokeDasharray="3 4"
+          />
+        </Drawing>
+        <Box paddingVertical={8}>
+          <StatRow
+            stats={otherStats}
+            isCentred
+            isOnLight
+            fontFamily={artFonts.condensed}
+            fontSize={26}
+          />
+        </Box>
+        <Box paddingHorizontal={34} paddingVertical={8} backgroundColor={accent}>
+          <Masthead {...content} isOnLight />
+        </Box>
+        <PinHole top={13} left={13} />
+        <PinHole top={13} right={13} />
+        <PinHole bottom={13} left={13} />
+        <PinHole bottom={13} right={13} />
+      </Box>
+    </SafeArea>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
+import { ART_CANVAS, artFonts } from '@/constants/art';
+import type { ArtContent } from '@/lib/art/content';
+import { Numeral, Title } from './figures';
+import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea, Scrim } from './parts';
+import { Box, Caption, Drawing } from './primitives';
+
+/** Lanes that lean with the italic numerals. */
+function Lanes({ color }: { color: string }): ReactNode {
+  return (
+    <Drawing {...ART_CANVAS}>
+      <G fill={color}>
+        {[0.03, 0.06, 0.1, 0.15].map((opacity, index) => (
+          <Path key={opacity} d={`M${210 + index * 58} 0h52l-80 640h-52z`} opacity={opacity} />
+        ))}
+      </G>
+    </Drawing>
+  );
+}
+
+export function BoldTemplate(content: ArtContent): ReactNode {
+  const { title, accent, hasPhoto } = content;
+  const [mainStat, ...otherStats] = content.stats;
+  return (
+    <>
+      {hasPhoto ? <Scrim edge="bottom" height={270} /> : <Lanes color={accent} />}
+      <SafeArea gap={16}>
+        <RouteSpace content={content} height={205} />
+        <Title
+          fontFamily={artFonts.italic}
+          fontSize={30}
+          textTransform="uppercase"
+          marginBottom={-6}
+        >
+          {title}
+        </Title>
+        {mainStat && (
+          <Numeral measure={mainStat} maxSize={150} maxWidth={CONTENT_WIDTH} color={accent} />
+        )}
+        <Box flexDirection="row" gap={22}>
+          {otherStats.map((stat) => (
+            <Box key={stat.label} gap={6}>
+              <Caption>{stat.label}</Caption>
+              <Numeral measure={stat} maxSize={48} maxWidth={160} />
+            </Box>
+          ))}
+        </Box>
+        <Box marginTop={6}>
+          <Masthead {...content} />
+        </Box>
+      </SafeArea>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { scaleLinear } from 'd3-scale';
+import { area, curveBasis } from 'd3-shape';
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import { ART_CANVAS, artColors } from '@/constants/art';
+import type { ArtContent } from '@/lib/art/content';
+import { Numeral, StatRow, Title } from './figures';
+import { Masthead, RouteLine, SafeArea, Scrim } from './parts';
+import { Box, Caption, Drawing } from './primitives';
+
+const VALLEY_Y = 424;
+/** The ridge spans at least this much, so that a flat run looks flat. */
+const MIN_ALTITUDE_RANGE_M = 40;
+/** The profile repeats behind itself, each time higher and fainter. */
+const RIDGE_LAYERS = [
+  { offsetY: -36, opacity: 0.12 },
+  { offsetY: -18, opacity: 0.28 },
+  { offsetY: 0, opacity: 1 },
+];
+
+function Ridge({ elevationProfileM, accent, hasPhoto }: ArtContent): ReactNode {
+  const altitudesM = elevationProfileM.length > 1 ? elevationProfileM : [0, 0];
+  const minAltitudeM = Math.min(...altitudesM);
+  const maxAltitudeM = Math.max(...altitudesM, minAltitudeM + MIN_ALTITUDE_RANGE_M);
+  const getY = scaleLinear(
+    [minAltitudeM, maxAltitudeM],
+    [VALLEY_Y, VALLEY_Y - (hasPhoto ? 70 : 150)],
+  );
+  const buildArea = area<number>()
+    .x((_y, index) => (ART_CANVAS.width * index) / (altitudesM.length - 1))
+    .y0(ART_CANVAS.height)
+    .y1((y) => y)
+    .curve(curveBasis);
+  return (
+    <Drawing {...ART_CANVAS}>
+      {RIDGE_LAYERS.map(({ offsetY, opacity }) => (
+        <Path
+          key={offsetY}
+          d={buildArea(altitudesM.map((altitudeM) => getY(altitudeM) + offsetY)) ?? ''}
+          fill={accent}
+          fillOpacity={opacity}
+        />
+      ))}
+    </Drawing>
+  );
+}
+
+export function ElevationTemplate(content: ArtContent): ReactNode {
+  const { title, stats, climb, hasPhoto } = content;
+  return (
+    <>
+      {hasPhoto && <Scrim edge="top" height={115} />}
+      <Ridge {...content} />
+      <SafeArea justifyContent="space-between">
+        <Box flexDirection="row" justifyContent="space-between">
+          <Box gap={9}>
+            <Caption fontSize={10}>Elevation gain</Caption>
+            <Numeral measure={climb} maxSize={hasPhoto ? 72 : 120} maxWidth={200} />
+          </Box>
+          <RouteLine content={content} width={100} height={106} strokeWidth={2.2} />
+        </Box>
+        <Box gap={12}>
+          <Title fontSize={27} letterSpacing={-0.4} color={artColors.ink}>
+            {title}
+          </Title>
+          <StatRow stats={stats} isOnLight fontSize={25} />
+          <Masthead {...content} isOnLight />
+        </Box>
+      </SafeArea>
+    </>
+  );
+}

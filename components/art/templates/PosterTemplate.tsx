@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import { ART_CANVAS, ART_MARGINS, artColors, artFonts } from '@/constants/art';
+import type { ArtContent } from '@/lib/art/content';
+import { StatRow, Title } from './figures';
+import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea } from './parts';
+import { Box, Drawing } from './primitives';
+
+const ARCH_HEIGHT = 372;
+const ARCH_RADIUS = CONTENT_WIDTH / 2;
+
+/** The whole canvas, less an arch through which the background shows. */
+const PAPER_PATH = [
+  `M0 0H${ART_CANVAS.width}V${ART_CANVAS.height}H0z`,
+  `M${ART_MARGINS.side} ${ART_MARGINS.top + ARCH_RADIUS}`,
+  `a${ARCH_RADIUS} ${ARCH_RADIUS} 0 0 1 ${CONTENT_WIDTH} 0`,
+  `v${ARCH_HEIGHT - ARCH_RADIUS}h${-CONTENT_WIDTH}z`,
+].join('');
+
+export function PosterTemplate(content: ArtContent): ReactNode {
+  const { title, stats } = content;
+  return (
+    <>
+      <Drawing {...ART_CANVAS}>
+        <Path d={PAPER_PATH} fill={artColors.paper} fillRule="evenodd" />
+      </Drawing>
+      <SafeArea bottom={48} justifyContent="space-between">
+        <Box height={ARCH_HEIGHT} padding={8} paddingTop={72}>
+          <RouteSpace content={content} height={260} />
+        </Box>
+        <Title fontFamily={artFonts.serif} fontSize={30} color={artColors.ink} textAlign="center">
+          {title}
+        </Title>
+        <Box gap={8}>
+          <Box height={0.8} backgroundColor={artColors.ink} />
+          <StatRow stats={stats} isOnLight fontFamily={artFonts.serif} fontSize={25} />
+          <Masthead {...content} isOnLight />
+        </Box>
+      </SafeArea>
+    </>
+  );
+}

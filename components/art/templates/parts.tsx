@@ -1,0 +1,132 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { G, Path } from 'react-native-svg';
+import { Wordmark } from '@/components/brand/Wordmark';
+import { buildRoutePath } from '@/components/runs/RouteDrawing';
+import type { Size } from '@/components/ui/MeasuredView';
+import { ART_CANVAS, ART_MARGINS, artColors } from '@/constants/art';
+import { applyOpacity, fixedColors } from '@/constants/colors';
+import type { ArtContent } from '@/lib/art/content';
+import { fitRoute } from '@/lib/runs/route';
+import { ArtScaleContext, Box, Caption, Drawing } from './primitives';
+
+export const CONTENT_WIDTH = ART_CANVAS.width - 2 * ART_MARGINS.side;
+
+/** White text keeps a contrast above 4.5 under this, even on a white photo. */
+const SCRIM_OPACITY = 0.64;
+const SCRIM_FADE_HEIGHT = 150;
+
+/** A column inside the margins. */
+export function SafeArea(props: ViewStyle & { children: ReactNode }): ReactNode {
+  const { top, bottom, side } = ART_MARGINS;
+  return <Box position="absolute" top={top} bottom={bottom} left={side} right={side} {...props} />;
+}
+
+/** Darkens `height` units of a photo at one edge, and fades out beyond them. */
+export function Scrim({ edge, height }: { edge: 'top' | 'bottom'; height: number }): ReactNode {
+  const getShade = (strength: number): string =>
+    applyOpacity(fixedColors.black, SCRIM_OPACITY * strength);
+  const getLocation = (fadeFraction: number): number =>
+    Math.min(1, (height + SCRIM_FADE_HEIGHT * fadeFraction) / ART_CANVAS.height);
+  const startY = edge === 'top' ? 0 : 1;
+  return (
+    <LinearGradient
+      colors={[
+        getShade(1.25),
+        getShade(1),
+        getShade(0.8),
+        getShade(0.3),
+        getShade(0.07),
+        getShade(0),
+      ]}
+      locations={[
+        0,
+        getLocation(0),
+        getLocation(0.2),
+        getLocation(0.55),
+        getLocation(0.8),
+        getLocation(1),
+      ]}
+      start={{ x: 0.5, y: startY }}
+      end={{ x: 0.5, y: 1 - startY }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function Masthead({
+  date,
+  accent,
+  isOnLight = false,
+}: ArtContent & { isOnLight?: boolean }): ReactNode {
+  const color = isOnLight ? artColors.ink : artColors.white;
+  return (
+    <Box flexDirection="row" alignItems="center" justifyContent="space-between">
+      <Wordmark
+        height={17 * use(ArtScaleContext)}
+        color={color}
+        accentColor={isOnLight ? color : accent}
+      />
+      <Caption color={color}>{date}</Caption>
+    </Box>
+  );
+}
+
+interface RouteLineProps extends Size {
+  content: ArtContent;
+  strokeWidth?: number;
+}
+
+/** The route in true proportions: outlined on a photo, and glowing on a gradient. */
+export function RouteLine({
+  content: { route, accent, hasPhoto },
+  strokeWidth = 3,
+  ...size
+}: RouteLineProps): ReactNode {
+  if (route.length === 0) return null;
+  const path = buildRoutePath(fitRoute(route, { ...size, padding: strokeWidth * 3 }));
+  return (
+    <Drawing {...size}>
+      <G fill="none" stroke={accent} strokeLinecap="round" strokeLinejoin="round">
+        {hasPhoto ? (
+          <Path
+            d={path}
+            stroke={artColors.ink}
+            strokeOpacity={0.7}
+            strokeWidth={strokeWidth * 1.7}
+          />
+        ) : (
+          [5.5, 4.5, 3.5, 2.6, 1.8].map((factor) => (
+            <Path
+              key={factor}
+              d={path}
+              strokeOpacity={0.13 / factor}
+              strokeWidth={strokeWidth * factor}
+            />
+          ))
+        )}
+        <Path d={path} strokeWidth={strokeWidth} />
+      </G>
+    </Drawing>
+  );
+}
+
+/** Fills the free space with the route. On a photo it moves to a corner, clear of the runner. */
+export function RouteSpace({
+  content,
+  height,
+}: {
+  content: ArtContent;
+  height: number;
+}): ReactNode {
+  return content.hasPhoto ? (
+    <Box flex={1} alignItems="flex-end" justifyContent="flex-end">
+      <RouteLine content={content} width={96} height={96} strokeWidth={2.5} />
+    </Box>
+  ) : (
+    <Box flex={1} alignItems="center" justifyContent="center">
+      <RouteLine content={content} width={CONTENT_WIDTH - 30} height={height} />
+    </Box>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { useUser } from '@/contexts/AccountContext';
+import { useNewRecords } from '@/lib/runs/queries';
+import type { Run } from '@/lib/runs/run-repository';
+import type { LocalImage } from '@/lib/services/files';
+import { buildArtContent, type ArtContent } from './content';
+import { adjustCrop, CENTRED_CROP, type Crop } from './crop';
+import { DEFAULT_DESIGN, type ArtDesign } from './design';
+
+/** Everything that determines the image. */
+export interface Artwork {
+  design: ArtDesign;
+  crop: Crop;
+  content: ArtContent;
+}
+
+export interface ArtDraft extends Artwork {
+  changeDesign: (changes: Partial<ArtDesign>) => void;
+  movePhoto: (step: Partial<Crop>) => void;
+}
+
+export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft {
+  const { units, displayName: runnerName } = useUser();
+  const newRecords = useNewRecords(run).data;
+  const [design, setDesign] = useState({ ...DEFAULT_DESIGN, photo: initialPhoto });
+  // Apart from `design`, since it changes on every frame of a gesture.
+  const [crop, setCrop] = useState(CENTRED_CROP);
+  const content = useMemo(
+    () => buildArtContent(run, design, { units, runnerName, newRecords: newRecords ?? [] }),
+    [run, design, units, runnerName, newRecords],
+  );
+  return {
+    design,
+    crop,
+    content,
+    changeDesign(changes) {
+      setDesign((current) => ({ ...current, ...changes }));
+      if (changes.photo) setCrop(CENTRED_CROP);
+    },
+    movePhoto(step) {
+      const { photo } = design;
+      if (photo) setCrop((current) => adjustCrop(photo, current, step));
+    },
+  };
+}

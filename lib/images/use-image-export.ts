@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useServices } from '@/contexts/RuntimeContext';
+import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
+import { playHaptic } from '@/lib/feedback/haptics';
+import { GalleryPermissionError, requireGalleryPermission } from './gallery-permission';
+
+export type ExportDestination = 'gallery' | 'post' | 'share';
+
+export interface ImageExportOptions {
+  /** Returns the URI of a new temporary file, which the export takes over. */
+  createImage: () => Promise<string>;
+  onPost: (imageUri: string) => void;
+}
+
+export function useImageExport({
+  createImage,
+  onPost,
+}: ImageExportOptions): UseMutationResult<void, Error, ExportDestination> {
+  const { files, gallery, system } = useServices();
+
+  async function saveToGallery(): Promise<void> {
+    await requireGalleryPermission(gallery);
+    const uri = await createImage();
+    await gallery.saveImage(uri).finally(() => files.deleteFile(uri));
+    playHaptic('success');
+    showSuccessBanner('Saved to your gallery.');
+  }
+
+  return useMutation({
+    async mutationFn(destination) {
+      if (destination === 'gallery') await saveToGallery();
+      else if (destination === 'post') onPost(await createImage());
+      // The receiving app can read the file after the sheet closes, so the system clears it later.
+      else await system.shareFile(await createImage());
+    },
+    onError(error) {
+      if (!(error instanceof GalleryPermissionError)) showErrorBanner(error);
+    },
+  });
+}
