@@ -21,7 +21,7 @@ export const artColors = {
   white: '#FFFFFF',
   mutedWhite: 'rgba(255, 255, 255, 0.84)',
   hairline: 'rgba(255, 255, 255, 0.28)',
-  panel: 'rgba(5, 8, 7, 0.72)',
+  panel: 'rgba(5, 8, 7, 0.8)',
 };
 
 /** Each is legible on every gradient, and under `artColors.ink`. */

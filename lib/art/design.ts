@@ -19,25 +19,35 @@ export interface ArtDesign {
   showsPace: boolean;
 }
 
-export const DEFAULT_DESIGN: ArtDesign = {
-  template: 'minimal',
-  accent: ART_ACCENTS.Green,
-  gradient: 'Forest',
-  photo: null,
-  showsRoute: true,
-  showsWholeRoute: false,
-  showsDistance: true,
-  time: 'moving',
-  showsPace: true,
+interface TemplateDefinition extends Pick<ArtDesign, 'accent' | 'gradient'> {
+  name: string;
+  isFree: boolean;
+}
+
+export const ART_TEMPLATES: Record<ArtTemplate, TemplateDefinition> = {
+  minimal: { name: 'Minimal', isFree: true, accent: ART_ACCENTS.Green, gradient: 'Forest' },
+  bold: { name: 'Bold', isFree: true, accent: ART_ACCENTS.Lime, gradient: 'Graphite' },
+  route: { name: 'Full route', isFree: true, accent: ART_ACCENTS.Sky, gradient: 'Ocean' },
+  poster: { name: 'Poster', isFree: false, accent: ART_ACCENTS.Gold, gradient: 'Ember' },
+  bib: { name: 'Race bib', isFree: false, accent: ART_ACCENTS.Lime, gradient: 'Ocean' },
+  record: { name: 'Record', isFree: false, accent: ART_ACCENTS.Gold, gradient: 'Graphite' },
+  splits: { name: 'Splits', isFree: false, accent: ART_ACCENTS.Green, gradient: 'Forest' },
+  elevation: { name: 'Elevation', isFree: false, accent: ART_ACCENTS.Coral, gradient: 'Dusk' },
 };
 
-export const ART_TEMPLATES: Record<ArtTemplate, { name: string; isFree: boolean }> = {
-  minimal: { name: 'Minimal', isFree: true },
-  bold: { name: 'Bold', isFree: true },
-  route: { name: 'Full route', isFree: true },
-  poster: { name: 'Poster', isFree: false },
-  bib: { name: 'Race bib', isFree: false },
-  record: { name: 'Record', isFree: false },
-  splits: { name: 'Splits', isFree: false },
-  elevation: { name: 'Elevation', isFree: false },
-};
+/** A template has its own colours until the user chooses others. */
+export function resolveDesign({ template = 'minimal', ...choices }: Partial<ArtDesign>): ArtDesign {
+  const { accent, gradient } = ART_TEMPLATES[template];
+  return {
+    template,
+    accent,
+    gradient,
+    photo: null,
+    showsRoute: true,
+    showsWholeRoute: false,
+    showsDistance: true,
+    time: 'moving',
+    showsPace: true,
+    ...choices,
+  };
+}

@@ -5,7 +5,7 @@ import type { Run } from '@/lib/runs/run-repository';
 import type { LocalImage } from '@/lib/services/files';
 import { buildArtContent, type ArtContent } from './content';
 import { adjustCrop, CENTRED_CROP, type Crop } from './crop';
-import { DEFAULT_DESIGN, type ArtDesign } from './design';
+import { resolveDesign, type ArtDesign } from './design';
 
 /** Everything that determines the image. */
 export interface Artwork {
@@ -22,7 +22,8 @@ export interface ArtDraft extends Artwork {
 export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft {
   const { units, displayName: runnerName } = useUser();
   const newRecords = useNewRecords(run).data;
-  const [design, setDesign] = useState({ ...DEFAULT_DESIGN, photo: initialPhoto });
+  const [choices, setChoices] = useState<Partial<ArtDesign>>({ photo: initialPhoto });
+  const design = useMemo(() => resolveDesign(choices), [choices]);
   // Apart from `design`, since it changes on every frame of a gesture.
   const [crop, setCrop] = useState(CENTRED_CROP);
   const content = useMemo(
@@ -34,7 +35,7 @@ export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft
     crop,
     content,
     changeDesign(changes) {
-      setDesign((current) => ({ ...current, ...changes }));
+      setChoices((current) => ({ ...current, ...changes }));
       if (changes.photo) setCrop(CENTRED_CROP);
     },
     movePhoto(step) {

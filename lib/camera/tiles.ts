@@ -3,7 +3,7 @@ import { editImage } from '@/lib/images/resize-image';
 import type { ImageSize, LocalImage } from '@/lib/services/files';
 
 /** Android's image pipeline halves an SVG image that is longer than this. */
-export const MAX_TILE_SIDE_PX = 2048;
+const MAX_TILE_SIDE_PX = 2048;
 /** Tiles overlap, so that rounding leaves no seam. */
 const TILE_STEP_PX = MAX_TILE_SIDE_PX - 16;
 

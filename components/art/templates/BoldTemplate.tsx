@@ -24,7 +24,7 @@ export function BoldTemplate(content: ArtContent): ReactNode {
   const [mainStat, ...otherStats] = content.stats;
   return (
     <>
-      {hasPhoto ? <Scrim edge="bottom" height={270} /> : <Lanes color={accent} />}
+      {hasPhoto ? <Scrim height={270} /> : <Lanes color={accent} />}
       <SafeArea gap={16}>
         <RouteSpace content={content} height={205} />
         <Title
@@ -36,9 +36,9 @@ export function BoldTemplate(content: ArtContent): ReactNode {
           {title}
         </Title>
         {mainStat && (
-          <Numeral measure={mainStat} maxSize={150} maxWidth={CONTENT_WIDTH} color={accent} />
+          <Numeral measure={mainStat} maxSize={140} maxWidth={CONTENT_WIDTH} color={accent} />
         )}
-        <Box flexDirection="row" gap={22}>
+        <Box flexDirection="row" gap={28}>
           {otherStats.map((stat) => (
             <Box key={stat.label} gap={6}>
               <Caption>{stat.label}</Caption>

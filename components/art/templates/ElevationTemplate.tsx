@@ -2,10 +2,10 @@ import { scaleLinear } from 'd3-scale';
 import { area, curveBasis } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { ART_CANVAS, artColors } from '@/constants/art';
+import { ART_CANVAS, ART_MARGINS, artColors } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, StatRow, Title } from './figures';
-import { Masthead, RouteLine, SafeArea, Scrim } from './parts';
+import { Masthead, RouteLine, SafeArea } from './parts';
 import { Box, Caption, Drawing } from './primitives';
 
 const VALLEY_Y = 424;
@@ -47,22 +47,21 @@ function Ridge({ elevationProfileM, accent, hasPhoto }: ArtContent): ReactNode {
 
 export function ElevationTemplate(content: ArtContent): ReactNode {
   const { title, stats, climb, hasPhoto } = content;
+  const panelStyle = hasPhoto ? { padding: 12, borderRadius: 12, backgroundColor: artColors.panel } : {};
   return (
     <>
-      {hasPhoto && <Scrim edge="top" height={115} />}
       <Ridge {...content} />
-      <SafeArea justifyContent="space-between">
-        <Box flexDirection="row" justifyContent="space-between">
-          <Box gap={9}>
-            <Caption fontSize={10}>Elevation gain</Caption>
-            <Numeral measure={climb} maxSize={hasPhoto ? 72 : 120} maxWidth={200} />
+      {/* On a photo the climb and the route move down to the ridge, clear of the runner's face. */}
+      <SafeArea top={hasPhoto ? 232 : ART_MARGINS.top} justifyContent="space-between">
+        <Box flexDirection="row" alignItems="center" justifyContent="space-between">
+          <Box gap={9} {...panelStyle}>
+            <Caption>Elevation gain</Caption>
+            <Numeral measure={climb} maxSize={hasPhoto ? 48 : 120} maxWidth={200} />
           </Box>
-          <RouteLine content={content} width={100} height={106} strokeWidth={2.2} />
+          <RouteLine content={content} width={100} height={106} strokeWidth={2.5} />
         </Box>
         <Box gap={12}>
-          <Title fontSize={27} letterSpacing={-0.4} color={artColors.ink}>
-            {title}
-          </Title>
+          <Title fontSize={27} letterSpacing={-0.4} color={artColors.ink}>{title}</Title>
           <StatRow stats={stats} isOnLight fontSize={25} />
           <Masthead {...content} isOnLight />
         </Box>

@@ -9,7 +9,7 @@ export function MinimalTemplate(content: ArtContent): ReactNode {
   const { title, stats, hasPhoto } = content;
   return (
     <>
-      {hasPhoto && <Scrim edge="bottom" height={195} />}
+      {hasPhoto && <Scrim height={195} />}
       <SafeArea gap={12}>
         <RouteSpace content={content} height={290} />
         <Title fontSize={27} letterSpacing={-0.4}>

@@ -51,7 +51,7 @@ export function RecordTemplate(content: ArtContent): ReactNode {
   const measure = achievement ? { value: achievement.time, unit: '' } : stats[0];
   return (
     <>
-      {hasPhoto ? <Scrim edge="bottom" height={340} /> : <Rays color={accent} />}
+      {hasPhoto ? <Scrim height={340} /> : <Rays color={accent} />}
       <SafeArea gap={12}>
         <RouteSpace content={content} height={170} />
         <Box {...WREATH} alignItems="center" justifyContent="center" gap={12}>

@@ -24,12 +24,8 @@ export function RouteTemplate(content: ArtContent): ReactNode {
   const framedStat = route.length === 0 ? stats[0] : undefined;
   return (
     <>
-      {hasPhoto && <Scrim edge="top" height={110} />}
-      {hasPhoto && <Scrim edge="bottom" height={140} />}
+      {hasPhoto && <Scrim height={175} />}
       <SafeArea justifyContent="space-between">
-        <Title fontSize={27} letterSpacing={-0.4}>
-          {title}
-        </Title>
         <Box {...FRAME} alignItems="center" justifyContent="center">
           <Box position="absolute">
             <Drawing {...FRAME}>
@@ -55,8 +51,9 @@ export function RouteTemplate(content: ArtContent): ReactNode {
             </Box>
           )}
         </Box>
-        <Box gap={16}>
-          <StatRow stats={stats.filter((stat) => stat !== framedStat)} fontSize={25} />
+        <Box gap={11}>
+<Title fontSize={24} textAlign="center">{title}</Title>
+          <StatRow stats={stats.filter((stat) => stat !== framedStat)} isCentred fontSize={22} />
           <Masthead {...content} />
         </Box>
       </SafeArea>

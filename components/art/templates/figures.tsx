@@ -9,7 +9,7 @@ import { ArtText, Box, Caption, type ArtTextProps } from './primitives';
 /** Barlow Condensed's measurements, in ems. The widths are upper bounds. */
 const NUMERAL_METRICS = {
   digitWidth: 0.5,
-  punctuationWidth: 0.3,
+  narrowWidth: 0.3,
   letterWidth: 0.56,
   spaceAbove: 0.3,
   spaceBelow: 0.2,
@@ -48,9 +48,9 @@ export function Numeral({
   maxWidth,
   ...style
 }: NumeralProps): ReactNode {
-  const { digitWidth, punctuationWidth, letterWidth } = NUMERAL_METRICS;
+  const { digitWidth, narrowWidth, letterWidth } = NUMERAL_METRICS;
   const valueWidth = sumBy([...value], (character) =>
-    /[.:]/.test(character) ? punctuationWidth : digitWidth,
+    /[1.:]/.test(character) ? narrowWidth : digitWidth,
   );
   const fontSize = Math.min(
     maxSize,

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { range } from 'es-toolkit';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { G, Path } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { buildRoutePath } from '@/components/runs/RouteDrawing';
 import type { Size } from '@/components/ui/MeasuredView';
@@ -23,13 +24,12 @@ export function SafeArea(props: ViewStyle & { children: ReactNode }): ReactNode 
   return <Box position="absolute" top={top} bottom={bottom} left={side} right={side} {...props} />;
 }
 
-/** Darkens `height` units of a photo at one edge, and fades out beyond them. */
-export function Scrim({ edge, height }: { edge: 'top' | 'bottom'; height: number }): ReactNode {
+/** Darkens the lowest `height` units of a photo and fades out above, clear of a runner's face. */
+export function Scrim({ height }: { height: number }): ReactNode {
   const getShade = (strength: number): string =>
     applyOpacity(fixedColors.black, SCRIM_OPACITY * strength);
   const getLocation = (fadeFraction: number): number =>
     Math.min(1, (height + SCRIM_FADE_HEIGHT * fadeFraction) / ART_CANVAS.height);
-  const startY = edge === 'top' ? 0 : 1;
   return (
     <LinearGradient
       colors={[
@@ -48,8 +48,8 @@ export function Scrim({ edge, height }: { edge: 'top' | 'bottom'; height: number
         getLocation(0.8),
         getLocation(1),
       ]}
-      start={{ x: 0.5, y: startY }}
-      end={{ x: 0.5, y: 1 - startY }}
+      start={{ x: 0.5, y: 1 }}
+      end={{ x: 0.5, y: 0 }}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -112,6 +112,20 @@ export function RouteLine({
   );
 }
 
+/** An emblem for art that has neither a route nor a photo. */
+function RunningTrack({ color }: { color: string }): ReactNode {
+  const size = { width: 256, height: 156 };
+  return (
+    <Drawing {...size}>
+      {range(6).map((lane) => {
+        const inset = 1 + lane * 9;
+        const height = size.height - 2 * inset;
+        return <Rect key={lane} x={inset} y={inset} width={size.width - 2 * inset} height={height} rx={height / 2} fill="none" stroke={color} strokeWidth={1.5} strokeOpacity={0.15 + lane * 0.15} />;
+      })}
+    </Drawing>
+  );
+}
+
 /** Fills the free space with the route. On a photo it moves to a corner, clear of the runner. */
 export function RouteSpace({
   content,
@@ -122,11 +136,12 @@ export function RouteSpace({
 }): ReactNode {
   return content.hasPhoto ? (
     <Box flex={1} alignItems="flex-end" justifyContent="flex-end">
-      <RouteLine content={content} width={96} height={96} strokeWidth={2.5} />
+      <RouteLine content={content} width={116} height={100} />
     </Box>
   ) : (
     <Box flex={1} alignItems="center" justifyContent="center">
-      <RouteLine content={content} width={CONTENT_WIDTH - 30} height={height} />
+      <RouteLine content={content} width={CONTENT_WIDTH - 24} height={height} strokeWidth={3.5} />
+      {content.route.length === 0 && <RunningTrack color={content.accent} />}
     </Box>
   );
 }
