@@ -2,7 +2,13 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { callApi, createSession } from '../support/api';
 import { expect, test } from '../support/app';
-import { chooseLibraryBackground, createRun, exportImage, openEditor, openPanel } from '../support/art';
+import {
+  chooseLibraryBackground,
+  createRun,
+  exportImage,
+  openEditor,
+  openPanel,
+} from '../support/art';
 import { buyPhotos, createShop } from '../support/commerce';
 import { recordRun } from '../support/runs';
 
@@ -25,7 +31,8 @@ function createTwoColorImage() {
 async function measureColorShare(image, color) {
   const pixels = await sharp(image).removeAlpha().raw().toBuffer();
   const offsets = range(0, pixels.length, 3);
-  const hasColor = (offset) => color.every((level, channel) => Math.abs(pixels[offset + channel] - level) <= COLOR_TOLERANCE);
+  const hasColor = (offset) =>
+    color.every((level, channel) => Math.abs(pixels[offset + channel] - level) <= COLOR_TOLERANCE);
   return offsets.filter(hasColor).length / offsets.length;
 }
 
@@ -60,7 +67,11 @@ test('run art: an export is 1080 × 1920 and holds the route and the photo', asy
   await app.pressButton('Minimal');
   const imageWithoutRoute = await exportImage(app);
 
-  expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 });
+  expect(await sharp(image).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1080,
+    height: 1920,
+  });
   expect(await measureColorShare(image, RED)).toBeGreaterThan(0.05);
   expect(await measureColorShare(image, BLUE)).toBeGreaterThan(0.05);
   expect(await measureColorShare(image, ROUTE_GREEN)).toBeGreaterThan(0.008);
@@ -130,7 +141,9 @@ test('run art: art made from the composer returns to the same draft', async ({ a
   await app.pressButton('Send post');
 
   await expect(page.getByLabel('Post text')).toHaveCount(0);
-  expect((await callApi('GET', '/feed', session)).items).toMatchObject([{ text: 'Sunday miles', images: [{ width: 1080, height: 1920 }] }]);
+  expect((await callApi('GET', '/feed', session)).items).toMatchObject([
+    { text: 'Sunday miles', images: [{ width: 1080, height: 1920 }] },
+  ]);
 });
 
 test('run art: a purchased photo becomes the background', async ({ app }) => {
@@ -147,7 +160,9 @@ test('run art: a purchased photo becomes the background', async ({ app }) => {
   await expect(app.getByText('Drag or pinch')).toBeVisible();
 });
 
-test('preset camera: the saved file matches the preview, upright and without location', async ({ app }) => {
+test('preset camera: the saved file matches the preview, upright and without location', async ({
+  app,
+}) => {
   const sidewaysShot = await createTwoColorImage()
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
     .withMetadata({ orientation: 6 })
@@ -158,7 +173,9 @@ test('preset camera: the saved file matches the preview, upright and without loc
   await app.pressButton('Take photo');
   await app.pressButton('Film');
 
-  const previewColor = await readUpperColor(await app.getByRole('img', 'Your photo in Film').screenshot());
+  const previewColor = await readUpperColor(
+    await app.getByRole('img', 'Your photo in Film').screenshot(),
+  );
   const image = await exportImage(app, 'Save to gallery');
 
   const { width, height, exif } = await sharp(image).metadata();
@@ -166,5 +183,7 @@ test('preset camera: the saved file matches the preview, upright and without loc
   expect({ width, height, exif }).toEqual({ width: 1920, height: 2560, exif: undefined });
   expect(measureColorDifference(savedColor, previewColor)).toBeLessThanOrEqual(3);
   expect(measureColorDifference(savedColor, RED)).toBeGreaterThan(COLOR_TOLERANCE);
-  expect(measureColorDifference(savedColor, RED)).toBeLessThan(measureColorDifference(savedColor, BLUE));
+  expect(measureColorDifference(savedColor, RED)).toBeLessThan(
+    measureColorDifference(savedColor, BLUE),
+  );
 });

@@ -5,16 +5,22 @@ import { createTestServices } from '@/test/support/services';
 import { createSavedRun } from '@/test/support/tracks';
 import { RUNNER } from '@/test/support/users';
 
+const ART_ID = 'art-1';
 const RUN_ID = 'run-1';
 
 let services;
 let database;
 let artStore;
-let artId;
 let serverArt;
 
 function createServerArt(id) {
-  return { id, runId: RUN_ID, template: 'bold', createdAt: '2026-03-09T08:00:00Z', imageUrl: '/image' };
+  return {
+    id,
+    runId: RUN_ID,
+    template: 'bold',
+    createdAt: '2026-03-09T08:00:00Z',
+    imageUrl: '/image',
+  };
 }
 
 beforeEach(async () => {
@@ -24,14 +30,13 @@ beforeEach(async () => {
   ({ artStore, database } = await runtime.getAccount(RUNNER.id));
   await createSavedRun(database, { id: RUN_ID });
   services.files.contents.set('temporary:art', Uint8Array.of(1));
-  await artStore.saveArt(RUN_ID, 'bold', 'temporary:art');
-  [{ id: artId }] = await artStore.listArt(RUN_ID);
+  await artStore.saveArt({ id: ART_ID, runId: RUN_ID, template: 'bold' }, 'temporary:art');
 
   serverArt = [];
   Object.assign(services.network.responses, {
     [`GET /runs/${RUN_ID}/art`]: () => ({ items: serverArt }),
-    [`PUT /run-art/${artId}`]: () => void serverArt.push(createServerArt(artId)),
-    [`DELETE /run-art/${artId}`]: () => void serverArt.pop(),
+    [`PUT /run-art/${ART_ID}`]: () => void serverArt.push(createServerArt(ART_ID)),
+    [`DELETE /run-art/${ART_ID}`]: () => void serverArt.pop(),
   });
 });
 
@@ -49,7 +54,7 @@ it('keeps unsent art through a pull', async () => {
 });
 
 it('keeps art queued while the server lacks its run', async () => {
-  delete services.network.responses[`PUT /run-art/${artId}`];
+  delete services.network.responses[`PUT /run-art/${ART_ID}`];
 
   await artStore.pushChanges();
 
@@ -57,12 +62,14 @@ it('keeps art queued while the server lacks its run', async () => {
 });
 
 it('keeps refused art on the phone, with the reason', async () => {
-  services.network.responses[`PUT /run-art/${artId}`] = createErrorResponse(402, 'pro_required');
+  services.network.responses[`PUT /run-art/${ART_ID}`] = createErrorResponse(402, 'pro_required');
 
   await artStore.pushChanges();
   await artStore.pullArt(RUN_ID);
 
-  expect(await artStore.listArt(RUN_ID)).toMatchObject([{ refusalMessage: expect.stringContaining('Pro') }]);
+  expect(await artStore.listArt(RUN_ID)).toMatchObject([
+    { refusalMessage: expect.stringContaining('Pro') },
+  ]);
 });
 
 it('downloads art from another phone', async () => {
@@ -85,7 +92,7 @@ it('removes art that another phone deleted', async () => {
 
 it('does not restore deleted art whose deletion is unsent', async () => {
   await artStore.pushChanges();
-  await artStore.deleteArt(artId);
+  await artStore.deleteArt(ART_ID);
 
   await artStore.pullArt(RUN_ID);
 
@@ -94,7 +101,7 @@ it('does not restore deleted art whose deletion is unsent', async () => {
 
 it('sends a deletion', async () => {
   await artStore.pushChanges();
-  await artStore.deleteArt(artId);
+  await artStore.deleteArt(ART_ID);
 
   await artStore.pushChanges();
 

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 import { and, desc, eq, isNull, notInArray } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
 import { createBinaryBody, readData, type ApiClient } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { hasErrorCode, type ErrorCode } from '@/lib/api/errors';
@@ -49,8 +48,10 @@ export class ArtStore {
   }
 
   /** Takes over the file at `temporaryUri`, and returns its stored URI. */
-  async saveArt(runId: string, template: ArtTemplate, temporaryUri: string): Promise<string> {
-    const id = randomUUID();
+  async saveArt(
+    { id, runId, template }: { id: string; runId: string; template: ArtTemplate },
+    temporaryUri: string,
+  ): Promise<string> {
     await this.services.files.storeFile(temporaryUri, this.getImageKey(id));
     await this.database
       .insert(runArt)

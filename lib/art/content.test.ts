@@ -12,13 +12,20 @@ const MARATHON = {
   elevationProfileM: [],
   bestEffortsS: { '10k': 2900, '42k': 12_658 },
   splitTables: {
-    km: { splits: Array(42).fill({ distanceM: 1000, paceS: 300 }), partialSplit: { distanceM: 200, paceS: 190 } },
+    km: {
+      splits: Array(42).fill({ distanceM: 1000, paceS: 300 }),
+      partialSplit: { distanceM: 200, paceS: 190 },
+    },
     mi: { splits: [], partialSplit: null },
   },
 };
 
 function buildContent(choices = {}, { units = 'km', newRecords = [] } = {}) {
-  return buildArtContent(MARATHON, resolveDesign(choices), { units, newRecords, runnerName: 'Test Runner' });
+  return buildArtContent(MARATHON, resolveDesign(choices), {
+    units,
+    newRecords,
+    runnerName: 'Test Runner',
+  });
 }
 
 it('formats the figures in the user’s units', () => {
@@ -44,11 +51,22 @@ it('weights a merged pace by distance', () => {
 });
 
 it('names a record that the run set', () => {
-  const { achievement } = buildContent({}, { newRecords: [{ distance: '10k', timeS: 2900, marginS: 12 }] });
+  const { achievement } = buildContent(
+    {},
+    { newRecords: [{ distance: '10k', timeS: 2900, marginS: 12 }] },
+  );
 
-  expect(achievement).toEqual({ heading: 'Personal record', distanceLabel: '10K', time: '48:20', note: '0:12 faster' });
+  expect(achievement).toEqual({
+    heading: 'Personal record',
+    distanceLabel: '10K',
+    time: '48:20',
+    note: '0:12 faster',
+  });
 });
 
 it('claims no record for a run that set none', () => {
-  expect(buildContent().achievement).toMatchObject({ heading: 'Best effort', distanceLabel: 'Marathon' });
+  expect(buildContent().achievement).toMatchObject({
+    heading: 'Best effort',
+    distanceLabel: 'Marathon',
+  });
 });

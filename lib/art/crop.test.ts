@@ -4,17 +4,28 @@ import { adjustCrop, CENTRED_CROP, getCoverSize } from './crop';
 
 const sidePx = fc.integer({ min: 1, max: 8000 });
 const offset = fc.integer({ min: -2000, max: 2000 });
-const gestureStep = fc.record({ zoom: fc.double({ min: 0.1, max: 5, noNaN: true }), x: offset, y: offset });
+const gestureStep = fc.record({
+  zoom: fc.double({ min: 0.1, max: 5, noNaN: true }),
+  x: offset,
+  y: offset,
+});
 
 it('keeps the canvas covered after any gestures', () => {
   fc.assert(
-    fc.property(fc.record({ width: sidePx, height: sidePx }), fc.array(gestureStep), (photo, steps) => {
-      const { zoom, x, y } = steps.reduce((crop, step) => adjustCrop(photo, crop, step), CENTRED_CROP);
-      const { width, height } = getCoverSize(photo);
+    fc.property(
+      fc.record({ width: sidePx, height: sidePx }),
+      fc.array(gestureStep),
+      (photo, steps) => {
+        const { zoom, x, y } = steps.reduce(
+          (crop, step) => adjustCrop(photo, crop, step),
+          CENTRED_CROP,
+        );
+        const { width, height } = getCoverSize(photo);
 
-      expect(width * zoom - 2 * Math.abs(x)).toBeGreaterThan(ART_CANVAS.width - 1e-6);
-      expect(height * zoom - 2 * Math.abs(y)).toBeGreaterThan(ART_CANVAS.height - 1e-6);
-    }),
+        expect(width * zoom - 2 * Math.abs(x)).toBeGreaterThan(ART_CANVAS.width - 1e-6);
+        expect(height * zoom - 2 * Math.abs(y)).toBeGreaterThan(ART_CANVAS.height - 1e-6);
+      },
+    ),
     { seed: 1 },
   );
 });

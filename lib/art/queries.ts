@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useAccount } from '@/contexts/AccountContext';
 import { LOCAL_QUERY_OPTIONS } from '@/lib/api/query-client';
 import { useRunSync } from '@/lib/runs/queries';
@@ -75,7 +76,9 @@ export function useSaveArt(
   runId: string,
 ): UseMutationResult<string, Error, { template: ArtTemplate; uri: string }> {
   const { artStore } = useAccount();
-  return useArtMutation(({ template, uri }) => artStore.saveArt(runId, template, uri));
+  return useArtMutation(({ template, uri }) =>
+    artStore.saveArt({ id: randomUUID(), runId, template }, uri),
+  );
 }
 
 export function useDeleteArt(): UseMutationResult<void, Error, string> {

@@ -38,7 +38,9 @@ it('draws nothing within 300 m of the start or finish', () => {
 it('keeps the middle of a straight run that has only two points', () => {
   const [part] = hideRouteEnds([createPath([0, 0], [0, 2000])]);
 
-  expect(part.map((position) => Math.round(projectPosition(ORIGIN, position).y / 100))).toEqual([3, 17]);
+  expect(part.map((position) => Math.round(projectPosition(ORIGIN, position).y / 100))).toEqual([
+    3, 17,
+  ]);
 });
 
 it('leaves a gap where the route passes its start again', () => {

@@ -1,8 +1,16 @@
 import { chunk, sum } from 'es-toolkit';
-import { buildColorMatrix, CAMERA_STYLES, convertLevel, HIGHLIGHT_LEVEL, SHADOW_LEVEL } from './styles';
+import {
+  buildColorMatrix,
+  CAMERA_STYLES,
+  convertLevel,
+  HIGHLIGHT_LEVEL,
+  SHADOW_LEVEL,
+} from './styles';
 
 function applyMatrix(matrix, color) {
-  return chunk(matrix, 5).slice(0, 3).map((row) => sum(color.map((value, channel) => value * row[channel])) + row[4]);
+  return chunk(matrix, 5)
+    .slice(0, 3)
+    .map((row) => sum(color.map((value, channel) => value * row[channel])) + row[4]);
 }
 
 function matchColor(color) {

@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { searchTables } from './support/account-search.js';
 import { listIds, listItems } from './support/community.js';
 import { createRunner } from './support/factories.js';
 import { createSolidImage } from './support/images.js';
@@ -95,6 +96,15 @@ describe('run art', () => {
     await runner.api.delete(`/runs/${runId}`).expect(204);
 
     expect(await listArtFiles(runner)).toEqual([]);
+  });
+
+  it('deletes the row and the file with the account', async () => {
+    const { runner, artId } = await createArt();
+
+    await runner.api.post('/me/deletion').send({}).expect(204);
+
+    await expect(listArtFiles(runner)).rejects.toThrow('ENOENT');
+    expect(await searchTables(server, [artId])).toEqual([]);
   });
 
   it('refuses art for a deleted run', async () => {

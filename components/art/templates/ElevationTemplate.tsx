@@ -47,7 +47,9 @@ function Ridge({ elevationProfileM, accent, hasPhoto }: ArtContent): ReactNode {
 
 export function ElevationTemplate(content: ArtContent): ReactNode {
   const { title, stats, climb, hasPhoto } = content;
-  const panelStyle = hasPhoto ? { padding: 12, borderRadius: 12, backgroundColor: artColors.panel } : {};
+  const panelStyle = hasPhoto
+    ? { padding: 12, borderRadius: 12, backgroundColor: artColors.panel }
+    : {};
   return (
     <>
       <Ridge {...content} />
@@ -61,7 +63,9 @@ export function ElevationTemplate(content: ArtContent): ReactNode {
           <RouteLine content={content} width={100} height={106} strokeWidth={2.5} />
         </Box>
         <Box gap={12}>
-          <Title fontSize={27} letterSpacing={-0.4} color={artColors.ink}>{title}</Title>
+          <Title fontSize={27} letterSpacing={-0.4} color={artColors.ink}>
+            {title}
+          </Title>
           <StatRow stats={stats} isOnLight fontSize={25} />
           <Masthead {...content} isOnLight />
         </Box>

@@ -52,7 +52,9 @@ export function RouteTemplate(content: ArtContent): ReactNode {
           )}
         </Box>
         <Box gap={11}>
-<Title fontSize={24} textAlign="center">{title}</Title>
+          <Title fontSize={24} textAlign="center">
+            {title}
+          </Title>
           <StatRow stats={stats.filter((stat) => stat !== framedStat)} isCentred fontSize={22} />
           <Masthead {...content} />
         </Box>

@@ -120,7 +120,20 @@ function RunningTrack({ color }: { color: string }): ReactNode {
       {range(6).map((lane) => {
         const inset = 1 + lane * 9;
         const height = size.height - 2 * inset;
-        return <Rect key={lane} x={inset} y={inset} width={size.width - 2 * inset} height={height} rx={height / 2} fill="none" stroke={color} strokeWidth={1.5} strokeOpacity={0.15 + lane * 0.15} />;
+        return (
+          <Rect
+            key={lane}
+            x={inset}
+            y={inset}
+            width={size.width - 2 * inset}
+            height={height}
+            rx={height / 2}
+            fill="none"
+            stroke={color}
+            strokeWidth={1.5}
+            strokeOpacity={0.15 + lane * 0.15}
+          />
+        );
       })}
     </Drawing>
   );
