@@ -45,7 +45,7 @@ export function ChallengeEmblem({
           strokeLinejoin="round"
         />
         <Circle cx={50} cy={27} r={2.5} fill={detailColor} />
-        <Text {...textProps} y={57} fontSize={23} fill={isCompleted ? end : fixedColors.white}>
+        <Text {...textProps} y={56} fontSize={20} fill={isCompleted ? end : fixedColors.white}>
           {metric === 'runs' ? `${target}×` : `${target / 1000}K`}
         </Text>
         <Text {...textProps} y={72} fontSize={11} fill={detailColor}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Flex';
@@ -8,15 +7,19 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useUser } from '@/contexts/AccountContext';
-import { useGoalStatus } from '@/lib/goals/queries';
+import type { GoalStatus } from '@/lib/goals/goals';
 import { formatProgress } from '@/lib/training/metrics';
 
-/** The weekly goal inside the card of the Runs tab. A tap opens the Train tab. */
-export function GoalProgressRow(): ReactNode {
+interface GoalProgressRowProps {
+  goal: GoalStatus | null;
+  onEdit: () => void;
+}
+
+/** The weekly goal inside the card of the Runs tab. */
+export function GoalProgressRow({ goal, onEdit }: GoalProgressRowProps): ReactNode {
   const { units } = useUser();
-  const { data: goal } = useGoalStatus();
   return (
-    <Touchable onPress={() => router.navigate('/train')} style={styles.row}>
+    <Touchable accessibilityHint="Opens the goal editor" onPress={onEdit} style={styles.row}>
       <Row gap={6}>
         <Icon name={goal?.isMet ? 'checkmark-circle' : 'flag'} size={15} color="accent" />
         <Text variant="label" style={styles.title}>

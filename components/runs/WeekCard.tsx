@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GoalProgressRow } from '@/components/goals/GoalProgressRow';
+import { GoalSheet } from '@/components/goals/GoalSheet';
 import { Column, Row } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { applyOpacity, fixedColors } from '@/constants/colors';
 import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useUser } from '@/contexts/AccountContext';
+import { useGoalStatus } from '@/lib/goals/queries';
 import { formatLocalDate, getWeekStart } from '@/lib/runs/calendar';
 import { formatDistance, formatDuration, formatPace, joinMeasure } from '@/lib/runs/format';
 import { sumTotals, type DayTotals } from '@/lib/runs/history';
@@ -56,24 +58,29 @@ export function WeekCard(): ReactNode {
   const today = useToday();
   const { data: days = [] } = useWeekTotals(getWeekStart(today));
   const { distanceM, durationS, runCount } = sumTotals(days);
+  const { data: goal = null } = useGoalStatus();
+  const [isEditingGoal, setIsEditingGoal] = useState(false);
   return (
-    <HeroCard gap={10}>
-      <Row gap={12} align="flex-start">
-        <Column flex={1} gap={6}>
-          <Text role="heading" variant="overline" style={styles.overline}>
-            This week
-          </Text>
-          <MeasureText variant="heroStat" {...formatDistance(distanceM, units, 1)} />
-        </Column>
-        <DayBars days={days} today={today} />
-      </Row>
-      <Row gap={12} align="flex-start" style={styles.totals}>
-        <Stat label={runCount === 1 ? 'Run' : 'Runs'} value={String(runCount)} />
-        <Stat label="Time" value={formatDuration(durationS)} />
-        <Stat label="Pace" {...formatPace({ distanceM, durationS }, units)} />
-      </Row>
-      <GoalProgressRow />
-    </HeroCard>
+    <>
+      <HeroCard gap={10}>
+        <Row gap={12} align="flex-start">
+          <Column flex={1} gap={6}>
+            <Text role="heading" variant="overline" style={styles.overline}>
+              This week
+            </Text>
+            <MeasureText variant="heroStat" {...formatDistance(distanceM, units, 1)} />
+          </Column>
+          <DayBars days={days} today={today} />
+        </Row>
+        <Row gap={12} align="flex-start" style={styles.totals}>
+          <Stat label={runCount === 1 ? 'Run' : 'Runs'} value={String(runCount)} />
+          <Stat label="Time" value={formatDuration(durationS)} />
+          <Stat label="Pace" {...formatPace({ distanceM, durationS }, units)} />
+        </Row>
+        <GoalProgressRow goal={goal} onEdit={() => setIsEditingGoal(true)} />
+      </HeroCard>
+      {isEditingGoal && <GoalSheet goal={goal} onClose={() => setIsEditingGoal(false)} />}
+    </>
   );
 }
 

@@ -89,7 +89,12 @@ export function TerritoryMap({
             onPress={() => moveMap(() => homeViewport)}
           />
         </Column>
-        <Row gap={14} wraps style={styles.legend}>
+        {shapesQuery.data?.isMerged && (
+          <View style={[styles.label, styles.hint]}>
+            <Text variant="metadata">Zoom in to see single cells</Text>
+          </View>
+        )}
+        <Row gap={14} wraps style={[styles.label, styles.legend]}>
           {shapesQuery.isError ? (
             <>
               <Text variant="label">The cells did not load.</Text>
@@ -114,11 +119,11 @@ export function TerritoryMap({
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', top: 10, right: 10 },
-  legend: {
+  hint: { top: 10, maxWidth: '75%' },
+  legend: { bottom: 10, maxWidth: '94%' },
+  label: {
     position: 'absolute',
     left: 10,
-    bottom: 10,
-    maxWidth: '94%',
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: radii.row,

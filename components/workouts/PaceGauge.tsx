@@ -32,7 +32,7 @@ function DeviationScale({ deviation }: { deviation: number | null }): ReactNode 
   const verdict = deviation === null ? null : getVerdict(deviation);
   const percent = 50 + 50 * clamp((deviation ?? 0) / MAX_DEVIATION, -1, 1);
   return (
-    <Column gap={10}>
+    <Column gap={8}>
       <View style={styles.track}>
         <View style={styles.targetBand} />
         {verdict && <View style={[styles.marker, { left: `${percent}%` }]} />}
@@ -42,7 +42,7 @@ function DeviationScale({ deviation }: { deviation: number | null }): ReactNode 
           Slower
         </Text>
         <Text variant="header" color={verdict?.color ?? 'mutedText'}>
-          {verdict?.text ?? 'No pace yet'}
+          {verdict?.text ?? 'Waiting for your pace'}
         </Text>
         <Text variant="metadata" color="secondaryText" aria-hidden>
           Faster
@@ -62,7 +62,7 @@ export function PaceGauge({ step, speedMps }: { step: PlannedStep; speedMps: num
       ? { value: 'Any' }
       : { value: formatDuration(targetPaceS), unit: `/${units}` };
   return (
-    <Card gap={14} style={styles.panel}>
+    <Card gap={10} style={styles.panel}>
       <Row>
         <Stat
           label="Current pace"

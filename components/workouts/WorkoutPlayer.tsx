@@ -87,7 +87,7 @@ export function WorkoutPlayer({ playback, step, progress, status }: WorkoutPlaye
   useAnnouncement(getStepTitle(step));
   return (
     <>
-      <HeroCard tone={ZONE_TONES[step.zoneId]} gap={12}>
+      <HeroCard tone={ZONE_TONES[step.zoneId]} gap={8}>
         <Column align="center">
           <Text variant="overline" align="center" style={styles.dimmed}>
             {formatInterval(step) ?? name}
@@ -112,7 +112,6 @@ export function WorkoutPlayer({ playback, step, progress, status }: WorkoutPlaye
       </HeroCard>
       <PaceGauge step={step} speedMps={status === 'recording' ? progress.currentSpeedMps : 0} />
       <Card gap={10} style={styles.totals}>
-        <StepGraph steps={steps} height={34} currentIndex={stepIndex} />
         <Row>
           <Stat
             label="Time"
@@ -127,6 +126,7 @@ export function WorkoutPlayer({ playback, step, progress, status }: WorkoutPlaye
             unit={`of ${steps.length}`}
           />
         </Row>
+        <StepGraph steps={steps} height={34} currentIndex={stepIndex} />
       </Card>
     </>
   );
@@ -135,5 +135,5 @@ export function WorkoutPlayer({ playback, step, progress, status }: WorkoutPlaye
 const styles = StyleSheet.create({
   dimmed: { opacity: 0.7 },
   skipButton: createTint(fixedColors.white),
-  totals: { paddingVertical: 12, borderRadius: radii.panel },
+  totals: { paddingTop: 8, borderRadius: radii.panel },
 });

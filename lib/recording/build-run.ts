@@ -20,7 +20,7 @@ export function buildRun(recording: Recording, finishedAtMs: number, points: Tra
   return {
     ...pick(recording, ['id', 'source', 'timeZone', 'localDate', 'localTime']),
     ...metrics,
-    title: getDefaultTitle(recording.localTime),
+    title: recording.workout?.name ?? getDefaultTitle(recording.localTime),
     notes: '',
     startedAt: new Date(startedAtMs).toISOString(),
     polylines: encodeRoute(route),

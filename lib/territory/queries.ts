@@ -32,7 +32,7 @@ export function useTerritory(): UseQueryResult<Territory> {
 /** Keeps the previous shapes while the map moves and the next ones load. */
 export function useTerritoryShapes(
   viewport: Viewport,
-): UseQueryResult<{ items: TerritoryShape[] }> {
+): UseQueryResult<Schemas['TerritoryShapeList']> {
   const { api } = useAccount();
   const { queryKey, month } = useTerritoryScope();
   const [settledViewport] = useDebounce(viewport, VIEWPORT_DEBOUNCE_MS);

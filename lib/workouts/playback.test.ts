@@ -137,6 +137,12 @@ it('goes on after a restart without repeating a cue', async () => {
   expect(takeStepCues()).toEqual(['Recover for 1 minute 30 seconds.']);
 });
 
+it('names the run after the workout', async () => {
+  await callAtSecond(5, 'finishRecording');
+
+  expect(account.recorder.store.getState().run.title).toBe('Track 400s');
+});
+
 describe('the free allowance', () => {
   it('stays used after the run is discarded', async () => {
     await callAtSecond(5, 'finishRecording');

@@ -114,6 +114,16 @@ it('moves a cell out of the free window when its recent run is deleted', async (
   expect((await getTerritory()).cellCount).toBe(0);
 });
 
+it('says that the shapes of a large region are merged', async () => {
+  await runStreets([-9.14]);
+
+  const { body } = await runner.api
+    .get('/territory/shapes')
+    .query({ month: MONTH, south: -90, north: 90, west: -180, east: 180 });
+
+  expect(body).toMatchObject({ isMerged: true, items: [{ isNew: true }] });
+});
+
 it('leaves out cells beyond the region', async () => {
   await runStreets([-9.3]);
 

@@ -28,17 +28,20 @@ export const territorySchema = z
   })
   .meta({ id: 'Territory' });
 
-export const territoryShapeListSchema = z.object({
-  items: z.array(
-    z
-      .object({
-        id: z.string().describe('The H3 index of a cell, or of its ancestor in a large region'),
-        isNew: z.boolean().describe('All of its ground was first covered in `month`'),
-        boundary: z.array(positionSchema),
-      })
-      .meta({ id: 'TerritoryShape' }),
-  ),
-});
+export const territoryShapeListSchema = z
+  .object({
+    isMerged: z.boolean().describe('Each shape is a larger hexagon around one or more cells'),
+    items: z.array(
+      z
+        .object({
+          id: z.string().describe('The H3 index of a cell, or of its ancestor in a large region'),
+          isNew: z.boolean().describe('All of its ground was first covered in `month`'),
+          boundary: z.array(positionSchema),
+        })
+        .meta({ id: 'TerritoryShape' }),
+    ),
+  })
+  .meta({ id: 'TerritoryShapeList' });
 
 export type Region = z.output<typeof regionQuerySchema>;
 export type Territory = z.output<typeof territorySchema>;

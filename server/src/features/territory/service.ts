@@ -1,6 +1,13 @@
 import { and, between, count, desc, eq, gte, lte, max, min, or, sql, type SQL } from 'drizzle-orm';
 import { range, round } from 'es-toolkit';
-import { cellToBoundary, cellToParent, getHexagonAreaAvg, UNITS, type H3Index } from 'h3-js';
+import {
+  cellToBoundary,
+  cellToParent,
+  getHexagonAreaAvg,
+  getResolution,
+  UNITS,
+  type H3Index,
+} from 'h3-js';
 import { DateTime } from 'luxon';
 import type { AppContext } from '../../context.js';
 import { territoryCells } from '../../db/schema/training.js';
@@ -143,6 +150,7 @@ export async function listTerritoryShapes(
     resolution,
   );
   return {
+    isMerged: [...shapes.keys()].some((id) => getResolution(id) < CELL_RESOLUTION),
     items: [...shapes].map(([id, isNew]) => ({
       id,
       isNew,
