@@ -16,6 +16,7 @@ export function MeasuredView({ style, children }: MeasuredViewProps): ReactNode 
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   return (
     <View
+      testID="measured-view"
       style={style}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })

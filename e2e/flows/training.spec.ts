@@ -86,6 +86,23 @@ test('territory: a run claims cells, and subscribing shows all time', async ({ a
   await expect(app.getByText('All time')).toBeVisible();
 });
 
+test('territory: dragging the map loads the cells of the new region', async ({ app }) => {
+  await app.launchSignedIn('/');
+  await saveFirstRun(app);
+  await app.pressButton('Territory');
+  const newCells = app.getByRole('img', 'Map of your cells').locator('path').last();
+  await expect(newCells).toHaveAttribute('d', /^M/);
+
+  for (let dragIndex = 0; dragIndex < 3; dragIndex++) {
+    await app.page.mouse.move(40, 500);
+    await app.page.mouse.down();
+    await app.page.mouse.move(350, 500, { steps: 10 });
+    await app.page.mouse.up();
+  }
+
+  await expect(newCells).toHaveAttribute('d', '');
+});
+
 test('analysis: subscribing unlocks charts that give a value on tap', async ({ app }) => {
   await app.launchSignedIn('/');
   await saveFirstRun(app);

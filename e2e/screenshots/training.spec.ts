@@ -22,6 +22,8 @@ test('training: a subscriber with a history', async ({ app }) => {
   await expect(app.getByRole('img', 'Map of your cells')).toBeVisible();
   await app.captureScreen('territory-all-time');
   await app.pressButton('Zoom in');
+  await app.pressButton('Zoom in');
+  await expect(app.getByText('Zoom in to see single cells')).toBeHidden();
   await app.captureScreen('territory-zoomed');
   await app.failRequests('/territory/shapes*');
   await app.pressButton('Zoom in');
