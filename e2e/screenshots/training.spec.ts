@@ -21,8 +21,7 @@ test('training: a subscriber with a history', async ({ app }) => {
   await app.pressButton('Territory');
   await expect(app.getByRole('img', 'Map of your cells')).toBeVisible();
   await app.captureScreen('territory-all-time');
-  await app.pressButton('Zoom in');
-  await app.pressButton('Zoom in');
+  for (let index = 0; index < 3; index++) await app.pressButton('Zoom in');
   await expect(app.getByText('Zoom in to see single cells')).toBeHidden();
   await app.captureScreen('territory-zoomed');
   await app.failRequests('/territory/shapes*');

@@ -35,7 +35,7 @@ export const territoryShapeListSchema = z
       z
         .object({
           id: z.string().describe('The H3 index of a cell, or of its ancestor in a large region'),
-          isNew: z.boolean().describe('All of its ground was first covered in `month`'),
+          isNew: z.boolean().describe('It has a cell that was first covered in `month`'),
           boundary: z.array(positionSchema),
         })
         .meta({ id: 'TerritoryShape' }),

@@ -112,7 +112,7 @@ function getFinestLegibleResolution({ south, north, west, east }: Region): numbe
   );
 }
 
-/** `cells` maps each index to whether it is new. An ancestor is new if all its descendants are. */
+/** `cells` maps each index to whether it is new. An ancestor is new if any of its descendants is. */
 function mergeIntoAncestors(
   cells: Map<H3Index, boolean>,
   resolution: number,
@@ -120,7 +120,7 @@ function mergeIntoAncestors(
   const ancestors = new Map<H3Index, boolean>();
   for (const [cell, isNew] of cells) {
     const ancestor = cellToParent(cell, resolution);
-    ancestors.set(ancestor, isNew && (ancestors.get(ancestor) ?? true));
+    ancestors.set(ancestor, isNew || (ancestors.get(ancestor) ?? false));
   }
   return ancestors.size > MAX_SHAPE_COUNT
     ? mergeIntoAncestors(ancestors, resolution - 1)
@@ -139,7 +139,7 @@ export async function listTerritoryShapes(
   const rows = await context.database
     .select({
       cell: sql<H3Index>`to_hex(min(${cellId}))`,
-      isNew: sql<boolean>`bool_and(${isNewIn(month)})`,
+      isNew: sql<boolean>`bool_or(${isNewIn(month)})`,
     })
     .from(territoryCells)
     .where(and(isVisible, isInRegion(region)))
