@@ -38,6 +38,8 @@ export function startJobRunner(context: AppContext): Promise<Runner> {
   return run({
     ...createRunnerOptions(context),
     events,
+    // Only batched job results are retried. Otherwise a worker exits if PostgreSQL is down for one.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(cronItems),
   });
 }
