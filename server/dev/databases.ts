@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/splitframe';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/splitframe';
 
 const UNDEFINED_DATABASE_CODE = '3D000';
 

@@ -12,7 +12,7 @@ const FAR_DEPTH_M = 400;
 export const SKY_PATH = 'M-900-760H900V2H-900Z';
 export const GROUND_PATH = 'M-900 0H900V900H-900Z';
 
-export function projectPoint(xM: number, heightM: number, depthM: number): Point {
+function projectPoint(xM: number, heightM: number, depthM: number): Point {
   return [(xM * FOCAL_LENGTH) / depthM, ((CAMERA_HEIGHT_M - heightM) * FOCAL_LENGTH) / depthM];
 }
 

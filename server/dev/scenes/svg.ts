@@ -82,7 +82,7 @@ export function drawGradient(path: string, colors: string[], opacity = 1): strin
   return gradient + drawShape(path, `url(#${id})`, opacity);
 }
 
-export function drawUnion(paths: string[], fill: string): string {
+function drawUnion(paths: string[], fill: string): string {
   return paths.map((path) => drawShape(path, fill)).join('');
 }
 

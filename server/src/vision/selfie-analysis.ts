@@ -33,7 +33,7 @@ function computeProminence({ center, height }: Box, image: Size): number {
 }
 
 /** Whether the selfie is clearly of `subject`, and `otherFaces` are bystanders. */
-export function isSoleSubject(subject: Box, otherFaces: Box[], image: Size): boolean {
+function isSoleSubject(subject: Box, otherFaces: Box[], image: Size): boolean {
   const nearFaces = otherFaces.filter(
     ({ height }) => height >= subject.height * BACKGROUND_HEIGHT_RATIO,
   );

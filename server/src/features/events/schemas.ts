@@ -5,7 +5,7 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import { calendarDateSchema, idSchema, singleLineTextSchema } from '../../http/validation.js';
 import { SUPPORTED_CURRENCIES } from './currencies.js';
 
-export const currencySchema = z
+const currencySchema = z
   .string()
   .trim()
   .toUpperCase()
