@@ -45,8 +45,8 @@ export function DetailsPanel(draft: ArtDraft): ReactNode {
         {renderToggle('Route', 'showsRoute')}
         {renderToggle('Distance', 'showsDistance')}
         {renderToggle('Pace', 'showsPace')}
-        {renderTimeToggle('Moving time', 'moving')}
-        {renderTimeToggle('Elapsed time', 'elapsed')}
+        {renderTimeToggle('Time', 'moving')}
+        {renderTimeToggle('Elapsed', 'elapsed')}
       </ChipBar>
       <SwitchRow
         title="Show whole route"

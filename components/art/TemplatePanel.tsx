@@ -4,18 +4,19 @@ import { ChipBar } from '@/components/ui/Chip';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import { ThumbnailOption } from '@/components/ui/ThumbnailOption';
 import { ART_THUMBNAIL_SIZE } from '@/constants/art';
-import { ART_TEMPLATES, type ArtTemplate } from '@/lib/art/design';
+import { ART_TEMPLATES, resolveDesign, type ArtTemplate } from '@/lib/art/design';
 import type { ArtDraft } from '@/lib/art/use-art-draft';
 import { useIsPro } from '@/lib/subscription/pro-gate';
 import { ArtCanvas } from './ArtCanvas';
 
-export function TemplatePanel({ design, crop, content, changeDesign }: ArtDraft): ReactNode {
+export function TemplatePanel({ design, crop, content, choices, changeDesign }: ArtDraft): ReactNode {
   const isPro = useIsPro();
   return (
     <ChipBar>
       {(Object.keys(ART_TEMPLATES) as ArtTemplate[]).map((template) => {
         const { name, isFree } = ART_TEMPLATES[template];
         const isLocked = !isFree && !isPro;
+        const templateDesign = resolveDesign({ ...choices, template });
         return (
           <ThumbnailOption
             key={template}
@@ -25,9 +26,9 @@ export function TemplatePanel({ design, crop, content, changeDesign }: ArtDraft)
             onPress={() => changeDesign({ template })}
           >
             <ArtCanvas
-              design={{ ...design, template }}
+              design={templateDesign}
               crop={crop}
-              content={content}
+              content={{ ...content, accent: templateDesign.accent }}
               width={ART_THUMBNAIL_SIZE.width}
               photoProps={{ allowDownscaling: true }}
             />

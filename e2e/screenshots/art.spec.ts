@@ -43,6 +43,20 @@ test('art: editor and saved art', async ({ app }) => {
   await app.captureScreen('art-saved');
 });
 
+test('art: no race photos, and art in a post', async ({ app }) => {
+  const session = await createSession();
+  await openEditor(app, session, await createRun(session));
+  await openPanel(app, 'Background');
+  await app.pressButton('Race photo');
+  await expect(app.getByText('No race photos yet')).toBeVisible();
+  await app.captureScreen('art-race-photos-empty');
+
+  await app.pressButton('Close');
+  await app.pressButton('Post');
+  await expect(app.getByRole('button', 'Remove photo 1')).toBeVisible();
+  await app.captureScreen('art-in-composer');
+});
+
 test('art: no runs', async ({ app }) => {
   await app.launchSignedIn('/art/new');
   await expect(app.getByText('Record a run in Runs, then turn it into art.')).toBeVisible();

@@ -15,6 +15,8 @@ export interface Artwork {
 }
 
 export interface ArtDraft extends Artwork {
+  /** The part of `design` that the user has set. */
+  choices: Partial<ArtDesign>;
   changeDesign: (changes: Partial<ArtDesign>) => void;
   movePhoto: (step: Partial<Crop>) => void;
 }
@@ -34,6 +36,7 @@ export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft
     design,
     crop,
     content,
+    choices,
     changeDesign(changes) {
       setChoices((current) => ({ ...current, ...changes }));
       if (changes.photo) setCrop(CENTRED_CROP);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
-import { ART_CANVAS, artFonts } from '@/constants/art';
+import { Path } from 'react-native-svg';
+import { ART_CANVAS, artColors, artFonts } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, Title } from './figures';
 import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea, Scrim } from './parts';
@@ -10,11 +10,10 @@ import { Box, Caption, Drawing } from './primitives';
 function Lanes({ color }: { color: string }): ReactNode {
   return (
     <Drawing {...ART_CANVAS}>
-      <G fill={color}>
-        {[0.03, 0.06, 0.1, 0.15].map((opacity, index) => (
-          <Path key={opacity} d={`M${210 + index * 58} 0h52l-80 640h-52z`} opacity={opacity} />
-        ))}
-      </G>
+      {[0.025, 0.045, 0.07].map((opacity, index) => (
+        <Path key={opacity} d={`M${214 + index * 50} 0h45l-80 640h-45z`} fill={artColors.white} fillOpacity={opacity} />
+      ))}
+      <Path d="M412 0h30l-80 640h-24z" fill={color} />
     </Drawing>
   );
 }

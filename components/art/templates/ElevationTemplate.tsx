@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveBasis } from 'd3-shape';
+import { chunk, mean } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { ART_CANVAS, ART_MARGINS, artColors } from '@/constants/art';
@@ -9,6 +10,7 @@ import { Masthead, RouteLine, SafeArea } from './parts';
 import { Box, Caption, Drawing } from './primitives';
 
 const VALLEY_Y = 424;
+const MAX_RIDGE_POINT_COUNT = 40;
 /** The ridge spans at least this much, so that a flat run looks flat. */
 const MIN_ALTITUDE_RANGE_M = 40;
 /** The profile repeats behind itself, each time higher and fainter. */
@@ -19,7 +21,8 @@ const RIDGE_LAYERS = [
 ];
 
 function Ridge({ elevationProfileM, accent, hasPhoto }: ArtContent): ReactNode {
-  const altitudesM = elevationProfileM.length > 1 ? elevationProfileM : [0, 0];
+  const profileM = elevationProfileM.length > 1 ? elevationProfileM : [0, 0];
+  const altitudesM = chunk(profileM, Math.ceil(profileM.length / MAX_RIDGE_POINT_COUNT)).map(mean);
   const minAltitudeM = Math.min(...altitudesM);
   const maxAltitudeM = Math.max(...altitudesM, minAltitudeM + MIN_ALTITUDE_RANGE_M);
   const getY = scaleLinear(

@@ -29,15 +29,15 @@ function LaurelBranch(): ReactNode {
   );
 }
 
-function Rays({ color }: { color: string }): ReactNode {
+function Rays(): ReactNode {
   return (
     <Drawing {...ART_CANVAS}>
       {range(0, 360, 15).map((angle) => (
         <Path
           key={angle}
           d="M0 -120L-22 -440H22z"
-          fill={color}
-          fillOpacity={0.07}
+          fill={artColors.white}
+          fillOpacity={0.045}
           transform={`translate(180 350) rotate(${angle})`}
         />
       ))}
@@ -51,7 +51,7 @@ export function RecordTemplate(content: ArtContent): ReactNode {
   const measure = achievement ? { value: achievement.time, unit: '' } : stats[0];
   return (
     <>
-      {hasPhoto ? <Scrim height={340} /> : <Rays color={accent} />}
+      {hasPhoto ? <Scrim height={340} /> : <Rays />}
       <SafeArea gap={12}>
         <RouteSpace content={content} height={170} />
         <Box {...WREATH} alignItems="center" justifyContent="center" gap={12}>

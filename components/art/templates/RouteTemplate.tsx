@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { artColors } from '@/constants/art';
+import { ART_CANVAS, artColors } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, StatRow, Title } from './figures';
 import { CONTENT_WIDTH, Masthead, RouteLine, SafeArea, Scrim } from './parts';
@@ -24,6 +24,7 @@ export function RouteTemplate(content: ArtContent): ReactNode {
   const framedStat = route.length === 0 ? stats[0] : undefined;
   return (
     <>
+      {hasPhoto && <Box {...ART_CANVAS} backgroundColor={artColors.ink} opacity={0.25} />}
       {hasPhoto && <Scrim height={175} />}
       <SafeArea justifyContent="space-between">
         <Box {...FRAME} alignItems="center" justifyContent="center">

@@ -13,23 +13,26 @@ const NUMERAL_METRICS = {
   letterWidth: 0.56,
   spaceAbove: 0.3,
   spaceBelow: 0.2,
+  spaceAfter: 0.15,
 };
 const UNIT_SIZE_RATIO = 0.3;
 const SHORT_TITLE_LENGTH = 20;
 
 /** Display type without the space above and below its capitals. */
-export function Display({ fontSize, ...props }: ArtTextProps & { fontSize: number }): ReactNode {
+export function Display({ fontSize, children, ...style }: ArtTextProps & { children: string; fontSize: number }): ReactNode {
   return (
     <ArtText
       fontFamily={artFonts.italic}
       fontSize={fontSize}
       marginTop={-fontSize * NUMERAL_METRICS.spaceAbove}
       marginBottom={-fontSize * NUMERAL_METRICS.spaceBelow}
-      // The last italic glyph leans out of its box, where a phone would clip it.
-      paddingRight={fontSize * 0.06}
+      marginRight={-fontSize * NUMERAL_METRICS.spaceAfter}
       textTransform="uppercase"
-      {...props}
-    />
+      {...style}
+    >
+      {/* The last italic glyph leans into a no-break space, since Android clips it at padding. */}
+      {`${children}\u00A0`}
+    </ArtText>
   );
 }
 
@@ -76,7 +79,7 @@ export function Title({
   fontSize,
   ...style
 }: ArtTextProps & { children: string; fontSize: number }): ReactNode {
-  const sizeRatio = Math.min(1, (SHORT_TITLE_LENGTH / children.length) ** 0.35);
+  const sizeRatio = Math.min(1, (SHORT_TITLE_LENGTH / children.length) ** 0.42);
   return (
     <ArtText fontSize={fontSize * sizeRatio} maxLineCount={3} {...style}>
       {children}

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { range } from 'es-toolkit';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { buildRoutePath } from '@/components/runs/RouteDrawing';
 import type { Size } from '@/components/ui/MeasuredView';
@@ -85,7 +85,9 @@ export function RouteLine({
   ...size
 }: RouteLineProps): ReactNode {
   if (route.length === 0) return null;
-  const path = buildRoutePath(fitRoute(route, { ...size, padding: strokeWidth * 3 }));
+  const segments = fitRoute(route, { ...size, padding: strokeWidth * 3 });
+  const path = buildRoutePath(segments);
+  const finish = segments.at(-1)?.at(-1);
   return (
     <Drawing {...size}>
       <G fill="none" stroke={accent} strokeLinecap="round" strokeLinejoin="round">
@@ -93,8 +95,8 @@ export function RouteLine({
           <Path
             d={path}
             stroke={artColors.ink}
-            strokeOpacity={0.7}
-            strokeWidth={strokeWidth * 1.7}
+            strokeOpacity={0.85}
+            strokeWidth={strokeWidth * 1.9}
           />
         ) : (
           [5.5, 4.5, 3.5, 2.6, 1.8].map((factor) => (
@@ -107,6 +109,7 @@ export function RouteLine({
           ))
         )}
         <Path d={path} strokeWidth={strokeWidth} />
+<Circle cx={finish?.x} cy={finish?.y} r={strokeWidth * 1.7} fill={artColors.white} stroke={artColors.ink} strokeWidth={strokeWidth / 2} />
       </G>
     </Drawing>
   );
