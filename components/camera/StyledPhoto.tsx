@@ -38,13 +38,14 @@ export function StyledPhoto({
       preserveAspectRatio="xMidYMid slice"
     >
       <Defs>
+        {/* Android reads this region in points, and iOS in the units of `viewBox`. */}
         <Filter
           id={filterId}
           filterUnits="userSpaceOnUse"
           x={0}
           y={0}
-          width={photo.width}
-          height={photo.height}
+          width={Math.max(photo.width, width)}
+          height={Math.max(photo.height, height)}
         >
           <FeColorMatrix
             type="matrix"
