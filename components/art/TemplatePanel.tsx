@@ -9,7 +9,13 @@ import type { ArtDraft } from '@/lib/art/use-art-draft';
 import { useIsPro } from '@/lib/subscription/pro-gate';
 import { ArtCanvas } from './ArtCanvas';
 
-export function TemplatePanel({ design, crop, content, choices, changeDesign }: ArtDraft): ReactNode {
+export function TemplatePanel({
+  design,
+  crop,
+  content,
+  choices,
+  changeDesign,
+}: ArtDraft): ReactNode {
   const isPro = useIsPro();
   return (
     <ChipBar>

@@ -7,6 +7,8 @@ import { Numeral, StatRow, Title } from './figures';
 import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea } from './parts';
 import { Box, Caption, Drawing } from './primitives';
 
+const CORNER_RADIUS = 14;
+
 function PinHole(position: ViewStyle): ReactNode {
   return (
     <Box
@@ -27,13 +29,14 @@ export function BibTemplate(content: ArtContent): ReactNode {
     <SafeArea gap={18}>
       <RouteSpace content={content} height={220} />
       <Box
-        borderRadius={14}
-        overflow="hidden"
+        borderRadius={CORNER_RADIUS}
         backgroundColor={artColors.white}
         transform={[{ rotate: '-3deg' }]}
       >
         <Box
           minHeight={44}
+          borderTopLeftRadius={CORNER_RADIUS}
+          borderTopRightRadius={CORNER_RADIUS}
           paddingHorizontal={32}
           paddingVertical={6}
           justifyContent="center"
@@ -80,7 +83,13 @@ export function BibTemplate(content: ArtContent): ReactNode {
             fontSize={26}
           />
         </Box>
-        <Box paddingHorizontal={34} paddingVertical={8} backgroundColor={accent}>
+        <Box
+          borderBottomLeftRadius={CORNER_RADIUS}
+          borderBottomRightRadius={CORNER_RADIUS}
+          paddingHorizontal={34}
+          paddingVertical={8}
+          backgroundColor={accent}
+        >
           <Masthead {...content} isOnLight />
         </Box>
         <PinHole top={13} left={13} />

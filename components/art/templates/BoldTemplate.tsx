@@ -11,7 +11,12 @@ function Lanes({ color }: { color: string }): ReactNode {
   return (
     <Drawing {...ART_CANVAS}>
       {[0.025, 0.045, 0.07].map((opacity, index) => (
-        <Path key={opacity} d={`M${214 + index * 50} 0h45l-80 640h-45z`} fill={artColors.white} fillOpacity={opacity} />
+        <Path
+          key={opacity}
+          d={`M${214 + index * 50} 0h45l-80 640h-45z`}
+          fill={artColors.white}
+          fillOpacity={opacity}
+        />
       ))}
       <Path d="M412 0h30l-80 640h-24z" fill={color} />
     </Drawing>

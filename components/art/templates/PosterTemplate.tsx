@@ -23,7 +23,7 @@ export function PosterTemplate(content: ArtContent): ReactNode {
     <>
       <Drawing {...ART_CANVAS}>
         <Path d={PAPER_PATH} fill={artColors.paper} fillRule="evenodd" />
-<Path d={ARCH_PATH} fill="none" stroke={artColors.ink} strokeWidth={0.8} />
+        <Path d={ARCH_PATH} fill="none" stroke={artColors.ink} strokeWidth={0.8} />
       </Drawing>
       <SafeArea bottom={48} justifyContent="space-between">
         <Box height={ARCH_HEIGHT} padding={8} paddingTop={72}>

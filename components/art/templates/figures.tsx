@@ -19,7 +19,11 @@ const UNIT_SIZE_RATIO = 0.3;
 const SHORT_TITLE_LENGTH = 20;
 
 /** Display type without the space above and below its capitals. */
-export function Display({ fontSize, children, ...style }: ArtTextProps & { children: string; fontSize: number }): ReactNode {
+export function Display({
+  fontSize,
+  children,
+  ...style
+}: ArtTextProps & { children: string; fontSize: number }): ReactNode {
   return (
     <ArtText
       fontFamily={artFonts.italic}

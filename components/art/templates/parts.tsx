@@ -109,7 +109,14 @@ export function RouteLine({
           ))
         )}
         <Path d={path} strokeWidth={strokeWidth} />
-<Circle cx={finish?.x} cy={finish?.y} r={strokeWidth * 1.7} fill={artColors.white} stroke={artColors.ink} strokeWidth={strokeWidth / 2} />
+        <Circle
+          cx={finish?.x}
+          cy={finish?.y}
+          r={strokeWidth * 1.7}
+          fill={artColors.white}
+          stroke={artColors.ink}
+          strokeWidth={strokeWidth / 2}
+        />
       </G>
     </Drawing>
   );
