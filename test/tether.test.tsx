@@ -24,15 +24,13 @@ it('offers the last event when the list of events cannot be loaded', async () =>
     ...OPTIONS,
     responses: {},
     prepareAccount: ({ database }) =>
-      database
-        .insert(tetherSessions)
-        .values({
-          eventId: EVENT.id,
-          eventName: EVENT.name,
-          link: 'cable',
-          brand: 'sony',
-          resumeUntilMs: 0,
-        }),
+      database.insert(tetherSessions).values({
+        eventId: EVENT.id,
+        eventName: EVENT.name,
+        link: 'cable',
+        brand: 'sony',
+        resumeUntilMs: 0,
+      }),
   });
 
   expect(await screen.findByText(EVENT.name)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ const CLARITY_COPY_SIDE_PX = 160;
 const CLARITY_BLUR_SIGMA = 2;
 
 /** That copy is enlarged to this size, which is smooth enough to sample without interpolation. */
-export const WIDE_BLUR_SIDE_PX = 1280;
+export const WIDE_BLUR_SIDE_PX = 960;
 
 const VIGNETTE_STEP_COUNT = 2048;
 

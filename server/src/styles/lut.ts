@@ -3,6 +3,7 @@ import { clampUnit, type ColorTransform } from './style.js';
 /** A stored value is the 8-bit output with 8 fractional bits. */
 const FRACTION_SCALE = 256;
 const BYTES_PER_NODE = 6;
+const COLOR_COUNT = 1 << 24;
 
 /** Samples `transform` on a `size`³ grid: little-endian u16 RGB triples, red varying fastest. */
 export function buildLut(transform: ColorTransform, size: number): Buffer {
@@ -22,9 +23,7 @@ export function buildLut(transform: ColorTransform, size: number): Buffer {
 }
 
 /** Returns a function from 8-bit RGB to the LUT's output as 0xRRGGBB, by tetrahedral interpolation. */
-export function createLutSampler(
-  lut: Buffer,
-): (red: number, green: number, blue: number) => number {
+function createSampler(lut: Buffer): (red: number, green: number, blue: number) => number {
   const size = Math.round(Math.cbrt(lut.length / BYTES_PER_NODE));
   const table = new Uint16Array(new Uint8Array(lut).buffer);
   const [redStride, greenStride, blueStride] = [3, 3 * size, 3 * size * size];
@@ -62,5 +61,35 @@ export function createLutSampler(
       color = (color << 8) | ((sum + 0x8000) >> 16);
     }
     return color;
+  };
+}
+
+/**
+ * Returns a function from a row of `width` RGB pixels to their outputs, with 0xRRGGBB in the low
+ * bits. Each call overwrites the previous result.
+ */
+export function createColorMapper(
+  lut: Buffer,
+  width: number,
+): (pixels: Uint8ClampedArray) => Int32Array {
+  const sampleColor = createSampler(lut);
+  // A photo repeats its colours, so each is sampled once. Bit 24 marks an entry as filled.
+  const sampledColors = new Int32Array(COLOR_COUNT);
+  const inputs = new Int32Array(width);
+  const outputs = new Int32Array(width);
+  return (pixels) => {
+    // Without a branch in this loop, the processor overlaps its cache misses.
+    for (let column = 0, offset = 0; column < width; column++, offset += 3) {
+      const input = (pixels[offset]! << 16) | (pixels[offset + 1]! << 8) | pixels[offset + 2]!;
+      inputs[column] = input;
+      outputs[column] = sampledColors[input]!;
+    }
+    for (let column = outputs.indexOf(0); column !== -1; column = outputs.indexOf(0, column)) {
+      const input = inputs[column]!;
+      sampledColors[input] =
+        COLOR_COUNT | sampleColor(input >> 16, (input >> 8) & 255, input & 255);
+      outputs[column] = sampledColors[input];
+    }
+    return outputs;
   };
 }
