@@ -44,11 +44,11 @@ function styleRow(
     const detail = (fineDetail + wideDetail + 128) >> 8;
 
     const opacity = vignetteOpacities[columnSteps[column]!]!;
-    const gain = 1024 - opacity;
-    const shift = (Math.imul(detail, gain) + Math.imul(vignetteLevel, opacity) + 512) | 0;
-    pixels[offset] = (Math.imul((color >> 16) & 255, gain) + shift) >> 10;
-    pixels[offset + 1] = (Math.imul((color >> 8) & 255, gain) + shift) >> 10;
-    pixels[offset + 2] = (Math.imul(color & 255, gain) + shift) >> 10;
+    const vignette = Math.imul(vignetteLevel, opacity) + 512;
+    pixels[offset] = (Math.imul(((color >> 16) & 255) + detail, 1024 - opacity) + vignette) >> 10;
+    pixels[offset + 1] =
+      (Math.imul(((color >> 8) & 255) + detail, 1024 - opacity) + vignette) >> 10;
+    pixels[offset + 2] = (Math.imul((color & 255) + detail, 1024 - opacity) + vignette) >> 10;
   }
 }
 
