@@ -30,7 +30,7 @@ export async function startDevServer(isSeeded: () => boolean): Promise<DevServer
   await migrateDatabase(context.database, context.logger);
 
   const server = await startHttpServer(createDevApp(context, isSeeded), context.config);
-  const runner = await startJobRunner(context);
+  const runner = startJobRunner(context);
   return {
     context,
     port: server.port,

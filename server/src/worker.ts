@@ -3,7 +3,6 @@ import { createProductionContext } from './production-context.js';
 import { registerShutdown } from './shutdown.js';
 
 const context = createProductionContext();
-const runner = await startJobRunner(context);
+const runner = startJobRunner(context);
 registerShutdown(context, () => runner.stop());
 context.logger.info('Worker started');
-await runner.promise;

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { jobWorkers } from '../src/db/schema/job-workers.js';
 import { failStalledPhotosJob, processPhotoJob } from '../src/features/processing/jobs.js';
 import { startJobRunner } from '../src/jobs/job-runner.js';
@@ -120,7 +120,19 @@ it('takes over the job of a worker whose heartbeat has timed out', async () => {
     sql`update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now()`,
   );
 
-  const runner = await startJobRunner(server.context);
+  const runner = startJobRunner(server.context);
+  onTestFinished(() => runner.stop());
+
+  await expect
+    .poll(() => getPhoto(photoId), { timeout: 30_000 })
+    .toMatchObject({ status: 'onSale' });
+});
+
+it('replaces a job runner that a database outage stopped', async () => {
+  const photoId = await uploadFile(server, owner, event);
+  vi.spyOn(server.database.$client, 'connect').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+  const runner = startJobRunner(server.context);
   onTestFinished(() => runner.stop());
 
   await expect

@@ -17,7 +17,7 @@ const owner = await createPhotographer(server, TEST_ACCOUNTS.photographer);
 const runner = await createRunner(server);
 
 async function runWithWorker(runAction) {
-  const jobRunner = await startJobRunner(server.context);
+  const jobRunner = startJobRunner(server.context);
   try {
     return await runAction();
   } finally {

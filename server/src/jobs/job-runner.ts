@@ -1,10 +1,13 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import type { AppContext } from '../context.js';
 import { jobs } from '../features/jobs.js';
 import type { Job } from './job.js';
 import { createJobLogger } from './job-logger.js';
 import { registerHeartbeat } from './worker-heartbeat.js';
+
+const RESTART_DELAY_MS = 2000;
 
 function createTask(context: AppContext, job: Job): Task {
   return async (payload, helpers) => {
@@ -29,7 +32,7 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
-export function startJobRunner(context: AppContext): Promise<Runner> {
+function startRunner(context: AppContext): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule, priority }) =>
     schedule ? [{ task: name, match: schedule, options: { priority, backfillPeriod: 0 } }] : [],
   );
@@ -42,4 +45,33 @@ export function startJobRunner(context: AppContext): Promise<Runner> {
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/**
+ * Runs jobs until `stop` is called. graphile-worker stops for good if PostgreSQL is down when a
+ * scheduled job falls due, so a runner that stops by itself is replaced.
+ */
+export function startJobRunner(context: AppContext): { stop: () => Promise<void> } {
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    while (!controller.signal.aborted) {
+      try {
+        const runner = await startRunner(context);
+        await Promise.race([runner.promise, stopRequest.then(() => runner.stop())]);
+      } catch (error) {
+        context.logger.error({ err: error }, 'The job runner stopped');
+      }
+      if (!controller.signal.aborted) await delay(RESTART_DELAY_MS);
+    }
+  }
+
+  const completion = runUntilStopped();
+  return {
+    stop() {
+      controller.abort();
+      return completion;
+    },
+  };
 }
