@@ -30,7 +30,11 @@ export const clubMembers = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     ...createdAtColumn,
   },
-  (table) => [primaryKey({ columns: [table.clubId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.clubId, table.userId] }),
+    index().on(table.clubId, table.createdAt, table.userId),
+    index().on(table.userId),
+  ],
 );
 
 export type ClubRow = typeof clubs.$inferSelect;

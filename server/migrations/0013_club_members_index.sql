@@ -1,0 +1,1 @@
+CREATE INDEX "club_members_club_id_created_at_user_id_index" ON "club_members" USING btree ("club_id","created_at","user_id");
