@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { runWithFontScale } from './text-scale';
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
@@ -8,6 +9,7 @@ export const PHONES = {
   dark: { ...LARGE_PHONE, colorScheme: 'dark' },
   'small-dark': { ...SMALL_PHONE, colorScheme: 'dark' },
   'small-light': { ...SMALL_PHONE, colorScheme: 'light' },
+  'large-text': { ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
 };
 
 const LAYOUT_DELAY_MS = 350;
@@ -32,8 +34,10 @@ export async function captureScreen(page, name) {
   for (const [phoneName, phone] of Object.entries(PHONES)) {
     await emulatePhone(page, phone);
     await page.waitForFunction(haveVisibleImagesLoaded);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${phoneName}/${name}.png` });
+    await runWithFontScale(page, phone.fontScale ?? 1, async () => {
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${phoneName}/${name}.png` });
+    });
   }
   await emulatePhone(page, PHONES.light);
 }

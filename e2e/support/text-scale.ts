@@ -1,0 +1,53 @@
+/**
+ * Runs in the page. A browser has no system text size, so this multiplies each text by
+ * `fontScale` as a phone would. It follows `allowFontScaling`, `maxFontSizeMultiplier` and
+ * `adjustsFontSizeToFit`, which never reach the DOM and are read from the React tree.
+ * Returns the style element that holds the result; removing it restores the page.
+ */
+function addTextScaleStyle(fontScale) {
+  function getTextProps(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+    let props = {};
+    let fiber = element[fiberKey]?.return;
+    for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+      props = { ...fiber.memoizedProps, ...props };
+    }
+    return props;
+  }
+
+  function getMultiplier({ allowFontScaling = true, maxFontSizeMultiplier = fontScale }) {
+    return allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+  }
+
+  const texts = [...document.querySelectorAll('body [dir], body [dir] span')]
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, props: getTextProps(element) };
+    })
+    .filter(({ element }) => element.textContent || element.matches('input, textarea'));
+  const style = document.head.appendChild(document.createElement('style'));
+
+  function scaleText({ element, fontSize, lineHeight }, multiplier) {
+    const ruleIndex = style.sheet.cssRules.length;
+    element.dataset.textScaleRule = ruleIndex;
+    const declarations = `font-size: calc(${fontSize} * ${multiplier}) !important;
+      line-height: calc(${lineHeight} * ${multiplier}) !important;`;
+    style.sheet.insertRule(`[data-text-scale-rule="${ruleIndex}"] { ${declarations} }`, ruleIndex);
+  }
+
+  for (const text of texts) scaleText(text, getMultiplier(text.props));
+  for (const text of texts.filter(({ props }) => props.adjustsFontSizeToFit)) {
+    const { clientWidth, scrollWidth } = text.element;
+    if (scrollWidth > clientWidth) {
+      scaleText(text, (getMultiplier(text.props) * (clientWidth - 2)) / scrollWidth);
+    }
+  }
+  return style;
+}
+
+/** Calls `action` while the page's text is multiplied by `fontScale`. */
+export async function runWithFontScale(page, fontScale, action) {
+  const style = await page.evaluateHandle(addTextScaleStyle, fontScale);
+  await action();
+  await style.evaluate((element) => element.remove());
+}
