@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { TextStyle } from 'react-native';
 
 export const fonts = {
@@ -37,6 +38,12 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** Text of at least this size is legible already, so the system's text size scales it less. */
-export const LARGE_TEXT_SIZE = 24;
+/** The limit of the system's text scale for titles, numerals and text in a fixed-size control. */
 export const LARGE_TEXT_MAX_SCALE = 1.3;
+const BODY_TEXT_MAX_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 32;
+
+/** Small text doubles and larger text scales less, so a title stays larger than the text below it. */
+export function getMaxTextScale(fontSize: number): number {
+  return clamp(MAX_SCALED_FONT_SIZE / fontSize, LARGE_TEXT_MAX_SCALE, BODY_TEXT_MAX_SCALE);
+}

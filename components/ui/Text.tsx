@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import {
-  LARGE_TEXT_MAX_SCALE,
-  LARGE_TEXT_SIZE,
-  textVariants,
-  type TextVariant,
-} from '@/constants/typography';
+import { getMaxTextScale, textVariants, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/contexts/ThemeContext';
 
 interface TextProps extends NativeTextProps {
@@ -26,9 +21,7 @@ export function Text({
   const variantStyle = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variantStyle.fontSize >= LARGE_TEXT_SIZE ? LARGE_TEXT_MAX_SCALE : undefined
-      }
+      maxFontSizeMultiplier={getMaxTextScale(variantStyle.fontSize)}
       // `flexShrink` makes long or enlarged text wrap inside a row instead of overflowing it.
       style={[variantStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}

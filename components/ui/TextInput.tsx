@@ -3,8 +3,10 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { fonts } from '@/constants/typography';
+import { fonts, getMaxTextScale } from '@/constants/typography';
 import { createThemedStyles, useColors, useThemeName } from '@/contexts/ThemeContext';
+
+const FONT_SIZE = 16;
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -17,6 +19,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   return (
     <NativeTextInput
       placeholderTextColor={colors.mutedText}
+      maxFontSizeMultiplier={getMaxTextScale(FONT_SIZE)}
       cursorColor={colors.brand}
       keyboardAppearance={useThemeName()}
       style={[styles.input, props.multiline && styles.multilineInput, style]}
@@ -33,7 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
     paddingHorizontal: 0,
     fontFamily: fonts.regular,
-    fontSize: 16,
+    fontSize: FONT_SIZE,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -62,7 +62,8 @@ describe('the keyboard', () => {
 
 describe('large text', () => {
   it.each([
-    ['body', undefined],
+    ['body', 2],
+    ['sheetTitle', 32 / 22],
     ['timer', 1.3],
   ])('limits the scale of %s text to %s', (variant, expectedMaxScale) => {
     renderOnPhone(<Text variant={variant}>25:00</Text>);
