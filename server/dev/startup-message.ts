@@ -18,7 +18,7 @@ export function formatStartupMessage(apiPort: number): string {
     `  Phone (development build)  http://${lanAddress}:${new URL(PREVIEW_URL).port}`,
     `  API                        http://localhost:${apiPort}`,
     '',
-    'Test logins (one tap under "Dev" on the Welcome screen; emailed codes are printed here):',
+    'Test logins (press "Test logins" on the Welcome screen; emailed codes are printed here):',
     ...Object.values(TEST_ACCOUNTS).map(
       ({ email, description }) => `  ${email.padEnd(30)} ${description}`,
     ),

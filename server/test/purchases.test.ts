@@ -1,10 +1,9 @@
-import { existsSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { removalRequests } from '../src/db/schema/photos.js';
-import { getOriginalKey } from '../src/features/photos/files.js';
 import { routes } from '../src/features/routes.js';
+import { readMediaFiles } from './support/account-search.js';
 import {
   buyPhotos,
   createShop,
@@ -22,9 +21,9 @@ const server = await startTestServer();
 const ORIGINAL = await createSolidImage({ width: 3000, height: 2000 }).jpeg().toBuffer();
 
 /** Buys two photos, and returns the one that has files. */
-async function createPurchase() {
+async function createPurchase(file = ORIGINAL) {
   const shop = await createShop(server, { photoCount: 1 });
-  const photo = await publishPhoto(server, shop.photographer, shop.event, { file: ORIGINAL });
+  const photo = await publishPhoto(server, shop.photographer, shop.event, { file });
   const orderId = await buyPhotos(server, { ...shop, photos: [...shop.photos, photo] });
   const purchase = (await listPurchases(shop)).find((item) => item.photo.id === photo.id);
   return { ...shop, photo, orderId, purchase };
@@ -41,12 +40,21 @@ async function deletePhoto({ photographer, photo }) {
 }
 
 describe('a buyer', () => {
-  it('downloads the uploaded bytes', async () => {
+  it('downloads the uploaded bytes of a file without metadata', async () => {
     const { buyer, purchase } = await createPurchase();
 
     const response = await buyer.api.get(`/purchases/${purchase.id}/original`);
 
     expect(response.body.equals(ORIGINAL)).toBe(true);
+  });
+
+  it('downloads no serial number of the camera', async () => {
+    const exif = { IFD2: { BodySerialNumber: 'SN-20481' } };
+    const { purchase } = await createPurchase(await createSolidImage().withExif(exif).jpeg().toBuffer());
+
+    const response = await server.api.get(purchase.originalUrl).expect(200);
+
+    expect(response.body.includes('SN-20481')).toBe(false);
   });
 
   it('sees previews without the watermark', async () => {
@@ -133,14 +141,16 @@ describe('a refund', () => {
     );
   });
 
-  it('deletes the file of a deleted photo that has no other buyer', async () => {
+  it('deletes every file of a deleted photo that has no other buyer', async () => {
     const sale = await createPurchase();
+    await server.api.get(sale.purchase.originalUrl).expect(200);
     await deletePhoto(sale);
 
     await runAdminCommand(server, 'orders', 'refund', sale.orderId);
     await server.runDueJobs();
 
-    expect(existsSync(server.context.mediaStore.getPath(getOriginalKey(sale.photo)))).toBe(false);
+    const keys = (await readMediaFiles(server)).map(({ key }) => key);
+    expect(keys.filter((key) => key.includes(sale.photo.id))).toEqual([]);
   });
 
   it('starts from the list of a buyer’s orders', async () => {

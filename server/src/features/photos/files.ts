@@ -40,24 +40,26 @@ export function getUnwatermarkedKey(photo: PhotoReference, rendition: Rendition)
   return `photos/${photo.eventId}/unwatermarked-${rendition}s/${photo.id}.jpg`;
 }
 
+/** The full-size file without private metadata, for the photo's buyers. */
+export function getDownloadKey(photo: PhotoReference): string {
+  return `photos/${photo.eventId}/downloads/${photo.id}`;
+}
+
 /** The files of a purchased photo stay for its buyers. */
 export const deletePhotoFilesJob: Job<PhotoReference> = {
   name: 'delete_photo_files',
   payloadSchema: z.object({ id: z.uuid(), eventId: z.uuid() }),
   async runJob({ database, mediaStore }, photo) {
     if ((await database.$count(purchases, eq(purchases.photoId, photo.id))) > 0) return;
-    const renditionKeys = RENDITIONS.flatMap((rendition) => [
-      getRenditionKey(photo, rendition),
-      getUnwatermarkedKey(photo, rendition),
-    ]);
-    for (const key of [
+    const keys = [
       getUploadInfoKey(photo),
       getOriginalKey(photo),
       getStyledKey(photo),
-      ...renditionKeys,
-    ]) {
-      await mediaStore.deleteFile(key);
-    }
+      getDownloadKey(photo),
+      ...RENDITIONS.map((rendition) => getRenditionKey(photo, rendition)),
+      ...RENDITIONS.map((rendition) => getUnwatermarkedKey(photo, rendition)),
+    ];
+    for (const key of keys) await mediaStore.deleteFile(key);
   },
 };
 

@@ -39,7 +39,7 @@ export const purchaseRoutes: Route[] = [
     method: 'get',
     path: '/purchases/:id/original',
     operationId: 'getPurchaseOriginal',
-    summary: 'Download a purchased photo at full resolution',
+    summary: 'Download a purchased photo at full resolution, without private metadata',
     access: mediaAccess,
     params: idParamsSchema,
     response: returnDownload('image/*'),

@@ -9,10 +9,12 @@ import { photos, type PhotoRow } from '../../db/schema/photos.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Download } from '../../http/responses.js';
+import { removePrivateMetadata } from '../../media/private-metadata.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { selectMembership } from '../events/access.js';
 import { mapEvent } from '../events/service.js';
 import {
+  getDownloadKey,
   getOriginalKey,
   getStyledKey,
   getUnwatermarkedKey,
@@ -101,8 +103,20 @@ async function requirePurchasedPhoto(
   return row.photo;
 }
 
-function getFullResolutionPath(context: AppContext, photo: PhotoRow): string {
-  return context.mediaStore.getPath(photo.isStyled ? getStyledKey(photo) : getOriginalKey(photo));
+/** Most photos are never bought, so a buyer's copy is stored at `key` on its first request. */
+async function findOrCreateCopy(
+  { mediaStore }: AppContext,
+  photo: PhotoRow,
+  key: string,
+  createCopy: (fullSizeFile: Buffer) => Buffer | Promise<Buffer>,
+): Promise<string> {
+  const copyPath = mediaStore.getPath(key);
+  if (existsSync(copyPath)) return copyPath;
+
+  const fullSizeKey = photo.isStyled ? getStyledKey(photo) : getOriginalKey(photo);
+  const fullSizeFile = await readFile(mediaStore.getPath(fullSizeKey));
+  await mediaStore.writeFile(key, await createCopy(fullSizeFile));
+  return copyPath;
 }
 
 export async function getPurchaseDownload(
@@ -111,22 +125,20 @@ export async function getPurchaseDownload(
   purchaseId: string,
 ): Promise<Download> {
   const photo = await requirePurchasedPhoto(context, user, purchaseId);
-  return { filePath: getFullResolutionPath(context, photo), filename: getDownloadFilename(photo) };
+  return {
+    filePath: await findOrCreateCopy(context, photo, getDownloadKey(photo), removePrivateMetadata),
+    filename: getDownloadFilename(photo),
+  };
 }
 
-/** Most photos are never bought, so an unwatermarked copy is rendered at its first request. */
 export async function getPurchaseRenditionPath(
   context: AppContext,
   user: UserRow | null,
   purchaseId: string,
   rendition: Rendition,
 ): Promise<string> {
-  const { mediaStore } = context;
   const photo = await requirePurchasedPhoto(context, user, purchaseId);
-  const key = getUnwatermarkedKey(photo, rendition);
-  if (!existsSync(mediaStore.getPath(key))) {
-    const original = await readFile(getFullResolutionPath(context, photo));
-    await mediaStore.writeFile(key, await renderUnwatermarkedCopy(original, rendition));
-  }
-  return mediaStore.getPath(key);
+  return findOrCreateCopy(context, photo, getUnwatermarkedKey(photo, rendition), (file) =>
+    renderUnwatermarkedCopy(file, rendition),
+  );
 }
