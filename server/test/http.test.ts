@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
-import { createEmail } from './support/factories.js';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { encodeCursor } from '../src/http/pagination.js';
+import { createEmail, createRunner } from './support/factories.js';
 import { startTestServer } from './support/test-server.js';
 
 const server = await startTestServer();
@@ -51,6 +52,21 @@ it('responds to an unexpected error with a generic message and a request id', as
     message: 'Internal error',
     requestId: response.headers['x-request-id'],
   });
+});
+
+it('does not blame the caller for a provider’s error that has a 4xx status', async () => {
+  const runner = await createRunner(server);
+  const providerError = Object.assign(new Error('Invalid API key'), { status: 401 });
+  vi.spyOn(server.context.billingService, 'getPlans').mockRejectedValueOnce(providerError);
+
+  expect((await runner.api.get('/subscription/plans')).body.code).toBe('internal_error');
+});
+
+it('refuses a cursor with a timestamp that PostgreSQL cannot store', async () => {
+  const runner = await createRunner(server);
+  const cursor = encodeCursor({ createdAt: '0000-01-01T00:00:00Z', id: runner.id });
+
+  expect((await runner.api.get('/orders').query({ cursor })).body.code).toBe('invalid_request');
 });
 
 it('logs a failed query without its parameters', async () => {

@@ -1,12 +1,12 @@
 import { desc, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { decodeCursor } from '../http/pagination.js';
-import { idSchema } from '../http/validation.js';
+import { idSchema, timestampSchema } from '../http/validation.js';
 
 /** Keyset pagination by creation time, for a table with `idColumn` and `createdAtColumn`. */
 type CreationColumns = Record<'createdAt' | 'id', Column>;
 
-const sortKeySchema = z.object({ createdAt: z.iso.datetime(), id: idSchema });
+const sortKeySchema = z.object({ createdAt: timestampSchema, id: idSchema });
 
 export function orderNewestFirst(table: CreationColumns): SQL[] {
   return [desc(table.createdAt), desc(table.id)];

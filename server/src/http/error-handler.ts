@@ -4,14 +4,19 @@ import { z } from 'zod';
 import { ApiError } from './api-error.js';
 import { REQUEST_ID_HEADER } from './request-logger.js';
 
-/** The shape of the errors that Express and its body parsers raise for a malformed request. */
+/**
+ * The errors that Express and its body parsers raise for a malformed request. `expose` tells them
+ * from a provider SDK's errors, which can have a 4xx `status` too but are not the caller's fault.
+ */
 const clientErrorSchema = z.object({
   status: z.number().min(400).max(499),
+  expose: z.boolean(),
   limit: z.number().optional(),
 });
 
 function convertToApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return new ApiError('invalid_request', 'The path is malformed');
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return null;
   switch (clientError.status) {
@@ -22,7 +27,7 @@ function convertToApiError(error: unknown): ApiError | null {
     case 415:
       return new ApiError('unsupported_media_type', 'The charset or encoding is not supported');
     default:
-      return new ApiError('invalid_request', 'The URL, a header or the body is malformed');
+      return new ApiError('invalid_request', 'A header or the body is malformed');
   }
 }
 

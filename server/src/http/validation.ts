@@ -18,9 +18,14 @@ export const singleLineTextSchema = textSchema.overwrite((text) => text.replace(
 /** An opaque value such as an OAuth state or a PKCE verifier: printable ASCII. */
 export const opaqueValueSchema = z.string().regex(/^[\x20-\x7e]{1,4096}$/);
 
-export const calendarDateSchema = z.iso
-  .date()
-  .refine((date) => date >= '1900' && date < '2200', 'The year must be from 1900 to 2199');
+const yearRangeCheck = z.refine<string>(
+  (text) => text >= '1900' && text < '2200',
+  'The year must be from 1900 to 2199',
+);
+
+export const calendarDateSchema = z.iso.date().check(yearRangeCheck);
+
+export const timestampSchema = z.iso.datetime().check(yearRangeCheck);
 
 export const calendarMonthSchema = z
   .string()

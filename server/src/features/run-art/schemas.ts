@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { artTemplate } from '../../db/schema/run-art.js';
+import { idSchema, timestampSchema } from '../../http/validation.js';
 
 const artTemplateSchema = z.enum(artTemplate.enumValues).meta({ id: 'ArtTemplate' });
 
 export const runArtFieldsSchema = z.object({
-  runId: z.uuid(),
+  runId: idSchema,
   template: artTemplateSchema,
-  createdAt: z.iso.datetime().describe('When the client made the image'),
+  createdAt: timestampSchema.describe('When the client made the image'),
 });
 
 const runArtSchema = runArtFieldsSchema
