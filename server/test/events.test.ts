@@ -140,6 +140,7 @@ describe('covers', () => {
     const event = await createEventWithCover();
 
     await putCover(owner, event, await createSolidImage().jpeg().toBuffer());
+    await server.runDueJobs();
 
     expect((await server.api.get(event.coverUrl)).body.code).toBe('not_found');
   });

@@ -58,6 +58,7 @@ describe('saving', () => {
     ['splitTables.km', { distanceM: 500, bestEffortsS: {} }],
     ['startedAt', { startedAt: '2150-01-01T00:00:00.000Z' }],
     ['localDate', { localDate: '2026-04-01' }],
+    ['polylines', { polylines: ['?'.repeat(600_000)] }],
   ])('refuses an impossible %s', async (field, overrides) => {
     const response = await putRun(runner, randomUUID(), overrides).expect(422);
 

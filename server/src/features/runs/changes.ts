@@ -3,26 +3,27 @@ import { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
 import { runRevisions, runs, type RunRow } from '../../db/schema/runs.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import type { UserRow } from '../../db/schema/users.js';
 import { buildPage, decodeCursor, encodeCursor, type PageQuery } from '../../http/pagination.js';
+import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
+import { lockUser } from '../users/locks.js';
 import { runSchema, type Run, type RunChangePage } from './schemas.js';
+
+const CHANGE_LIMIT_PER_USER: RateLimit = { name: 'change-run', maxRequestCount: 500, windowS: 60 * 60 };
 
 const isRunOfRevision = and(eq(runs.id, runRevisions.runId), eq(runs.userId, runRevisions.userId));
 
 /** Runs `applyChange` in a transaction that also puts the run at the end of the change feed. */
-export function commitRunChange(
+export async function commitRunChange(
   context: AppContext,
   user: UserRow,
   runId: string,
   applyChange: (transaction: QueryExecutor) => Promise<void>,
 ): Promise<void> {
-  return context.database.transaction(async (transaction) => {
+  await enforceRateLimit(context, CHANGE_LIMIT_PER_USER, user.id);
+  await context.database.transaction(async (transaction) => {
     // With this lock a user's revisions commit in order, so that no cursor skips one.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, user.id))
-      .for('no key update');
+    await lockUser(transaction, user.id);
     await applyChange(transaction);
     await transaction
       .insert(runRevisions)

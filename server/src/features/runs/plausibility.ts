@@ -1,8 +1,11 @@
+import { sumBy } from 'es-toolkit';
 import { ApiError } from '../../http/api-error.js';
 import { recordDistanceSchema, type RunUpload } from './schemas.js';
 
 /** The app drops fixes above this speed, so no recording exceeds it. */
 const MAX_SPEED_MPS = 12;
+/** 55 hours of fixes take 400,000 characters before the app simplifies them. */
+const MAX_ROUTE_CHARACTER_COUNT = 500_000;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 /** In metres or seconds. */
 const ROUNDING_TOLERANCE = 1;
@@ -36,8 +39,14 @@ export function assertPlausibleRun(run: RunUpload): void {
     `distanceM or elevGainM in durationS ${durationS} exceeds ${MAX_SPEED_MPS} m/s`,
   );
 
+  assertAtMost(
+    sumBy(run.polylines, ({ length }) => length),
+    MAX_ROUTE_CHARACTER_COUNT,
+    `polylines exceed ${MAX_ROUTE_CHARACTER_COUNT} characters`,
+  );
+
   for (const [units, { splits }] of Object.entries(run.splitTables)) {
-    const splitsM = splits.reduce((sumM, split) => sumM + Math.floor(split.distanceM), 0);
+    const splitsM = sumBy(splits, (split) => Math.floor(split.distanceM));
     assertAtMost(splitsM, distanceM, `splitTables.${units} is longer than distanceM ${distanceM}`);
   }
 

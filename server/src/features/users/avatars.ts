@@ -7,8 +7,10 @@ import { users, type UserRow } from '../../db/schema/users.js';
 import { enqueueMediaDeletion } from '../../media/deletion.js';
 import { signMediaUrl } from '../../media/signed-urls.js';
 import { getUserDirectoryKey, normalizeUserImage } from '../../media/user-images.js';
+import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 
 const AVATAR_SIZE = { width: 400, height: 400 };
+const UPLOAD_LIMIT_PER_USER: RateLimit = { name: 'avatar', maxRequestCount: 60, windowS: 60 * 60 };
 
 export function getAvatarKey(userId: string, avatarId: string): string {
   return `${getUserDirectoryKey(userId)}/avatars/${avatarId}.jpg`;
@@ -46,6 +48,7 @@ export async function setAvatar(
   user: UserRow,
   image: Buffer,
 ): Promise<UserRow> {
+  await enforceRateLimit(context, UPLOAD_LIMIT_PER_USER, user.id);
   const avatar = await normalizeUserImage(image, { ...AVATAR_SIZE, fit: 'cover' });
   const avatarId = randomUUID();
   await context.mediaStore.writeFile(getAvatarKey(user.id, avatarId), avatar);
