@@ -1,5 +1,5 @@
 import { and, eq, gte, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 import { getSingleRow, type QueryExecutor } from '../../db/database.js';
 import { faceLinks, faces } from '../../db/schema/faces.js';
 import { photos } from '../../db/schema/photos.js';
@@ -65,15 +65,16 @@ export async function findLinkedFaces(
     .select()
     .from(faceLinks)
     .where(and(isLinkOfFaces(eventId, sourceIndexes), gte(faceLinks.similarity, minSimilarity)));
-  const pairs = links.map((link) => [link.earlierFaceIndex, link.laterFaceIndex]);
-  const pairedFaces = await listFaces(
-    executor,
-    eventId,
-    inArray(faces.faceIndex, uniq(pairs.flat())),
-  );
-  return sourceFaces.map((face) => {
-    const linkedIndexes = new Set(pairs.filter((pair) => pair.includes(face.faceIndex)).flat());
-    linkedIndexes.delete(face.faceIndex);
-    return { ...face, links: pairedFaces.filter(({ faceIndex }) => linkedIndexes.has(faceIndex)) };
-  });
+  const edges = links.flatMap(({ earlierFaceIndex, laterFaceIndex }) => [
+    { sourceIndex: earlierFaceIndex, targetIndex: laterFaceIndex },
+    { sourceIndex: laterFaceIndex, targetIndex: earlierFaceIndex },
+  ]);
+  const targetIndexes = uniq(edges.map(({ targetIndex }) => targetIndex));
+  const targetFaces = await listFaces(executor, eventId, inArray(faces.faceIndex, targetIndexes));
+  const facesByIndex = keyBy(targetFaces, ({ faceIndex }) => faceIndex);
+  const edgesBySource = groupBy(edges, ({ sourceIndex }) => sourceIndex);
+  return sourceFaces.map((face) => ({
+    ...face,
+    links: compact(edgesBySource[face.faceIndex]?.map((edge) => facesByIndex[edge.targetIndex]) ?? []),
+  }));
 }
