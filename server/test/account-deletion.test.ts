@@ -153,6 +153,18 @@ describe('deleting a photographer', () => {
     });
   });
 
+  it('lets the new owner unhide a photo that the deleted owner hid', async () => {
+    const { photographer, event } = await createShop(server);
+    const colleague = await addEventPhotographer(server, event);
+    const photo = await createPhoto(server, event, { photographerId: colleague.id });
+    await photographer.api.patch(`/photos/${photo.id}`).send({ isHidden: true }).expect(200);
+    await deleteAccount(photographer);
+
+    const response = await colleague.api.patch(`/photos/${photo.id}`).send({ isHidden: false });
+
+    expect(response.body.isHidden).toBe(false);
+  });
+
   it('closes an event that has no other photographer', async () => {
     const { photographer, buyer, event } = await createShop(server);
 

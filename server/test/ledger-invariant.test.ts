@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ledgerEntries, withdrawals } from '../src/db/schema/ledger.js';
 import { refundItems } from '../src/features/orders/refunds.js';
-import { settleWithdrawal } from '../src/features/withdrawals/service.js';
+import { settleWithdrawal } from '../src/features/withdrawals/settlement.js';
 import {
   createShop,
   getBalance,

@@ -50,7 +50,9 @@ describe('a buyer', () => {
 
   it('downloads no serial number of the camera', async () => {
     const exif = { IFD2: { BodySerialNumber: 'SN-20481' } };
-    const { purchase } = await createPurchase(await createSolidImage().withExif(exif).jpeg().toBuffer());
+    const { purchase } = await createPurchase(
+      await createSolidImage().withExif(exif).jpeg().toBuffer(),
+    );
 
     const response = await server.api.get(purchase.originalUrl).expect(200);
 

@@ -1,8 +1,8 @@
 import type { Job } from '../jobs/job.js';
 import { deleteMediaJob } from '../media/deletion.js';
-import { erasePhotosJob } from './account-deletion/events.js';
+import { erasePhotosJob } from './account-deletion/photos.js';
 import { notifyAlertMatchesJob } from './alerts/matches.js';
-import { deleteExpiredRowsJob } from './maintenance/jobs.js';
+import { deleteExpiredRowsJob, deleteTemporaryFilesJob } from './maintenance/jobs.js';
 import { sendPushJob } from './notifications/push.js';
 import { expireOrderJob } from './orders/cancellation.js';
 import { refundPaymentJob } from './orders/refunds.js';
@@ -19,6 +19,7 @@ export const jobs: Job[] = [
   deleteExpiredRowsJob,
   deleteMediaJob,
   deletePhotoFilesJob,
+  deleteTemporaryFilesJob,
   deleteUnattachedImagesJob,
   erasePhotosJob,
   expireOrderJob,

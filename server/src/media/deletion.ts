@@ -6,7 +6,7 @@ export const deleteMediaJob: Job<{ keys: string[] }> = {
   name: 'delete_media',
   payloadSchema: z.object({ keys: z.array(z.string().min(1)) }),
   async runJob({ mediaStore }, { keys }) {
-    for (const key of keys) await mediaStore.deleteRecursively(key);
+    for (const key of keys) await mediaStore.deleteEntry(key);
   },
 };
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+const TEMPORARY_DIRECTORY_KEY = 'temporary';
 
 /** Files on the media volume. A key is a relative path that the server builds from ids alone. */
 export class MediaStore {
@@ -16,20 +18,30 @@ export class MediaStore {
 
   /** Writes atomically: a reader finds the previous file or the new one, never a part. */
   async writeFile(key: string, contents: Uint8Array): Promise<void> {
-    const filePath = this.getPath(key);
-    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-    await mkdir(path.dirname(filePath), { recursive: true });
+    const temporaryDirectory = await this.createDirectory(TEMPORARY_DIRECTORY_KEY);
+    const temporaryPath = path.join(temporaryDirectory, `${Date.now()}-${randomUUID()}`);
     await writeFile(temporaryPath, contents, { flush: true });
-    await rename(temporaryPath, filePath);
+    await this.createDirectory(path.dirname(key));
+    await rename(temporaryPath, this.getPath(key));
   }
 
-  /** Does nothing if the file is missing. */
-  async deleteFile(key: string): Promise<void> {
-    await rm(this.getPath(key), { force: true });
+  /** Returns the directory's path. Does nothing else if it exists. */
+  async createDirectory(key: string): Promise<string> {
+    await mkdir(this.getPath(key), { recursive: true });
+    return this.getPath(key);
   }
 
   /** Deletes a file, or a directory with its contents. Does nothing if it is missing. */
-  async deleteRecursively(key: string): Promise<void> {
+  async deleteEntry(key: string): Promise<void> {
     await rm(this.getPath(key), { force: true, recursive: true });
+  }
+
+  /** Deletes what a failed or killed `writeFile` that started before `cutoff` has left. */
+  async deleteTemporaryFiles(cutoff: Date): Promise<void> {
+    for (const filename of await readdir(await this.createDirectory(TEMPORARY_DIRECTORY_KEY))) {
+      if (parseInt(filename) < cutoff.getTime()) {
+        await this.deleteEntry(`${TEMPORARY_DIRECTORY_KEY}/${filename}`);
+      }
+    }
   }
 }

@@ -5,7 +5,7 @@ import type { AppContext } from '../context.js';
 import { comments, postImages, posts, reports } from '../db/schema/posts.js';
 import { users } from '../db/schema/users.js';
 import { getPostImageKey } from '../features/posts/images.js';
-import { dismissReport, upholdReport } from '../features/reports/service.js';
+import { dismissReport, upholdReport } from '../features/reports/reviews.js';
 import { idArgument } from './arguments.js';
 
 async function listPendingReports({ database, mediaStore }: AppContext): Promise<object[]> {

@@ -5,7 +5,7 @@ import { withdrawals, withdrawalStatus, type WithdrawalRow } from '../db/schema/
 import { users } from '../db/schema/users.js';
 import { getLedgerBalances } from '../features/earnings/ledger.js';
 import { decryptDestination } from '../features/withdrawals/destinations.js';
-import { settleWithdrawal } from '../features/withdrawals/service.js';
+import { settleWithdrawal } from '../features/withdrawals/settlement.js';
 import { formatMoney } from '../text/money.js';
 import { idArgument } from './arguments.js';
 

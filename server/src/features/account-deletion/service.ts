@@ -1,32 +1,22 @@
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
 import { signInCodes } from '../../db/schema/auth.js';
 import { events } from '../../db/schema/events.js';
-import { purchases } from '../../db/schema/orders.js';
 import { photos } from '../../db/schema/photos.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { enqueueMediaDeletion } from '../../media/deletion.js';
 import { getUserDirectoryKey } from '../../media/user-images.js';
-import { enqueueFileDeletion } from '../photos/files.js';
 import { lockUser } from '../users/locks.js';
-import { eraseSettledDestinations, requestFinalWithdrawals } from '../withdrawals/service.js';
+import { requestFinalWithdrawals } from '../withdrawals/service.js';
+import { eraseSettledDestinations } from '../withdrawals/settlement.js';
 import { transferClubs } from './clubs.js';
-import { takePhotosOffSale, transferEvents } from './events.js';
+import { transferEvents } from './events.js';
+import { releasePurchasedFiles, takePhotosOffSale } from './photos.js';
 import type { AccountDeletion } from './schemas.js';
 
 /** The credit that buyers see on a deleted photographer's photos. */
 const ANONYMOUS_NAME = 'a Splitframe photographer';
-
-/** The files of a deleted photo are kept only while it has a buyer, and this may be its last. */
-async function releasePurchasedFiles(transaction: QueryExecutor, userId: string): Promise<void> {
-  const deletedPhotos = await transaction
-    .select({ id: photos.id, eventId: photos.eventId })
-    .from(purchases)
-    .innerJoin(photos, eq(photos.id, purchases.photoId))
-    .where(and(eq(purchases.userId, userId), isNotNull(photos.deletedAt)));
-  for (const photo of deletedPhotos) await enqueueFileDeletion(transaction, photo);
-}
 
 /**
  * Deletes the user's row, which applies every foreign key's `on delete` action. Photos and their

@@ -32,7 +32,8 @@ export async function setEventCover(
   const cover = await normalizeUserImage(image, { ...COVER_SIZE, fit: 'cover' });
   await context.database.transaction(async (transaction) => {
     const event = await lockEditableEvent(transaction, user, eventId);
-    if (event.coverId) await enqueueMediaDeletion(transaction, [getCoverKey(eventId, event.coverId)]);
+    if (event.coverId)
+      await enqueueMediaDeletion(transaction, [getCoverKey(eventId, event.coverId)]);
     const coverId = randomUUID();
     await context.mediaStore.writeFile(getCoverKey(eventId, coverId), cover);
     await transaction.update(events).set({ coverId }).where(eq(events.id, eventId));

@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 import {
   authorizationRequests,
@@ -8,6 +9,8 @@ import {
 } from '../../db/schema/auth.js';
 import { rateLimits } from '../../db/schema/rate-limits.js';
 import type { Job } from '../../jobs/job.js';
+
+const TEMPORARY_FILE_RETENTION = { hours: 1 };
 
 export const deleteExpiredRowsJob: Job = {
   name: 'delete_expired_rows',
@@ -20,4 +23,12 @@ export const deleteExpiredRowsJob: Job = {
     }
     await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   },
+};
+
+export const deleteTemporaryFilesJob: Job = {
+  name: 'delete_temporary_files',
+  payloadSchema: z.unknown(),
+  schedule: '19 * * * *',
+  runJob: ({ mediaStore }) =>
+    mediaStore.deleteTemporaryFiles(DateTime.utc().minus(TEMPORARY_FILE_RETENTION).toJSDate()),
 };

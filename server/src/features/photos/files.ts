@@ -59,7 +59,7 @@ export const deletePhotoFilesJob: Job<PhotoReference> = {
       ...RENDITIONS.map((rendition) => getRenditionKey(photo, rendition)),
       ...RENDITIONS.map((rendition) => getUnwatermarkedKey(photo, rendition)),
     ];
-    for (const key of keys) await mediaStore.deleteFile(key);
+    for (const key of keys) await mediaStore.deleteEntry(key);
   },
 };
 

@@ -9,7 +9,11 @@ import { enforceRateLimit, type RateLimit } from '../../security/rate-limit.js';
 import { lockUser } from '../users/locks.js';
 import { runSchema, type Run, type RunChangePage } from './schemas.js';
 
-const CHANGE_LIMIT_PER_USER: RateLimit = { name: 'change-run', maxRequestCount: 500, windowS: 60 * 60 };
+const CHANGE_LIMIT_PER_USER: RateLimit = {
+  name: 'change-run',
+  maxRequestCount: 500,
+  windowS: 60 * 60,
+};
 
 const isRunOfRevision = and(eq(runs.id, runRevisions.runId), eq(runs.userId, runRevisions.userId));
 

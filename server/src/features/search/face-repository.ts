@@ -75,6 +75,8 @@ export async function findLinkedFaces(
   const edgesBySource = groupBy(edges, ({ sourceIndex }) => sourceIndex);
   return sourceFaces.map((face) => ({
     ...face,
-    links: compact(edgesBySource[face.faceIndex]?.map((edge) => facesByIndex[edge.targetIndex]) ?? []),
+    links: compact(
+      edgesBySource[face.faceIndex]?.map((edge) => facesByIndex[edge.targetIndex]) ?? [],
+    ),
   }));
 }

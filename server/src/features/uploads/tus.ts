@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { FileStore } from '@tus/file-store';
 import { MemoryLocker, Server } from '@tus/server';
 import { z } from 'zod';
@@ -37,9 +36,10 @@ function rethrowTusError(error: unknown): never {
 
 /** Returns a tus server for one request to the upload of `photo`, after the access check. */
 export async function createTusServer(context: AppContext, photo: PhotoRow): Promise<Server> {
-  const directory = context.mediaStore.getPath(getOriginalsDirectoryKey(photo.eventId));
   // FileStore would report a failure to create the directory as an uncaught exception.
-  await mkdir(directory, { recursive: true });
+  const directory = await context.mediaStore.createDirectory(
+    getOriginalsDirectoryKey(photo.eventId),
+  );
   return new Server({
     path: '/uploads',
     datastore: new FileStore({ directory }),
