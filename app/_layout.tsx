@@ -4,6 +4,7 @@ import { NavigationTheme } from '@/components/shell/NavigationTheme';
 import { BannerHost } from '@/components/ui/BannerHost';
 import { usePendingLinkCapture } from '@/lib/navigation/pending-link';
 import { useSessionStatus } from '@/lib/session/use-session';
+import { useSessionCleanup } from '@/lib/session/use-session-cleanup';
 import { useAppStartup } from '@/lib/shell/use-app-startup';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -11,6 +12,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 function RootStack(): ReactNode {
   const status = useSessionStatus();
   usePendingLinkCapture(status === 'signedIn');
+  useSessionCleanup();
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={status === 'signedIn'}>

@@ -4,7 +4,6 @@ import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { createQueryClient } from '@/lib/api/query-client';
 import type { AppServices } from '@/lib/services/app-services';
 import { openAccount, type Account } from '@/lib/session/account';
-import { deleteLocalDataIfRequested } from '@/lib/session/local-deletion';
 import { Session } from '@/lib/session/session';
 import { createSettingsStore, type SettingsStore } from '@/lib/settings/settings-store';
 
@@ -28,12 +27,11 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const settings = createSettingsStore(services.deviceStorage);
   const accounts = new Map<string, Promise<Account>>();
 
-  session.store.subscribe(({ credentials, hasExpired }, { credentials: previous }) => {
+  session.store.subscribe(({ credentials }, { credentials: previous }) => {
     if (!previous || previous.user.id === credentials?.user.id) return;
     queryClient.clear();
     // A preset belongs to one account.
     settings.setState({ stylePresetId: null });
-    if (hasExpired) void deleteLocalDataIfRequested(services, previous.user.id);
   });
 
   function getAccount(userId: string): Promise<Account> {

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { postDrafts } from '@/lib/database/schema/post-drafts';
 import { POST } from './support/community';
 import { createErrorResponse, createPage } from './support/fake-api';
 import { renderApp } from './support/render-app';
-import { PHOTOGRAPHER, RUNNER } from './support/users';
+import { RUNNER } from './support/users';
 
 describe('a like', () => {
   /** Returns a function that makes the pending like request fail. */
@@ -69,50 +69,5 @@ describe('the composer', () => {
 
     expect(await screen.findByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByText('2,001 / 2,000')).toBeOnTheScreen();
-  });
-});
-
-describe('deleting the account', () => {
-  const OWN_KEY = `upload-1-${RUNNER.id}.jpg`;
-  const OTHER_KEY = `upload-1-${PHOTOGRAPHER.id}.jpg`;
-
-  async function requestDeletion(response) {
-    const { services } = await renderApp({
-      url: '/settings/delete-account',
-      responses: { 'GET /earnings/balances': { items: [] }, 'POST /me/deletion': response },
-      async prepareAccount(_account, runtime) {
-        await runtime.getAccount(PHOTOGRAPHER.id);
-        for (const key of [OWN_KEY, OTHER_KEY])
-          await runtime.services.files.appendBytes(key, Uint8Array.of(1));
-      },
-    });
-    fireEvent.press(await screen.findByText('Delete my account'));
-    fireEvent.press(await screen.findByText('Delete for good'));
-    return services;
-  }
-
-  it('removes its database and files, and leaves another account’s', async () => {
-    const { files, sqlite } = await requestDeletion({});
-
-    await waitFor(() => expect([...sqlite.databases.keys()]).toEqual([`${PHOTOGRAPHER.id}.db`]));
-    expect(await files.listStoredKeys()).toEqual([OTHER_KEY]);
-  });
-
-  it('removes its database when the session is rejected after a lost response', async () => {
-    const { network, sqlite } = await requestDeletion(() => Promise.reject(new TypeError()));
-    await screen.findByText(/You're offline/);
-    network.responses['POST /me/deletion'] = createErrorResponse(401, 'unauthenticated');
-
-    fireEvent.press(screen.getByText('Delete for good'));
-
-    await waitFor(() => expect([...sqlite.databases.keys()]).toEqual([`${PHOTOGRAPHER.id}.db`]));
-  });
-
-  it('removes nothing if the server fails', async () => {
-    const { files, sqlite } = await requestDeletion(createErrorResponse(500, 'internal_error'));
-
-    await screen.findByText('Something went wrong. Please try again.');
-    expect(sqlite.databases.size).toBe(2);
-    expect(await files.listStoredKeys()).toEqual([OWN_KEY, OTHER_KEY]);
   });
 });

@@ -10,6 +10,7 @@ import type { SettingsStore } from '@/lib/settings/settings-store';
 import { createPhotoTransfers, type PhotoTransfers } from '@/lib/tether/photo-transfers';
 import { TrainingSync } from '@/lib/training/training-sync';
 import type { Session } from './session';
+import { registerStoredAccount } from './stored-accounts';
 
 /** The long-lived objects of one account on this phone, shared by screens and background tasks. */
 export interface Account extends PhotoTransfers {
@@ -42,6 +43,7 @@ export async function openAccount(
 ): Promise<Account> {
   const credentials = createAccountCredentials(session, userId);
   const api = createApiClient(services, credentials);
+  await registerStoredAccount(services, userId);
   const database = await openAccountDatabase(services.sqlite, userId);
   return {
     userId,

@@ -3,7 +3,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Schemas } from '@/lib/api/types';
 import { showSuccessBanner } from '@/lib/feedback/banners';
-import { deleteLocalDataIfRequested, recordDeletionRequest } from './local-deletion';
+import { eraseStoredAccount } from './stored-accounts';
 
 export type Destination = Schemas['WithdrawalDestination'];
 
@@ -13,12 +13,11 @@ export function useDeleteAccount(): UseMutationResult<void, Error, Destination |
   const { api, recorder, userId } = useAccount();
   return useMutation({
     async mutationFn(destination) {
-      await recordDeletionRequest(services, userId);
       await api.POST('/me/deletion', { body: { destination } });
       // Finishing stops location updates, and signing out stops uploads and the camera.
       await recorder.finishRecording();
       await session.clearCredentials();
-      await deleteLocalDataIfRequested(services, userId);
+      await eraseStoredAccount(services, userId);
       showSuccessBanner('Your account has been deleted');
     },
   });

@@ -1,16 +1,10 @@
+import { without } from 'es-toolkit';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { AppRuntime } from '@/lib/runtime';
+import { readStoredList, updateStoredList } from './stored-list';
 
 /** The tokens of sessions that have ended on this phone and not yet on the server. */
 const PENDING_TOKENS_KEY = 'pending-sign-out-tokens';
-
-async function readPendingTokens({ services }: AppRuntime): Promise<string[]> {
-  return JSON.parse((await services.secureStorage.getItem(PENDING_TOKENS_KEY)) ?? '[]') as string[];
-}
-
-function writePendingTokens({ services }: AppRuntime, tokens: string[]): Promise<void> {
-  return services.secureStorage.setItem(PENDING_TOKENS_KEY, JSON.stringify(tokens));
-}
 
 /** Returns whether the server no longer accepts `token`. */
 async function revokeToken({ publicApi }: AppRuntime, token: string): Promise<boolean> {
@@ -23,13 +17,10 @@ async function revokeToken({ publicApi }: AppRuntime, token: string): Promise<bo
 }
 
 export async function revokePendingTokens(runtime: AppRuntime): Promise<void> {
-  for (const token of await readPendingTokens(runtime)) {
+  const { secureStorage } = runtime.services;
+  for (const token of await readStoredList(secureStorage, PENDING_TOKENS_KEY)) {
     if (!(await revokeToken(runtime, token))) return;
-    const pendingTokens = await readPendingTokens(runtime);
-    await writePendingTokens(
-      runtime,
-      pendingTokens.filter((pendingToken) => pendingToken !== token),
-    );
+    await updateStoredList(secureStorage, PENDING_TOKENS_KEY, (tokens) => without(tokens, token));
   }
 }
 
@@ -39,7 +30,9 @@ export async function signOut(runtime: AppRuntime): Promise<void> {
   if (!credentials) return;
   // This stops location updates. The run's summary opens at the user's next sign-in.
   await (await runtime.getAccount(credentials.user.id)).recorder.finishRecording();
-  await writePendingTokens(runtime, [...(await readPendingTokens(runtime)), credentials.token]);
+  await updateStoredList(runtime.services.secureStorage, PENDING_TOKENS_KEY, (tokens) => [
+    ...tokens,
+    credentials.token,
+  ]);
   await runtime.session.clearCredentials();
-  void revokePendingTokens(runtime);
 }

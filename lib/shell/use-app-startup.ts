@@ -9,8 +9,6 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useIsOnline } from '@/lib/api/use-is-online';
-import { revokePendingTokens } from '@/lib/session/sign-out';
 
 const FONT_SOURCES = {
   BarlowCondensed_800ExtraBold,
@@ -25,7 +23,6 @@ const FONT_SOURCES = {
 /** Loads fonts, the session and settings behind the splash screen, and returns true when done. */
 export function useAppStartup(): boolean {
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -35,10 +32,6 @@ export function useAppStartup(): boolean {
       hideSplashScreen();
     });
   }, [runtime]);
-
-  useEffect(() => {
-    if (isOnline) void revokePendingTokens(runtime);
-  }, [isOnline, runtime]);
 
   return isReady;
 }

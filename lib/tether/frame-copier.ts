@@ -24,7 +24,6 @@ interface CopierListener {
   reportState(changes: Partial<CameraState>): void;
 }
 
-export const PARTIAL_FILE_KEY = 'camera-frame.part';
 const POLL_INTERVAL_MS = 200;
 const FULL_PHONE_POLL_INTERVAL_MS = 2000;
 const BATTERY_INTERVAL_MS = 60_000;
@@ -51,6 +50,7 @@ export class FrameCopier {
 
   constructor(
     private readonly services: Pick<AppServices, 'background' | 'files'>,
+    private readonly userId: string,
     private readonly connection: CameraConnection,
     private readonly baseline: Baseline,
     private readonly listener: CopierListener,
@@ -139,14 +139,15 @@ export class FrameCopier {
       return waitForDelay(background, FULL_PHONE_POLL_INTERVAL_MS);
     }
 
-    await deleteStoredFile(files, PARTIAL_FILE_KEY);
+    const partialFileKey = `camera-frame-${this.userId}.part`;
+    await deleteStoredFile(files, partialFileKey);
     await this.connection.driver.readObject(object, info.sizeBytes, async (bytes) => {
-      await files.appendBytes(PARTIAL_FILE_KEY, bytes);
+      await files.appendBytes(partialFileKey, bytes);
       // The camera's event queue is short. But a failed poll must not lose a buffered object.
       if (!object.isBuffered) await this.feed.pollEvents();
     });
     await this.listener.queueFrame(
-      await files.getStoredFileUri(PARTIAL_FILE_KEY),
+      await files.getStoredFileUri(partialFileKey),
       { filename: info.filename, isOnlyCopy },
       (transaction) => this.baseline.markCopied(transaction, info, object.isLive),
     );

@@ -134,14 +134,14 @@ export class TetherSession {
     connection: CameraConnection,
     signal: AbortSignal,
   ): Promise<void> {
-    const { services, database, uploadQueue, getPresetId } = this.dependencies;
+    const { services, database, uploadQueue, getPresetId, userId } = this.dependencies;
     const { device, driver } = connection;
     const baseline = await openBaseline(database, {
       eventId,
       cameraId: `${device.model} ${device.serialNumber}`,
       clockTime: await driver.getClockTime(),
     });
-    this.copier = new FrameCopier(services, connection, baseline, {
+    this.copier = new FrameCopier(services, userId, connection, baseline, {
       queueFrame: (uri, frame, markCopied) =>
         uploadQueue.addUpload(
           uri,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
@@ -36,6 +37,30 @@ async function sellUploadedPhoto() {
   await buyPhotos(server, { ...shop, photos: [photo] });
   return { ...shop, file, photo };
 }
+
+describe('the deletion status', () => {
+  async function getDeletionStatus(userId) {
+    return (await server.api.get(`/people/${userId}/deletion`).expect(200)).body;
+  }
+
+  it('is true for a deleted account, without a session', async () => {
+    const runner = await createRunner(server);
+
+    await deleteAccount(runner);
+
+    expect(await getDeletionStatus(runner.id)).toEqual({ isDeleted: true });
+  });
+
+  it('is false for a live account', async () => {
+    const runner = await createRunner(server);
+
+    expect(await getDeletionStatus(runner.id)).toEqual({ isDeleted: false });
+  });
+
+  it('is false for an id that the database does not hold', async () => {
+    expect(await getDeletionStatus(randomUUID())).toEqual({ isDeleted: false });
+  });
+});
 
 describe('deleting a runner', () => {
   it('ends their sessions and frees their email address', async () => {

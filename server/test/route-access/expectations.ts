@@ -43,6 +43,7 @@ export const EXPECTATIONS = {
   // Public
   getHealth: expectPublicStatus(200),
   getEventLinkPage: expectPublicStatus(200),
+  getDeletionStatus: expectPublicStatus(200),
   listIdentityProviders: expectPublicStatus(200),
   requestSignInCode: expectPublicStatus(204, sendBody({ email: 'a@splitframe.test' })),
   verifySignInCode: expectPublicStatus(400, ({ owner }) => ({

@@ -26,3 +26,11 @@ export const users = pgTable(
 );
 
 export type UserRow = typeof users.$inferSelect;
+
+/**
+ * Tells a phone to delete its copy of an account. A missing `users` row cannot do that: after a
+ * restore from backup, the phone may hold the only copy of a live account's runs.
+ */
+export const accountDeletions = pgTable('account_deletions', {
+  userIdHash: text().primaryKey(),
+});

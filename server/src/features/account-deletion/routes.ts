@@ -1,9 +1,10 @@
-import { sessionAccess } from '../../http/access.js';
+import { publicAccess, sessionAccess } from '../../http/access.js';
 import { acceptJson } from '../../http/request-bodies.js';
-import { returnNoContent } from '../../http/responses.js';
+import { returnJson, returnNoContent } from '../../http/responses.js';
 import { defineRoute, type Route } from '../../http/route.js';
-import { accountDeletionSchema } from './schemas.js';
-import { deleteAccount } from './service.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { accountDeletionSchema, deletionStatusSchema } from './schemas.js';
+import { deleteAccount, getDeletionStatus } from './service.js';
 
 export const accountDeletionRoutes: Route[] = [
   defineRoute({
@@ -15,5 +16,15 @@ export const accountDeletionRoutes: Route[] = [
     body: acceptJson(accountDeletionSchema),
     response: returnNoContent(),
     handleRequest: ({ context, user, body }) => deleteAccount(context, user, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/people/:id/deletion',
+    operationId: 'getDeletionStatus',
+    summary: 'Tell a signed-out phone whether an account that it stores has been deleted',
+    access: publicAccess,
+    params: idParamsSchema,
+    response: returnJson(deletionStatusSchema),
+    handleRequest: ({ context, params }) => getDeletionStatus(context, params.id),
   }),
 ];

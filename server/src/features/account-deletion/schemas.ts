@@ -7,3 +7,7 @@ export const accountDeletionSchema = z.object({
 });
 
 export type AccountDeletion = z.output<typeof accountDeletionSchema>;
+
+export const deletionStatusSchema = z.object({ isDeleted: z.boolean() });
+
+export type DeletionStatus = z.output<typeof deletionStatusSchema>;

@@ -4,16 +4,17 @@ import type { QueryExecutor } from '../../db/database.js';
 import { signInCodes } from '../../db/schema/auth.js';
 import { events } from '../../db/schema/events.js';
 import { photos } from '../../db/schema/photos.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import { accountDeletions, users, type UserRow } from '../../db/schema/users.js';
 import { enqueueMediaDeletion } from '../../media/deletion.js';
 import { getUserDirectoryKey } from '../../media/user-images.js';
+import { hashToken } from '../../security/tokens.js';
 import { lockUser } from '../users/locks.js';
 import { requestFinalWithdrawals } from '../withdrawals/service.js';
 import { eraseSettledDestinations } from '../withdrawals/settlement.js';
 import { transferClubs } from './clubs.js';
 import { transferEvents } from './events.js';
 import { releasePurchasedFiles, takePhotosOffSale } from './photos.js';
-import type { AccountDeletion } from './schemas.js';
+import type { AccountDeletion, DeletionStatus } from './schemas.js';
 
 /** The credit that buyers see on a deleted photographer's photos. */
 const ANONYMOUS_NAME = 'a Splitframe photographer';
@@ -67,5 +68,20 @@ export function deleteAccount(
     await enqueueMediaDeletion(transaction, [getUserDirectoryKey(user.id)]);
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await deleteUserRow(transaction, user.id);
+    await transaction
+      .insert(accountDeletions)
+      .values({ userIdHash: hashToken(user.id) })
+      .onConflictDoNothing();
   });
+}
+
+export async function getDeletionStatus(
+  context: AppContext,
+  userId: string,
+): Promise<DeletionStatus> {
+  const rowCount = await context.database.$count(
+    accountDeletions,
+    eq(accountDeletions.userIdHash, hashToken(userId)),
+  );
+  return { isDeleted: rowCount > 0 };
 }
