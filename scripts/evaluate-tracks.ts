@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { program } from 'commander';
-import { median, round } from 'es-toolkit';
+import { median, round, sum } from 'es-toolkit';
 import { RECORD_DISTANCES, type BestEfforts } from '@/lib/recording/best-efforts';
+import { createInterpolator } from '@/lib/recording/interpolation';
 import { computeRunSummary } from '@/lib/recording/run-summary';
-import type { Track } from '@/lib/recording/track';
+import type { DistanceSample, Track } from '@/lib/recording/track';
 
 /** The totals of the device that recorded a track. */
 interface Reference {
@@ -25,6 +26,7 @@ interface Evaluation {
   ascentErrors: number[];
   bestEffortErrors: number[];
   splitErrorsS: number[];
+  alignedSplitErrorsS: number[];
 }
 
 /** Below this ascent, a relative error says little. */
@@ -34,12 +36,28 @@ function listPercentErrors(actual?: number, expected?: number | null): number[] 
   return actual !== undefined && expected ? [round((100 * (actual - expected)) / expected, 2)] : [];
 }
 
+/**
+ * Returns the error of the pace between the start and end times of each of `expectedSplitsS`.
+ * Splits of the same number cover different ground once the two distance totals have drifted apart.
+ */
+function listAlignedSplitErrorsS(samples: DistanceSample[], expectedSplitsS: number[]): number[] {
+  const getDistanceM = createInterpolator(
+    samples.map(({ movingS }) => movingS),
+    samples.map(({ distanceM }) => distanceM),
+  );
+  return expectedSplitsS.map((expectedS, index) => {
+    const startS = sum(expectedSplitsS.slice(0, index));
+    const startM = getDistanceM(startS);
+    return (1000 * expectedS) / (getDistanceM(startS + expectedS) - startM) - expectedS;
+  });
+}
+
 function evaluateTrack(filePath: string): Evaluation {
   const track = JSON.parse(readFileSync(filePath, 'utf8')) as Track & { reference?: Reference };
   const reference = track.reference ?? {};
   const summary = computeRunSummary(track);
   // The device's splits are on timer time, which runs on while the runner stands.
-  const { splits } = computeRunSummary(track, { isAutopauseEnabled: false });
+  const { splits, route } = computeRunSummary(track, { isAutopauseEnabled: false });
   const isHilly = (reference.ascentM ?? 0) >= MIN_REFERENCE_ASCENT_M;
   return {
     name: path.basename(filePath, '.json'),
@@ -55,6 +73,7 @@ function evaluateTrack(filePath: string): Evaluation {
       const expectedS = reference.kmSplitsS?.[index];
       return expectedS ? [paceS - expectedS] : [];
     }),
+    alignedSplitErrorsS: listAlignedSplitErrorsS(route.flat(), reference.kmSplitsS ?? []),
   };
 }
 
@@ -101,6 +120,11 @@ function evaluateDirectory(directory: string): void {
     'Kilometre split error',
     ' s',
     evaluations.flatMap(({ splitErrorsS }) => splitErrorsS),
+  );
+  printErrors(
+    'Kilometre split error over the same ground',
+    ' s',
+    evaluations.flatMap(({ alignedSplitErrorsS }) => alignedSplitErrorsS),
   );
   printErrors(
     `Ascent error from ${MIN_REFERENCE_ASCENT_M} m`,

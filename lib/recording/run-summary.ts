@@ -3,7 +3,7 @@ import { findBestEfforts, type BestEfforts } from './best-efforts';
 import { buildElevationProfile, computeElevation } from './elevation';
 import { RunTracker } from './run-tracker';
 import { computeSplits, type SplitTable } from './splits';
-import type { Route, Track } from './track';
+import type { RouteSample, Track } from './track';
 
 interface RunMetrics {
   distanceM: number;
@@ -19,7 +19,7 @@ interface RunMetrics {
 
 interface TrackAnalysis {
   metrics: RunMetrics;
-  route: Route;
+  route: RouteSample[][];
   computeSplitTable(splitDistanceM: number): SplitTable;
 }
 
@@ -57,7 +57,7 @@ export function analyseTrack(
 export function computeRunSummary(
   track: Track,
   { isAutopauseEnabled = true, splitDistanceM = 1000 } = {},
-): RunMetrics & SplitTable & { route: Route } {
+): RunMetrics & SplitTable & Pick<TrackAnalysis, 'route'> {
   const { metrics, route, computeSplitTable } = analyseTrack(track, isAutopauseEnabled);
   return { ...metrics, ...computeSplitTable(splitDistanceM), route };
 }
