@@ -1,5 +1,6 @@
-import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
+import { Platform } from 'react-native';
 import type { SpeechService } from '../speech';
 
 let latestCueId = 0;
@@ -8,6 +9,21 @@ function playUtterance(text: string): Promise<void> {
   return new Promise((resolve, reject) =>
     speak(text, { language: 'en', onDone: resolve, onStopped: resolve, onError: reject }),
   );
+}
+
+/**
+ * On Android expo-speech takes no audio focus, and expo-audio holds it only during playback. The
+ * silence does not loop, so other audio recovers even if the speech engine never reports an end.
+ */
+async function playUtteranceOverSilence(text: string): Promise<void> {
+  const player = createAudioPlayer(require('../../../assets/silence-20s.wav'));
+  try {
+    player.play();
+    await playUtterance(text);
+  } finally {
+    player.remove();
+    player.release();
+  }
 }
 
 /** expo-speech sets no audio category, so without a session it is silent on a locked iPhone. */
@@ -20,7 +36,7 @@ async function speakInAudioSession(text: string): Promise<void> {
   });
   await setIsAudioActiveAsync(true);
   try {
-    await playUtterance(text);
+    await (Platform.OS === 'android' ? playUtteranceOverSilence(text) : playUtterance(text));
   } finally {
     // Other audio stays ducked until the session is released. A queued cue still needs it.
     if (cueId === latestCueId) await setIsAudioActiveAsync(false);

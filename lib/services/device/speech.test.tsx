@@ -1,9 +1,19 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { Platform } from 'react-native';
 import { deviceSpeech } from './speech';
 
-const mockAudio = { isSessionActive: false, utterances: [] };
+let mockAudio;
+
+beforeEach(() => {
+  mockAudio = { isSessionActive: false, playbackCount: 0, utterances: [] };
+});
 
 jest.mock('expo-audio', () => ({
+  createAudioPlayer: () => ({
+    play: () => void (mockAudio.playbackCount += 1),
+    remove: () => {},
+    release: () => void (mockAudio.playbackCount -= 1),
+  }),
   setAudioModeAsync: async () => {},
   setIsAudioActiveAsync: async (isActive) => void (mockAudio.isSessionActive = isActive),
 }));
@@ -39,4 +49,18 @@ it('keeps the audio session for a queued cue', async () => {
   await endUtterance('onDone');
 
   expect(mockAudio.isSessionActive).toBe(true);
+});
+
+it('starts a playback for audio focus on Android only', async () => {
+  await speakText('Kilometre 1');
+
+  expect(mockAudio.playbackCount).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+it('leaves no playback running after the cue', async () => {
+  await speakText('Kilometre 1');
+
+  await endUtterance('onDone');
+
+  expect(mockAudio.playbackCount).toBe(0);
 });
