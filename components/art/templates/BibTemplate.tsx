@@ -4,8 +4,9 @@ import { Path } from 'react-native-svg';
 import { artColors, artFonts } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, StatRow, Title } from './figures';
-import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea } from './parts';
+import { CONTENT_WIDTH, Masthead, SafeArea } from './parts';
 import { Box, Caption, Drawing } from './primitives';
+import { RouteSpace } from './route-parts';
 
 const CORNER_RADIUS = 14;
 

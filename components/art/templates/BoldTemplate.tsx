@@ -3,8 +3,9 @@ import { Path } from 'react-native-svg';
 import { ART_CANVAS, artColors, artFonts } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, Title } from './figures';
-import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea, Scrim } from './parts';
+import { CONTENT_WIDTH, Masthead, SafeArea, Scrim } from './parts';
 import { Box, Caption, Drawing } from './primitives';
+import { RouteSpace } from './route-parts';
 
 /** Lanes that lean with the italic numerals. */
 function Lanes({ color }: { color: string }): ReactNode {

@@ -6,8 +6,9 @@ import { Path } from 'react-native-svg';
 import { ART_CANVAS, ART_MARGINS, artColors } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Numeral, StatRow, Title } from './figures';
-import { Masthead, RouteLine, SafeArea } from './parts';
+import { Masthead, SafeArea } from './parts';
 import { Box, Caption, Drawing } from './primitives';
+import { RouteLine } from './route-parts';
 
 const VALLEY_Y = 424;
 const MAX_RIDGE_POINT_COUNT = 40;

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { artColors } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { StatRow, Title } from './figures';
-import { Masthead, RouteSpace, SafeArea, Scrim } from './parts';
+import { Masthead, SafeArea, Scrim } from './parts';
 import { Box } from './primitives';
+import { RouteSpace } from './route-parts';
 
 export function MinimalTemplate(content: ArtContent): ReactNode {
   const { title, stats, hasPhoto } = content;

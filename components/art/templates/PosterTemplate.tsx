@@ -3,8 +3,9 @@ import { Path } from 'react-native-svg';
 import { ART_CANVAS, ART_MARGINS, artColors, artFonts } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { StatRow, Title } from './figures';
-import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea } from './parts';
+import { CONTENT_WIDTH, Masthead, SafeArea } from './parts';
 import { Box, Drawing } from './primitives';
+import { RouteSpace } from './route-parts';
 
 const ARCH_HEIGHT = 364;
 const ARCH_RADIUS = CONTENT_WIDTH / 2;

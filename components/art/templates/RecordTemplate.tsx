@@ -4,8 +4,9 @@ import { G, Path } from 'react-native-svg';
 import { ART_CANVAS, artColors, artFonts } from '@/constants/art';
 import type { ArtContent } from '@/lib/art/content';
 import { Display, Numeral, StatRow, Title } from './figures';
-import { CONTENT_WIDTH, Masthead, RouteSpace, SafeArea, Scrim } from './parts';
+import { CONTENT_WIDTH, Masthead, SafeArea, Scrim } from './parts';
 import { Box, Caption, Drawing } from './primitives';
+import { RouteSpace } from './route-parts';
 
 const WREATH = { width: CONTENT_WIDTH, height: 176 };
 const BRANCH_RADIUS = 88;

@@ -1,77 +1,116 @@
-import { scaleLinear } from 'd3-scale';
+import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { artColors } from '@/constants/art';
 import { fonts } from '@/constants/typography';
-import type { ArtContent } from '@/lib/art/content';
+import type { ArtContent, SplitRow } from '@/lib/art/content';
+import { createSpeedScale } from '@/lib/runs/speed-scale';
 import { StatRow, Title } from './figures';
-import { Masthead, RouteLine, SafeArea } from './parts';
+import { Masthead, SafeArea, Scrim } from './parts';
 import { ArtText, Box, Caption } from './primitives';
+import { RouteLine } from './route-parts';
 
-const BAR_WIDTHS = { slowest: 110, fastest: 196 };
-/** The bars span at least this share of the top speed, so that an even run looks even. */
-const MIN_SPEED_RANGE_RATIO = 0.1;
+interface Bar extends SplitRow {
+  length: number;
+  opacity: number;
+  paceColor: string;
+}
 
-function SplitBars({ splits, accent, units, hasPhoto }: ArtContent): ReactNode {
-  const speedsMps = splits.map(({ speedMps }) => speedMps);
-  const maxSpeedMps = Math.max(...speedsMps);
-  const minSpeedMps = Math.min(...speedsMps, maxSpeedMps * (1 - MIN_SPEED_RANGE_RATIO));
-  const getBarWidth = scaleLinear(
-    [minSpeedMps, maxSpeedMps],
-    [BAR_WIDTHS.slowest, BAR_WIDTHS.fastest],
+function listBars({ splits, accent }: ArtContent, lengths: [number, number]): Bar[] {
+  const getLength = createSpeedScale(
+    splits.map(({ speedMps }) => speedMps),
+    lengths,
   );
-  const rowHeight = hasPhoto ? 17 : Math.min(34, 264 / splits.length);
+  const fastestSplit = maxBy(splits, ({ speedMps }) => speedMps);
+  return splits.map((split) => ({
+    ...split,
+    length: getLength(split.speedMps),
+    opacity: split === fastestSplit ? 1 : 0.42,
+    paceColor: split === fastestSplit ? accent : artColors.white,
+  }));
+}
+
+function HorizontalBars(content: ArtContent): ReactNode {
+  const rowHeight = Math.min(34, 264 / content.splits.length);
+  return listBars(content, [110, 196]).map(({ label, pace, length, opacity, paceColor }) => (
+    <Box key={label} height={rowHeight} flexDirection="row" alignItems="center">
+      <ArtText width={40} fontSize={11} fontFamily={fonts.semiBold} color={artColors.mutedWhite}>
+        {label}
+      </ArtText>
+      <Box
+        width={length}
+        height={rowHeight * 0.66}
+        borderRadius={4}
+        backgroundColor={content.accent}
+        opacity={opacity}
+      />
+      <ArtText flex={1} fontSize={13} textAlign="right" color={paceColor}>
+        {pace}
+      </ArtText>
+    </Box>
+  ));
+}
+
+function VerticalBars(content: ArtContent): ReactNode {
   return (
-    <Box>
-      <Caption marginBottom={6}>{`Splits · ${units}`}</Caption>
-      {splits.map(({ label, pace, speedMps }, index) => {
-        const isFastest = index === speedsMps.indexOf(maxSpeedMps);
-        return (
-          <Box key={label} height={rowHeight} flexDirection="row" alignItems="center">
-            <ArtText
-              width={40}
-              fontSize={11}
-              fontFamily={fonts.semiBold}
-              color={artColors.mutedWhite}
-            >
-              {label}
-            </ArtText>
-            <Box
-              width={getBarWidth(speedMps)}
-              height={rowHeight * 0.66}
-              borderRadius={4}
-              backgroundColor={accent}
-              opacity={isFastest ? 1 : 0.38}
-            />
-            <ArtText
-              flex={1}
-              fontSize={13}
-              textAlign="right"
-              color={isFastest ? accent : artColors.white}
-            >
-              {pace}
-            </ArtText>
-          </Box>
-        );
-      })}
+    <Box flexDirection="row" alignItems="flex-end">
+      {listBars(content, [22, 52]).map(({ label, pace, length, opacity, paceColor }) => (
+        <Box key={label} flex={1} maxWidth={60} alignItems="center" gap={3}>
+          <ArtText fontSize={8.5} color={paceColor} maxLineCount={1}>
+            {pace}
+          </ArtText>
+          <Box
+            width="84%"
+            height={length}
+            borderRadius={4}
+            backgroundColor={content.accent}
+            opacity={opacity}
+          />
+          <Caption fontSize={8} letterSpacing={0} maxLineCount={1}>
+            {label}
+          </Caption>
+        </Box>
+      ))}
     </Box>
   );
 }
 
-export function SplitsTemplate(content: ArtContent): ReactNode {
-  const { title, stats, hasPhoto } = content;
+function SplitsSummary(content: ArtContent): ReactNode {
+  const { title, stats, units, hasPhoto } = content;
   return (
-    <SafeArea left={20} right={20} justifyContent={hasPhoto ? 'flex-end' : 'center'}>
-      <Box padding={20} gap={13} borderRadius={22} backgroundColor={artColors.panel}>
-        <Box flexDirection="row" alignItems="center" gap={8}>
-          <Title fontSize={23} flex={1}>
-            {title}
-          </Title>
-          <RouteLine content={content} width={64} height={56} strokeWidth={1.8} />
-        </Box>
-        <SplitBars {...content} />
-        <StatRow stats={stats} fontSize={22} />
-        <Box height={0.7} backgroundColor={artColors.hairline} />
-        <Masthead {...content} />
+    <Box gap={hasPhoto ? 9 : 13}>
+      <Box flexDirection="row" alignItems={hasPhoto ? 'flex-end' : 'center'} gap={8}>
+        <Title fontSize={23} flex={1}>
+          {title}
+        </Title>
+        <RouteLine content={content} width={64} height={56} strokeWidth={1.8} />
+      </Box>
+      <Box>
+        <Caption marginBottom={6}>{`Splits · ${units}`}</Caption>
+        {hasPhoto ? <VerticalBars {...content} /> : <HorizontalBars {...content} />}
+      </Box>
+      <StatRow stats={stats} fontSize={22} />
+      <Box height={0.7} backgroundColor={artColors.hairline} />
+      <Masthead {...content} />
+    </Box>
+  );
+}
+
+/** On a photo the bars stand upright in a low band, clear of the runner. */
+export function SplitsTemplate(content: ArtContent): ReactNode {
+  if (content.hasPhoto) {
+    return (
+      <>
+        <Scrim height={265} />
+        <SafeArea justifyContent="flex-end">
+          <SplitsSummary {...content} />
+        </SafeArea>
+      </>
+    );
+  }
+  return (
+    <SafeArea left={20} right={20} justifyContent="center">
+      <Box padding={20} borderRadius={22} backgroundColor={artColors.panel}>
+        <SplitsSummary {...content} />
       </Box>
     </SafeArea>
   );

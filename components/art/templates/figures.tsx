@@ -91,45 +91,50 @@ export function Title({
   );
 }
 
-interface StatRowProps {
-  stats: ArtStat[];
+interface StatStyle {
   isCentred?: boolean;
   isOnLight?: boolean;
   fontFamily?: string;
-  fontSize?: number;
+  fontSize: number;
 }
 
-export function StatRow({
-  stats,
+export function StatFigure({
+  stat: { label, value, unit },
   isCentred = false,
   isOnLight = false,
   fontFamily = fonts.bold,
-  fontSize = 23,
-}: StatRowProps): ReactNode {
-  if (stats.length === 0) return null;
+  fontSize,
+}: StatStyle & { stat: ArtStat }): ReactNode {
   const color = isOnLight ? artColors.ink : artColors.white;
+  return (
+    <Box gap={2} alignItems={isCentred ? 'center' : 'flex-start'}>
+      <Caption color={color} opacity={0.84} fontSize={8}>
+        {label}
+      </Caption>
+      <Box flexDirection="row" alignItems="baseline" gap={2}>
+        <ArtText color={color} fontFamily={fontFamily} fontSize={fontSize}>
+          {value}
+        </ArtText>
+        {unit ? (
+          <ArtText color={color} fontFamily={fontFamily} fontSize={fontSize / 2}>
+            {unit}
+          </ArtText>
+        ) : null}
+      </Box>
+    </Box>
+  );
+}
+
+export function StatRow({ stats, ...statStyle }: StatStyle & { stats: ArtStat[] }): ReactNode {
+  if (stats.length === 0) return null;
   return (
     <Box
       flexDirection="row"
       alignSelf="stretch"
-      justifyContent={isCentred ? 'space-evenly' : 'space-between'}
+      justifyContent={statStyle.isCentred ? 'space-evenly' : 'space-between'}
     >
-      {stats.map(({ label, value, unit }) => (
-        <Box key={label} gap={2} alignItems={isCentred ? 'center' : 'flex-start'}>
-          <Caption color={color} opacity={0.84} fontSize={8}>
-            {label}
-          </Caption>
-          <Box flexDirection="row" alignItems="baseline" gap={2}>
-            <ArtText color={color} fontFamily={fontFamily} fontSize={fontSize}>
-              {value}
-            </ArtText>
-            {unit ? (
-              <ArtText color={color} fontFamily={fontFamily} fontSize={fontSize / 2}>
-                {unit}
-              </ArtText>
-            ) : null}
-          </Box>
-        </Box>
+      {stats.map((stat) => (
+        <StatFigure key={stat.label} stat={stat} {...statStyle} />
       ))}
     </Box>
   );
