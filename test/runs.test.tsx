@@ -1,7 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from 'expo-router/testing-library';
 import { View } from 'react-native';
 import { renderApp } from './support/render-app';
-import { createSavedRun } from './support/tracks';
+import { createSavedRun, createSteadyFixes, getTimeMs } from './support/tracks';
 import { RUNNER } from './support/users';
 
 function renderSavedRun(options) {
@@ -63,6 +65,49 @@ it('keeps the screen awake from the setting until the run is finished', async ()
   await pressButton('Finish');
   await pressButton('Finish run');
   await waitFor(() => expect(services.keepAwake.activeTags.size).toBe(0));
+});
+
+it('says why no distance is recorded after location is turned off during a run', async () => {
+  const { services } = await renderLiveRun();
+  await act(() => services.location.deliverFixes(createSteadyFixes(0, 60)));
+
+  services.location.access = 'servicesOff';
+  services.clock.timeMs = getTimeMs(75);
+
+  expect(await screen.findByText(/^Location is off, so no distance/)).toBeOnTheScreen();
+});
+
+it('leads back to the run from a screen above the tabs', async () => {
+  await renderLiveRun();
+  await act(async () => router.replace('/runs/records'));
+
+  await pressButton(/Open your run$/);
+
+  expect(screen).toHavePathname('/runs/record');
+});
+
+describe('a run in the background', () => {
+  async function recordInBackground() {
+    const { services } = await renderLiveRun();
+    await act(async () => focusManager.setFocused(false));
+    await act(() => services.location.deliverFixes(createSteadyFixes(0, 300)));
+  }
+
+  afterEach(() => act(async () => focusManager.setFocused(undefined)));
+
+  it('renders no fix', async () => {
+    await recordInBackground();
+
+    expect(screen.getByLabelText('Distance: 0.00 km')).toBeOnTheScreen();
+  });
+
+  it('shows the current distance on return to the foreground', async () => {
+    await recordInBackground();
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(screen.getByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
+  });
 });
 
 it('shows an old run’s splits in the user’s current units', async () => {

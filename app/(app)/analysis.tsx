@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AnalysisReport } from '@/components/analysis/AnalysisReport';
 import { LockedAnalysis } from '@/components/analysis/LockedAnalysis';
@@ -14,6 +15,8 @@ export default function AnalysisScreen(): ReactNode {
       header={<StackHeader title="Analysis" />}
       footer={!isPro && <Button label="Unlock with Pro" onPress={() => requirePro('analysis')} />}
     >
+      {/* On iOS, dragging along a chart must not swipe back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {isPro ? <AnalysisReport /> : <LockedAnalysis />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TerritoryOverview } from '@/components/territory/TerritoryOverview';
 import { Button } from '@/components/ui/Button';
@@ -41,6 +42,8 @@ export default function TerritoryScreen(): ReactNode {
         )
       }
     >
+      {/* On iOS, dragging the map must not swipe back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <TerritoryOverview territory={territory} />
     </Screen>
   );

@@ -15,6 +15,7 @@ import { Countdown } from './Countdown';
 import { LiveControls } from './LiveControls';
 import { LiveRoute } from './LiveRoute';
 import { LiveStats } from './LiveStats';
+import { LocationAccessNotice } from './LocationAccessNotice';
 import { StatusChip } from './StatusChip';
 
 const CLOCK_INTERVAL_MS = 250;
@@ -49,6 +50,7 @@ export function LiveRun({ state }: { state: LiveState }): ReactNode {
       footer={<LiveControls isPaused={state.status !== 'recording'} />}
     >
       <ScrollContent gap={12} topPadding={0}>
+        {(status === 'waitingForGps' || status === 'weakSignal') && <LocationAccessNotice />}
         {status === 'interrupted' && (
           <Notice
             color="record"

@@ -13,13 +13,12 @@ import { ThemeContext } from '@/contexts/ThemeContext';
 import { openRecordScreen, useRecorderState, useRecorderStatus } from '@/lib/recording/hooks';
 import { getLiveStatus } from '@/lib/recording/recorder-state';
 import { formatDistance, formatDuration, joinMeasure } from '@/lib/runs/format';
-import type { Run } from '@/lib/runs/run-repository';
-import type { Units } from '@/lib/runs/units';
 import { useClockTime } from '@/lib/runs/use-clock-time';
 import { STATUS_APPEARANCES } from './StatusChip';
 
 const BAR_HEIGHT = 56;
 const BAR_MARGIN = 8;
+const CLOCK_INTERVAL_MS = 500;
 
 function BarText({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
   return (
@@ -39,32 +38,28 @@ function BarText({ title, subtitle }: { title: string; subtitle: string }): Reac
   );
 }
 
-function formatTotals(
-  { distanceM, durationS }: Pick<Run, 'distanceM' | 'durationS'>,
-  units: Units,
-): string {
-  return `${formatDuration(durationS)} · ${joinMeasure(formatDistance(distanceM, units))}`;
-}
-
 function RecordingBar({ bottom }: { bottom: number }): ReactNode {
   const { units } = useUser();
   const state = useRecorderState();
-  const nowMs = useClockTime(500);
+  const nowMs = useClockTime(CLOCK_INTERVAL_MS);
   if (state.status === 'idle') return null;
 
   const isFinished = state.status === 'finished';
   const { label, icon, color } =
     STATUS_APPEARANCES[isFinished ? 'finished' : getLiveStatus(state, nowMs)];
-  const totals = isFinished ? state.run : state.tracker.getProgress(nowMs);
+  const { distanceM, durationS } = isFinished ? state.run : state.tracker.getProgress(nowMs);
+  const time = formatDuration(isFinished ? durationS : Math.floor(durationS));
+  const totals = `${time} · ${joinMeasure(formatDistance(distanceM, units))}`;
   return (
     <ThemeContext value="dark">
       <Touchable
         aria-label={`${label}. Open your run`}
+        aria-valuetext={totals}
         onPress={openRecordScreen}
         style={[styles.bar, { bottom }]}
       >
         <Icon name={icon} size={22} color={color} />
-        <BarText title={formatTotals(totals, units)} subtitle={label} />
+        <BarText title={totals} subtitle={label} />
         <Icon name="chevron-forward" />
       </Touchable>
     </ThemeContext>

@@ -2,7 +2,7 @@ import { useArtSync } from '@/lib/art/queries';
 import { usePendingLinkNavigation } from '@/lib/navigation/pending-link';
 import { usePushListeners, usePushRegistration } from '@/lib/notifications/push';
 import { useUserRefresh } from '@/lib/profile/queries';
-import { useRecordingEffects } from '@/lib/recording/hooks';
+import { useRecordingEffects } from '@/lib/recording/use-recording-effects';
 import { useRunSync } from '@/lib/runs/queries';
 import { useTetherEffects } from '@/lib/tether/hooks';
 import { useTrainingSync } from '@/lib/training/queries';

@@ -47,8 +47,12 @@ export class ReplayLocation implements LocationService {
 
   constructor(private readonly getRuntime: () => AppRuntime) {}
 
-  async requestAccess(): Promise<LocationAccess> {
+  async getAccess(): Promise<LocationAccess> {
     return getDevControls().locationAccess;
+  }
+
+  requestAccess(): Promise<LocationAccess> {
+    return this.getAccess();
   }
 
   defineTask(handleBatch: (batch: FixBatch) => Promise<void>): void {
@@ -83,7 +87,7 @@ export class ReplayLocation implements LocationService {
     if (state.status !== 'recording' || browserClock.getTimeMs() < state.recording.startedAtMs)
       return;
 
-    const { isReplayFast, fastReplayLimitS, isGpsLost } = getDevControls();
+    const { isReplayFast, fastReplayLimitS, isGpsLost, locationAccess } = getDevControls();
     if (isReplayFast) {
       const trackEndMs = (this.track.at(-1)?.t ?? 0) + FINAL_STANDSTILL_MS;
       const remainingMs =
@@ -98,7 +102,7 @@ export class ReplayLocation implements LocationService {
       t: fix.t + nowMs - activeMs,
     }));
     this.replayedMs = activeMs;
-    if (fixes.length > 0 && !isGpsLost)
+    if (fixes.length > 0 && !isGpsLost && locationAccess === 'granted')
       await this.handleBatch?.({ fixes, isAppInBackground: false });
   }
 }

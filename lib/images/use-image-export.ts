@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/RuntimeContext';
 import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
-import { playHaptic } from '@/lib/feedback/haptics';
 import { GalleryPermissionError, requireGalleryPermission } from './gallery-permission';
 
 export type ExportDestination = 'gallery' | 'post' | 'share';
@@ -22,7 +21,6 @@ export function useImageExport({
     await requireGalleryPermission(gallery);
     const uri = await createImage();
     await gallery.saveImage(uri).finally(() => files.deleteFile(uri));
-    playHaptic('success');
     showSuccessBanner('Saved to your gallery.');
   }
 

@@ -1,25 +1,31 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
+import { LOCAL_QUERY_OPTIONS } from '@/lib/api/query-client';
 import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
-import { playHaptic } from '@/lib/feedback/haptics';
 import { refreshRuns, useRunMutation } from '@/lib/runs/queries';
 import type { RunText } from '@/lib/runs/run-repository';
+import { subscribeInForeground } from '@/lib/runs/subscribe-in-foreground';
 import type { LocationAccess, LocationProblem } from '@/lib/services/location';
 import { useSetting } from '@/lib/settings/use-setting';
 import type { WorkoutPlayback } from '@/lib/workouts/playback';
-import { isLiveState, type RecorderState } from './recorder-state';
+import type { RecorderState } from './recorder-state';
 
-const WORKOUT_CLOCK_INTERVAL_MS = 1000;
+const ACCESS_POLL_INTERVAL_MS = 2000;
 
-/** Changes with every fix. */
+/** Changes with every fix while the app is in the foreground. */
 export function useRecorderState(): RecorderState {
-  return useStore(useAccount().recorder.store);
+  const { store } = useAccount().recorder;
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeInForeground(store.subscribe, listener),
+    [store],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 export function useRecorderStatus(): RecorderState['status'] {
@@ -65,8 +71,20 @@ export function useStartRun(
   });
 }
 
-function openLocationExplanation(problem: LocationProblem, workoutId?: string): void {
+export function openLocationExplanation(problem: LocationProblem, workoutId?: string): void {
   router.navigate({ pathname: '/runs/location-access', params: { problem, workoutId } });
+}
+
+/** Polls, because expo-location has no event for a change of access. */
+export function useLocationAccess(): LocationAccess | undefined {
+  const { location } = useServices();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['location-access'],
+    queryFn: () => location.getAccess(),
+    refetchInterval: ACCESS_POLL_INTERVAL_MS,
+    gcTime: 0,
+  }).data;
 }
 
 /** Checks the access again: withdrawing it in Settings is one of the things that end the process. */
@@ -95,39 +113,6 @@ export function useSaveRecording(): UseMutationResult<void, Error, RunText> {
   const { recorder } = useAccount();
   return useRunMutation(async (text: RunText) => {
     await recorder.saveRecording(text);
-    playHaptic('success');
     showSuccessBanner('Run saved');
   });
-}
-
-/**
- * Reopens an unsaved run at launch, keeps the screen on during a run if the user wants that, and
- * moves a workout on while there is no GPS signal.
- */
-export function useRecordingEffects(): void {
-  const { recorder } = useAccount();
-  const { keepAwake } = useServices();
-  const [isKeepAwakeEnabled] = useSetting('isKeepAwakeEnabled');
-  const isLive = useStore(recorder.store, isLiveState);
-  const isWorkoutRunning = useStore(
-    recorder.store,
-    (state) => state.status === 'recording' && state.recording.source === 'workout',
-  );
-
-  useEffect(() => {
-    if (recorder.store.getState().status !== 'idle') openRecordScreen();
-  }, [recorder]);
-
-  useEffect(() => {
-    if (isLive && isKeepAwakeEnabled) return keepAwake.keepScreenOn('run-recording');
-  }, [isLive, isKeepAwakeEnabled, keepAwake]);
-
-  useEffect(() => {
-    if (!isWorkoutRunning) return;
-    const timer = setInterval(
-      () => recorder.advanceWorkout().catch(showErrorBanner),
-      WORKOUT_CLOCK_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [isWorkoutRunning, recorder]);
 }

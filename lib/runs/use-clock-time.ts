@@ -1,18 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/RuntimeContext';
 import { getLocalDateTime } from './calendar';
+import { subscribeInForeground } from './subscribe-in-foreground';
 
 const DATE_REFRESH_INTERVAL_MS = 30_000;
 
-/** Returns the time in epoch milliseconds, and renders again every `intervalMs`. */
+function startTimer(listener: () => void, intervalMs: number): () => void {
+  const timer = setInterval(listener, intervalMs);
+  return () => clearInterval(timer);
+}
+
+/** Returns the time in epoch milliseconds. In the foreground it renders again every `intervalMs`. */
 export function useClockTime(intervalMs: number): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getTimeMs());
 
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(clock.getTimeMs()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+  useEffect(
+    () =>
+      subscribeInForeground(
+        (listener) => startTimer(listener, intervalMs),
+        () => setNowMs(clock.getTimeMs()),
+      ),
+    [clock, intervalMs],
+  );
 
   return nowMs;
 }

@@ -9,6 +9,8 @@ export interface FixBatch {
 }
 
 export interface LocationService {
+  /** Never prompts. */
+  getAccess(): Promise<LocationAccess>;
   /** Prompts for foreground permission if the system still allows a prompt. */
   requestAccess(): Promise<LocationAccess>;
   /** Sets the receiver of all fixes. Call it at module scope: it also runs without any screen. */

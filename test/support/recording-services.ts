@@ -18,6 +18,7 @@ export function createRecordingServices() {
     access: 'granted',
     accessRequestCount: 0,
     isUpdating: false,
+    getAccess: async () => location.access,
     async requestAccess() {
       location.accessRequestCount += 1;
       return location.access;

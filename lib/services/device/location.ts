@@ -4,7 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { lightColors } from '@/constants/colors';
 import type { TrackPoint } from '@/lib/recording/track';
-import type { LocationService } from '../location';
+import type { LocationAccess, LocationService } from '../location';
 
 const TASK_NAME = 'run-recording';
 
@@ -43,15 +43,19 @@ function mapLocation({ timestamp, coords }: Location.LocationObject): TrackPoint
   };
 }
 
+async function resolveAccess(
+  getPermission: () => Promise<Location.LocationPermissionResponse>,
+): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
+  const { granted, ios, android } = await getPermission();
+  if (!granted) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
 export const deviceLocation: LocationService = {
-  async requestAccess() {
-    if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-    const { granted, ios, android } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return 'denied';
-    return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'
-      ? 'approximate'
-      : 'granted';
-  },
+  getAccess: () => resolveAccess(Location.getForegroundPermissionsAsync),
+
+  requestAccess: () => resolveAccess(Location.requestForegroundPermissionsAsync),
 
   defineTask(handleBatch) {
     TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
