@@ -5,6 +5,7 @@ import { deviceLocation } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
+  enableNetworkProviderAsync: jest.fn().mockRejectedValue(new Error('The dialog was refused')),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
@@ -42,6 +43,16 @@ it.each([
     expect(await deviceLocation.requestAccess()).toBe(expected);
   },
 );
+
+it('grants access once the user turns location on in the system dialog', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.enableNetworkProviderAsync.mockImplementationOnce(async () =>
+    Location.hasServicesEnabledAsync.mockResolvedValue(true),
+  );
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await deviceLocation.requestAccess()).toBe('granted');
+});
 
 it('delivers a location as a rounded fix with its own timestamp', async () => {
   expect(await deliverLocation({})).toEqual([

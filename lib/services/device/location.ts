@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { noop, round } from 'es-toolkit';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
@@ -55,7 +55,13 @@ async function resolveAccess(
 export const deviceLocation: LocationService = {
   getAccess: () => resolveAccess(Location.getForegroundPermissionsAsync),
 
-  requestAccess: () => resolveAccess(Location.requestForegroundPermissionsAsync),
+  async requestAccess() {
+    if (!(await Location.hasServicesEnabledAsync())) {
+      // Android offers to turn location on. A refusal rejects, and is then reported as `servicesOff`.
+      await Location.enableNetworkProviderAsync().catch(noop);
+    }
+    return resolveAccess(Location.requestForegroundPermissionsAsync);
+  },
 
   defineTask(handleBatch) {
     TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
