@@ -54,17 +54,17 @@ function TrendCard({ title, period, totals, formatHeadline, children }: TrendCar
   return (
     <Section title={title}>
       <Card gap={12}>
-        <Row gap={12} align="flex-end">
-          <Column flex={1}>
-            <Text variant="caption" color="secondaryText">
-              {caption}
-            </Text>
-            <MeasureText variant="liveStat" {...headline} />
-          </Column>
-          <Text variant="label" color="secondaryText">
-            {formatCount(shownTotals.runCount, 'run')} · {formatHours(shownTotals.durationS)}
+        <Column>
+          <Text variant="caption" color="secondaryText">
+            {caption}
           </Text>
-        </Row>
+          <Row wraps justify="space-between" style={{ columnGap: 12 }}>
+            <MeasureText variant="liveStat" {...headline} />
+            <Text variant="label" color="secondaryText">
+              {formatCount(shownTotals.runCount, 'run')} · {formatHours(shownTotals.durationS)}
+            </Text>
+          </Row>
+        </Column>
         {children({
           selectedIndex,
           onSelect: setSelectedIndex,

@@ -35,11 +35,13 @@ export function ZonesCard({ referenceEffort, thresholdPaceS, times }: ZoneAnalys
           const { name, description, color } = ZONES[zoneId];
           return (
             <Column key={zoneId} gap={6} accessible>
-              <Row gap={8} align="baseline">
-                <Text variant="bodyStrong">{name}</Text>
-                <Text variant="caption" color="secondaryText" style={styles.wideText}>
-                  {formatPaceRange(zoneId, thresholdPaceS, units)}
-                </Text>
+              <Row gap={8} align="flex-start">
+                <Row flex={1} wraps align="baseline" style={styles.line}>
+                  <Text variant="bodyStrong">{name}</Text>
+                  <Text variant="caption" color="secondaryText">
+                    {formatPaceRange(zoneId, thresholdPaceS, units)}
+                  </Text>
+                </Row>
                 <Text variant="price">{Math.round((100 * durationS) / totalS)}%</Text>
               </Row>
               <ProgressBar
@@ -47,8 +49,8 @@ export function ZonesCard({ referenceEffort, thresholdPaceS, times }: ZoneAnalys
                 color={color}
                 accessibilityLabel={`Time in the ${name} zone`}
               />
-              <Row gap={8} align="baseline">
-                <Text variant="metadata" color="secondaryText" style={styles.wideText}>
+              <Row wraps justify="space-between" style={styles.line}>
+                <Text variant="metadata" color="secondaryText">
                   {description}
                 </Text>
                 <Text variant="metadata" color="secondaryText">
@@ -66,4 +68,4 @@ export function ZonesCard({ referenceEffort, thresholdPaceS, times }: ZoneAnalys
   );
 }
 
-const styles = StyleSheet.create({ wideText: { flex: 1 } });
+const styles = StyleSheet.create({ line: { columnGap: 8 } });

@@ -77,7 +77,15 @@ export function SavedArtViewer({
           footer={footer}
         >
           <FittedFrame aspectRatio={ART_CANVAS.width / ART_CANVAS.height}>
-            {(size) => <Image source={art.uri} accessibilityIgnoresInvertColors style={size} />}
+            {(size) => (
+              <Image
+                source={art.uri}
+                accessible
+                accessibilityLabel={`${ART_TEMPLATES[art.template].name} art`}
+                accessibilityIgnoresInvertColors
+                style={size}
+              />
+            )}
           </FittedFrame>
         </Screen>
         {isConfirmingDelete && (

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChipBar } from '@/components/ui/Chip';
-import { PhotoLabel } from '@/components/ui/PhotoLabel';
+import { Icon } from '@/components/ui/Icon';
 import { ThumbnailOption } from '@/components/ui/ThumbnailOption';
-import { ART_THUMBNAIL_SIZE } from '@/constants/art';
+import { ART_THUMBNAIL_SIZE, artColors } from '@/constants/art';
+import { radii } from '@/constants/layout';
 import { ART_TEMPLATES, resolveDesign, type ArtTemplate } from '@/lib/art/design';
 import type { ArtDraft } from '@/lib/art/use-art-draft';
 import { useIsPro } from '@/lib/subscription/pro-gate';
@@ -38,7 +39,11 @@ export function TemplatePanel({
               width={ART_THUMBNAIL_SIZE.width}
               photoProps={{ allowDownscaling: true }}
             />
-            {isLocked && <PhotoLabel text="Pro" icon="lock-closed" style={styles.lock} />}
+            {isLocked && (
+              <View style={styles.lock}>
+                <Icon name="lock-closed" size={11} color="record" />
+              </View>
+            )}
           </ThumbnailOption>
         );
       })}
@@ -50,8 +55,9 @@ const styles = StyleSheet.create({
   lock: {
     position: 'absolute',
     top: 3,
-    alignSelf: 'center',
-    paddingHorizontal: 5,
-    paddingVertical: 2,
+    right: 3,
+    padding: 4,
+    borderRadius: radii.pill,
+    backgroundColor: artColors.panel,
   },
 });

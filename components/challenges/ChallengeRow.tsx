@@ -21,7 +21,7 @@ export function ChallengeRow({ challenge }: { challenge: MonthChallenge }): Reac
     <Card onPress={() => router.push(`/challenges/${kind}`)} style={styles.card}>
       <ChallengeEmblem challenge={challenge} size={60} />
       <Column flex={1} gap={5}>
-        <Row gap={8}>
+        <Row wraps style={styles.title}>
           <Text variant="bodyStrong">{formatChallengeTitle(challenge)}</Text>
           {isCompleted && <Badge label="Completed" color="record" />}
           {isJoined && !isCompleted && <Badge label="Joined" />}
@@ -42,4 +42,5 @@ export function ChallengeRow({ challenge }: { challenge: MonthChallenge }): Reac
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  title: { columnGap: 8, rowGap: 2 },
 });

@@ -3,9 +3,8 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Line, Text } from 'react-native-svg';
-import { fonts } from '@/constants/typography';
-import { useColors } from '@/contexts/ThemeContext';
+import Svg from 'react-native-svg';
+import { AxisLabel, GridLines } from './axes';
 
 export interface ChartProps {
   formatTick: (value: number) => string;
@@ -46,12 +45,10 @@ export function ChartFrame({
   accessibilityValue,
   children,
 }: ChartFrameProps): ReactNode {
-  const colors = useColors();
   const [width, setWidth] = useState(0);
   const slotWidth = Math.max(0, width - PLOT.left) / axisLabels.length;
   const getX = (index: number): number => PLOT.left + (index + 0.5) * slotWidth;
   const getY = scaleLinear([ticks[0] ?? 0, ticks.at(-1) ?? 1], [PLOT.bottom, PLOT.top]).clamp(true);
-  const labelProps = { fontFamily: fonts.regular, fontSize: 11, fill: colors.mutedText };
 
   const clampIndex = (index: number): number => clamp(index, 0, axisLabels.length - 1);
   const getIndexAt = (x: number): number => clampIndex(Math.floor((x - PLOT.left) / slotWidth));
@@ -84,25 +81,18 @@ export function ChartFrame({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Svg width="100%" height={HEIGHT}>
-          {ticks.map((tick) => (
-            <G key={tick}>
-              <Line
-                x1={PLOT.left}
-                x2={width}
-                y1={getY(tick)}
-                y2={getY(tick)}
-                stroke={colors.border}
-              />
-              <Text x={PLOT.left - 8} y={getY(tick) + 4} textAnchor="end" {...labelProps}>
-                {formatTick(tick)}
-              </Text>
-            </G>
-          ))}
+          <GridLines
+            ticks={ticks}
+            left={PLOT.left}
+            right={width}
+            getY={getY}
+            formatTick={formatTick}
+          />
           {axisLabels.map((axisLabel, index) =>
             axisLabel ? (
-              <Text key={index} x={getX(index)} y={HEIGHT - 3} textAnchor="middle" {...labelProps}>
+              <AxisLabel key={index} x={getX(index)} y={HEIGHT - 3}>
                 {axisLabel}
-              </Text>
+              </AxisLabel>
             ) : null,
           )}
           {children({ slotWidth, getX, getY })}

@@ -22,10 +22,10 @@ export function GoalProgressRow({ goal, onEdit }: GoalProgressRowProps): ReactNo
     <Touchable accessibilityHint="Opens the goal editor" onPress={onEdit} style={styles.row}>
       <Row gap={6}>
         <Icon name={goal?.isMet ? 'checkmark-circle' : 'flag'} size={15} color="accent" />
-        <Text variant="label" style={styles.title}>
-          {goal ? 'Weekly goal' : 'Set a weekly goal'}
-        </Text>
-        {goal && <Text variant="label">{formatProgress(goal, units)}</Text>}
+        <Row flex={1} wraps justify="space-between" style={styles.texts}>
+          <Text variant="label">{goal ? 'Weekly goal' : 'Set a weekly goal'}</Text>
+          {goal && <Text variant="label">{formatProgress(goal, units)}</Text>}
+        </Row>
         <Icon name="chevron-forward" size={15} color="secondaryText" />
       </Row>
       {goal && (
@@ -37,5 +37,5 @@ export function GoalProgressRow({ goal, onEdit }: GoalProgressRowProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 8, marginBottom: -4 },
-  title: { flexGrow: 1 },
+  texts: { columnGap: 8 },
 });

@@ -41,19 +41,19 @@ export function FinishedRun({ run, onNextHrefChange }: FinishedRunProps): ReactN
   const footer = (
     <>
       <ErrorNotice error={saveRecording.error} />
-      <Row gap={gaps.row}>
+      <Row gap={gaps.row} wraps>
         <Button
           label="Discard"
           variant="neutral"
           onPress={() => setIsConfirmingDiscard(true)}
-          style={{ flex: 1 }}
+          style={{ flexGrow: 1 }}
         />
         <Button
           label="Save run"
           icon="checkmark"
           isBusy={saveRecording.isPending}
           onPress={() => saveRun(null)}
-          style={{ flex: 2 }}
+          style={{ flexGrow: 3 }}
         />
       </Row>
     </>
@@ -65,8 +65,7 @@ export function FinishedRun({ run, onNextHrefChange }: FinishedRunProps): ReactN
       footer={footer}
     >
       <ScrollContent>
-        <RunReport run={run}>
-          <RunTitleField control={control} />
+        <RunReport run={run} heading={<RunTitleField control={control} />}>
           <RunShareActions runId={run.id} onOpen={saveRun} />
         </RunReport>
         <RunNotesField control={control} />

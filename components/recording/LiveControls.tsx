@@ -29,14 +29,14 @@ export function LiveControls({ isPaused }: { isPaused: boolean }): ReactNode {
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? 'play' : 'pause'}
         onPress={togglePause}
-        style={[styles.button, { flex: 3 }]}
+        style={[styles.button, { flex: 4 }]}
       />
       <Button
         label="Finish"
         icon="stop"
         variant="neutral"
         onPress={() => setIsConfirmingFinish(true)}
-        style={[styles.button, { flex: 2 }]}
+        style={[styles.button, { flex: 3 }]}
       />
       {isConfirmingFinish && (
         <ConfirmSheet
@@ -53,4 +53,6 @@ export function LiveControls({ isPaused }: { isPaused: boolean }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: 68, borderRadius: radii.panel } });
+const styles = StyleSheet.create({
+  button: { minHeight: 68, paddingHorizontal: 4, borderRadius: radii.panel },
+});

@@ -28,7 +28,7 @@ export const LiveRoute = memo(function LiveRoute({ state }: { state: LiveState }
       <View style={styles.map}>
         <BlankMap
           route={state.tracker.getRouteOutline(OUTLINE_POINT_COUNT)}
-          emptyMessage="Your route appears once GPS finds you. Open sky helps."
+          emptyMessage="Your route appears once GPS finds you."
         />
       </View>
       {splitChips.length > 0 && (

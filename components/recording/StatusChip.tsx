@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { createTint, type ColorName } from '@/constants/colors';
 import { radii } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useColors } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/lib/feedback/use-announcement';
 import type { LiveStatus } from '@/lib/recording/recorder-state';
@@ -29,7 +30,7 @@ export function StatusChip({ status }: { status: LiveStatus }): ReactNode {
   return (
     <Row gap={6} style={[styles.chip, createTint(useColors()[color])]}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         {label}
       </Text>
     </Row>

@@ -6,6 +6,7 @@ import { MeasuredView } from '@/components/ui/MeasuredView';
 import { Text } from '@/components/ui/Text';
 import { gutters } from '@/constants/layout';
 import { mapColors, ROUTE_PADDING } from '@/constants/map-style';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Route } from '@/lib/recording/track';
 import type { DistanceMarker } from '@/lib/runs/distance-markers';
@@ -24,7 +25,13 @@ export function BlankMap({ route, distanceMarkers, emptyMessage }: BlankMapProps
       <ThemeContext value="dark">
         <Column gap={8} align="center" justify="center" style={styles.land}>
           <Icon name="navigate-outline" size={26} color="secondaryText" />
-          <Text variant="row" color="secondaryText" align="center" style={styles.message}>
+          <Text
+            variant="row"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            style={styles.message}
+          >
             {emptyMessage}
           </Text>
         </Column>

@@ -26,7 +26,7 @@ export function DeleteRunButton({ runId }: { runId: string }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Delete this run?"
-          message="It is removed from your history, totals and records on all your phones. This can't be undone."
+          message="It is removed from your history, records and territory on all your phones, along with its art. This can't be undone."
           confirmLabel="Delete"
           isDestructive
           mutation={deletion}

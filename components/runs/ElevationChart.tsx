@@ -2,12 +2,12 @@ import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
 import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, G, Line, LinearGradient, Path, Stop, Text as SvgText } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { AxisLabel, GridLines } from '@/components/charts/axes';
 import { Card } from '@/components/ui/Card';
 import { MeasuredView, type Size } from '@/components/ui/MeasuredView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { fonts } from '@/constants/typography';
 import { useUser } from '@/contexts/AccountContext';
 import { useColors } from '@/contexts/ThemeContext';
 import { formatElevation, joinMeasure } from '@/lib/runs/format';
@@ -17,7 +17,7 @@ import { ELEVATION_UNITS, UNIT_DISTANCES_M } from '@/lib/runs/units';
 type ElevationChartProps = Pick<Run, 'elevationProfileM' | 'distanceM'>;
 
 const CHART_HEIGHT = 150;
-const MARGINS = { top: 8, right: 14, bottom: 22, left: 46 };
+const MARGINS = { top: 8, right: 14, bottom: 22, left: 54 };
 /** The axis spans at least this much, so that a flat run looks flat. */
 const MIN_ALTITUDE_RANGE_M = 30;
 
@@ -45,7 +45,6 @@ function ElevationPlot({
     .y0(bottom)
     .y1((altitude) => yScale(altitude))
     .curve(curveMonotoneX);
-  const labelStyle = { fill: colors.mutedText, fontFamily: fonts.regular, fontSize: 11 };
 
   return (
     <Svg width={width} height={height}>
@@ -55,27 +54,17 @@ function ElevationPlot({
           <Stop offset={1} stopColor={colors.brand} stopOpacity={0.05} />
         </LinearGradient>
       </Defs>
-      {yScale.ticks(4).map((tick) => (
-        <G key={tick}>
-          <Line
-            x1={MARGINS.left}
-            x2={right}
-            y1={yScale(tick)}
-            y2={yScale(tick)}
-            stroke={colors.border}
-          />
-          <SvgText
-            x={MARGINS.left - 8}
-            y={yScale(tick) + 4}
-            textAnchor="end"
-            {...labelStyle}
-          >{`${tick} ${symbol}`}</SvgText>
-        </G>
-      ))}
+      <GridLines
+        ticks={yScale.ticks(4)}
+        left={MARGINS.left}
+        right={right}
+        getY={yScale}
+        formatTick={(tick) => `${tick} ${symbol}`}
+      />
       {xScale.ticks(4).map((tick) => (
-        <SvgText key={tick} x={xScale(tick)} y={height - 4} textAnchor="middle" {...labelStyle}>
+        <AxisLabel key={tick} x={xScale(tick)} y={height - 4}>
           {tick === 0 ? '0' : `${tick} ${units}`}
-        </SvgText>
+        </AxisLabel>
       ))}
       <Path d={buildArea(altitudes) ?? ''} fill={`url(#${gradientId})`} />
       <Path

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { applyOpacity, fixedColors } from '@/constants/colors';
@@ -33,19 +33,22 @@ export function RecordBanner({ run }: { run: Run }): ReactNode {
         return (
           <Row
             key={distance}
-            gap={10}
+            wraps
+            justify="space-between"
             accessible
             aria-label={`New ${RECORD_LABELS[distance]} record: ${formatDuration(timeS)}. ${marginText}`}
           >
-            <Column flex={1}>
-              <Text variant="bodyStrong">{RECORD_LABELS[distance]}</Text>
-            </Column>
-            <Text variant="caption" color="secondaryText">
-              {marginText}
+            <Text variant="bodyStrong" style={styles.distance}>
+              {RECORD_LABELS[distance]}
             </Text>
-            <Text variant="price" align="right" style={styles.time}>
-              {formatDuration(timeS)}
-            </Text>
+            <Row gap={10}>
+              <Text variant="caption" color="secondaryText">
+                {marginText}
+              </Text>
+              <Text variant="price" align="right" style={styles.time}>
+                {formatDuration(timeS)}
+              </Text>
+            </Row>
           </Row>
         );
       })}
@@ -58,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(fixedColors.gold, 0.1),
     borderColor: applyOpacity(fixedColors.gold, 0.4),
   },
+  distance: { marginRight: 10 },
   time: { minWidth: 62 },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/contexts/AccountContext';
@@ -37,18 +37,20 @@ export function RecordCard({ distance, record }: RecordCardProps): ReactNode {
     <Card onPress={() => router.push(`/runs/${record.runId}`)} style={styles.card}>
       <IconTile icon="trophy" color="record" size={48} />
       <Column flex={1} gap={2}>
-        <Text variant="header">{RECORD_LABELS[distance]}</Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Row wraps align="baseline" justify="space-between" style={styles.line}>
+          <Text variant="header">{RECORD_LABELS[distance]}</Text>
+          <Text variant="stat">{formatDuration(record.timeS)}</Text>
+        </Row>
+        <Row wraps justify="space-between" style={styles.line}>
+          <Text variant="caption" color="secondaryText">
+            {formatLocalDate(record.localDate, 'd MMM yyyy')}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {formatEffortPace(distance, record.timeS, units)}
+          </Text>
+        </Row>
+        <Text variant="metadata" color="mutedText" numberOfLines={1}>
           {record.title}
-        </Text>
-        <Text variant="metadata" color="mutedText">
-          {formatLocalDate(record.localDate, 'd MMM yyyy')}
-        </Text>
-      </Column>
-      <Column align="flex-end">
-        <Text variant="stat">{formatDuration(record.timeS)}</Text>
-        <Text variant="caption" color="secondaryText">
-          {formatEffortPace(distance, record.timeS, units)}
         </Text>
       </Column>
     </Card>
@@ -57,5 +59,6 @@ export function RecordCard({ distance, record }: RecordCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  line: { columnGap: 12 },
   emptyCard: { borderStyle: 'dashed', backgroundColor: 'transparent' },
 });

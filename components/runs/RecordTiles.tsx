@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { gaps } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { RECORD_DISTANCES } from '@/lib/recording/best-efforts';
 import { formatLocalDate } from '@/lib/runs/calendar';
 import { formatDuration, RECORD_LABELS } from '@/lib/runs/format';
 import { useRecords } from '@/lib/runs/queries';
+import { SeeAllButton } from './SeeAllButton';
 import { MeasureText } from './Stat';
 
 const TILE_DISTANCES = RECORD_DISTANCES.slice(0, 3);
@@ -25,16 +26,7 @@ export function RecordTiles(): ReactNode {
   return (
     <Section
       title="Personal records"
-      action={
-        <Button
-          label="See all"
-          accessibilityLabel="See all records"
-          variant="text"
-          size="small"
-          onPress={openRecordsScreen}
-          style={styles.action}
-        />
-      }
+      action={<SeeAllButton accessibilityLabel="See all records" onPress={openRecordsScreen} />}
     >
       <Row gap={gaps.row} align="stretch">
         {TILE_DISTANCES.map((distance) => {
@@ -59,7 +51,11 @@ export function RecordTiles(): ReactNode {
                 </Text>
               </Row>
               <MeasureText value={timeText ?? '–'} color={record ? 'text' : 'mutedText'} />
-              <Text variant="metadata" color="secondaryText">
+              <Text
+                variant="metadata"
+                color="secondaryText"
+                maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+              >
                 {record ? formatLocalDate(record.localDate, 'd MMM yyyy') : 'Not yet'}
               </Text>
             </Card>
@@ -71,6 +67,5 @@ export function RecordTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  action: { marginVertical: -10, paddingRight: 0 },
   tile: { flex: 1, padding: 12, paddingRight: 4 },
 });

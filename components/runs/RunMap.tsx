@@ -1,17 +1,21 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '@/components/ui/Flex';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
+import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
 import { radii } from '@/constants/layout';
 import { useUser } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
+import { ThemeContext } from '@/contexts/ThemeContext';
 import { listDistanceMarkers } from '@/lib/runs/distance-markers';
+import { formatDistance, formatDuration, formatPace } from '@/lib/runs/format';
 import { decodeRoute } from '@/lib/runs/route';
 import type { Run } from '@/lib/runs/run-repository';
 import { UNIT_DISTANCES_M } from '@/lib/runs/units';
 import { BlankMap } from './BlankMap';
+import { Stat } from './Stat';
 
 export const RUN_MAP_HEIGHT = 220;
 
@@ -43,9 +47,28 @@ function LayeredMap({ run, isInteractive }: { run: Run; isInteractive: boolean }
   );
 }
 
+function FullScreenMap({ run, onClose }: { run: Run; onClose: () => void }): ReactNode {
+  const { units } = useUser();
+  const figures = (
+    <Row>
+      <Stat label="Distance" align="center" {...formatDistance(run.distanceM, units)} />
+      <Stat label="Pace" align="center" {...formatPace(run, units)} />
+      <Stat label="Time" align="center" value={formatDuration(run.durationS)} />
+    </Row>
+  );
+  return (
+    <FullScreenModal animationType="fade" onClose={onClose}>
+      <ThemeContext value="dark">
+        <Screen header={<StackHeader title={run.title} onBack={onClose} />} footer={figures}>
+          <LayeredMap run={run} isInteractive />
+        </Screen>
+      </ThemeContext>
+    </FullScreenModal>
+  );
+}
+
 export function RunMap({ run }: { run: Run }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const topInset = useSafeAreaInsets().top;
   return (
     <View style={styles.card}>
       <LayeredMap run={run} isInteractive={false} />
@@ -59,20 +82,7 @@ export function RunMap({ run }: { run: Run }): ReactNode {
           />
         </View>
       )}
-      {isExpanded && (
-        <FullScreenModal onClose={() => setIsExpanded(false)}>
-          <StatusBar style="light" />
-          <LayeredMap run={run} isInteractive />
-          <View style={[styles.corner, { marginTop: topInset }]}>
-            <IconButton
-              icon="close"
-              variant="overlay"
-              accessibilityLabel="Close"
-              onPress={() => setIsExpanded(false)}
-            />
-          </View>
-        </FullScreenModal>
-      )}
+      {isExpanded && <FullScreenMap run={run} onClose={() => setIsExpanded(false)} />}
     </View>
   );
 }

@@ -7,9 +7,11 @@ import { RunRow } from './RunRow';
 
 export function RunPickerList({
   emptyMessage,
+  emptyAction,
   onSelect,
 }: {
   emptyMessage: string;
+  emptyAction?: ReactNode;
   onSelect: (runId: string) => void;
 }): ReactNode {
   return (
@@ -17,7 +19,9 @@ export function RunPickerList({
       query={useRunHistory()}
       skeleton={<RowSkeletons />}
       emptyState={
-        <EmptyState icon="footsteps-outline" title="No runs yet" message={emptyMessage} />
+        <EmptyState icon="footsteps-outline" title="No runs yet" message={emptyMessage}>
+          {emptyAction}
+        </EmptyState>
       }
       renderItem={({ item }) => <RunRow run={item} onPress={() => onSelect(item.id)} />}
     />

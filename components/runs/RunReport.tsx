@@ -10,15 +10,24 @@ import { RUN_MAP_HEIGHT, RunMap } from './RunMap';
 import { RunStats } from './RunStats';
 import { SplitsChart } from './SplitsChart';
 
-/** The body of the summary and of a saved run. `children` go between the map and the figures. */
-export function RunReport({ run, children }: { run: Run; children: ReactNode }): ReactNode {
+interface RunReportProps {
+  run: Run;
+  /** Goes between the map and the figures. */
+  heading: ReactNode;
+  /** Go between the figures and the charts. */
+  children: ReactNode;
+}
+
+/** The body of the summary and of a saved run. */
+export function RunReport({ run, heading, children }: RunReportProps): ReactNode {
   return (
     <>
       <Column gap={14}>
         <RunMap run={run} />
-        {children}
+        {heading}
         <RunStats run={run} />
         <RecordBanner run={run} />
+        {children}
       </Column>
       <SplitsChart splitTables={run.splitTables} />
       <ElevationChart elevationProfileM={run.elevationProfileM} distanceM={run.distanceM} />

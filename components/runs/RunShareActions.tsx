@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { gaps } from '@/constants/layout';
@@ -12,21 +13,23 @@ interface RunShareActionsProps {
 
 export function RunShareActions({ runId, onOpen }: RunShareActionsProps): ReactNode {
   return (
-    <Row gap={gaps.row}>
+    <Row gap={gaps.row} wraps>
       <Button
         label="Create art"
         icon="color-palette-outline"
         variant="tinted"
         onPress={() => onOpen(`/art/new?runId=${runId}`)}
-        style={{ flex: 1 }}
+        style={styles.button}
       />
       <Button
         label="Post"
         icon="paper-plane-outline"
         variant="tinted"
         onPress={() => onOpen(`/posts/new?runId=${runId}`)}
-        style={{ flex: 1 }}
+        style={styles.button}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { useUser } from '@/contexts/AccountContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { formatDistance, formatDuration, formatElevation, formatPace } from '@/lib/runs/format';
 import type { Run } from '@/lib/runs/run-repository';
-import { Stat } from './Stat';
+import { Stat, StatGroup } from './Stat';
 
 export function RunStats({ run }: { run: Run }): ReactNode {
   const styles = useStyles();
@@ -13,15 +12,15 @@ export function RunStats({ run }: { run: Run }): ReactNode {
   const hasAltitudes = run.elevationProfileM.length > 0;
   return (
     <Card gap={14}>
-      <Row gap={12}>
+      <StatGroup>
         <Stat label="Distance" variant="heroStat" {...formatDistance(run.distanceM, units)} />
         <Stat label="Average pace" variant="heroStat" {...formatPace(run, units)} />
-      </Row>
-      <Row gap={12} align="flex-start" style={styles.secondaryStats}>
+      </StatGroup>
+      <StatGroup style={styles.secondaryStats}>
         <Stat label="Moving time" value={formatDuration(run.durationS)} />
         <Stat label="Elapsed time" value={formatDuration(run.elapsedS)} />
         <Stat label="Ascent" {...formatElevation(hasAltitudes ? run.elevGainM : null, units)} />
-      </Row>
+      </StatGroup>
     </Card>
   );
 }

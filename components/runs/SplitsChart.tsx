@@ -1,6 +1,5 @@
-import { scaleLinear } from 'd3-scale';
 import { capitalize, minBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -12,11 +11,16 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { Split } from '@/lib/recording/splits';
 import { formatDistance, formatElevation, formatPace, joinMeasure } from '@/lib/runs/format';
 import type { Run } from '@/lib/runs/run-repository';
+import { createSpeedScale } from '@/lib/runs/speed-scale';
 import { UNIT_DISTANCES_M, UNIT_NAMES } from '@/lib/runs/units';
 
-/** Bars span at least this share of the top speed, so that an even run looks even. */
-const MIN_SPEED_RANGE = 0.15;
-const BAR_PERCENT_RANGE = [35, 100];
+const MIN_BAR_PERCENT = 35;
+/** The columns have fixed widths, so that the bars of all rows share one scale. */
+const MAX_TEXT_SCALE = 1.4;
+
+function CellText(props: ComponentProps<typeof Text>): ReactNode {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+}
 
 interface SplitRowProps {
   split: Split;
@@ -34,16 +38,19 @@ function SplitRow({ split, label, spokenLabel, barPercent, isFastest }: SplitRow
   const elevation = joinMeasure(formatElevation(split.elevDeltaM, units));
   return (
     <Row
-      gap={10}
       accessible
       aria-label={`${spokenLabel}: ${joinMeasure(pace)}, elevation ${elevation}${isFastest ? ', fastest' : ''}`}
     >
-      <Text variant="label" color="secondaryText" style={styles.labelColumn}>
+      <CellText variant="label" color="secondaryText" style={styles.labelColumn}>
         {label}
-      </Text>
-      <Text variant="bodyStrong" color={isFastest ? 'accent' : 'text'} style={styles.paceColumn}>
+      </CellText>
+      <CellText
+        variant="bodyStrong"
+        color={isFastest ? 'accent' : 'text'}
+        style={styles.paceColumn}
+      >
         {pace.value}
-      </Text>
+      </CellText>
       <Column flex={1}>
         <Row
           gap={4}
@@ -53,16 +60,21 @@ function SplitRow({ split, label, spokenLabel, barPercent, isFastest }: SplitRow
           {isFastest && (
             <>
               <Icon name="flash" size={11} color="buttonLabel" />
-              <Text variant="tabLabel" color="buttonLabel" numberOfLines={1}>
+              <CellText variant="tabLabel" color="buttonLabel" numberOfLines={1}>
                 Fastest
-              </Text>
+              </CellText>
             </>
           )}
         </Row>
       </Column>
-      <Text variant="caption" color="secondaryText" align="right" style={styles.elevationColumn}>
+      <CellText
+        variant="caption"
+        color="secondaryText"
+        align="right"
+        style={styles.elevationColumn}
+      >
         {elevation}
-      </Text>
+      </CellText>
     </Row>
   );
 }
@@ -82,27 +94,23 @@ export function SplitsChart({ splitTables }: Pick<Run, 'splitTables'>): ReactNod
 
   // A short finishing sprint must not dwarf the whole splits.
   const speeds = (splits.length > 0 ? splits : rows).map(({ paceS }) => 1 / paceS);
-  const maxSpeed = Math.max(...speeds);
-  const getBarPercent = scaleLinear(
-    [Math.min(...speeds, maxSpeed * (1 - MIN_SPEED_RANGE)), maxSpeed],
-    BAR_PERCENT_RANGE,
-  ).clamp(true);
+  const getBarPercent = createSpeedScale(speeds, [MIN_BAR_PERCENT, 100]);
   const fastestSplit = findFastestSplit(splits);
   return (
     <Section title="Splits">
       <Card gap={8}>
-        <Row gap={10} aria-hidden>
-          <Text variant="overline" color="mutedText" style={styles.labelColumn}>
+        <Row aria-hidden>
+          <CellText variant="overline" color="mutedText" style={styles.labelColumn}>
             {units}
-          </Text>
+          </CellText>
           <Column flex={1}>
-            <Text variant="overline" color="mutedText">
+            <CellText variant="overline" color="mutedText">
               Pace
-            </Text>
+            </CellText>
           </Column>
-          <Text variant="overline" color="mutedText">
+          <CellText variant="overline" color="mutedText">
             Elev
-          </Text>
+          </CellText>
         </Row>
         {rows.map((split, index) => {
           const isPartial = split === partialSplit;
@@ -128,9 +136,9 @@ export function SplitsChart({ splitTables }: Pick<Run, 'splitTables'>): ReactNod
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  labelColumn: { minWidth: 30, fontVariant: ['tabular-nums'] },
-  paceColumn: { minWidth: 42, fontVariant: ['tabular-nums'] },
-  elevationColumn: { minWidth: 46 },
+  labelColumn: { width: 44, fontVariant: ['tabular-nums'] },
+  paceColumn: { width: 58, fontVariant: ['tabular-nums'] },
+  elevationColumn: { width: 64 },
   bar: {
     minHeight: 22,
     paddingHorizontal: 8,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
@@ -48,15 +48,24 @@ export function Stat({ label, align = 'flex-start', ...measure }: StatProps): Re
       aria-label={`${label}: ${measure.value} ${measure.unit ?? ''}`.trim()}
     >
       <MeasureText {...measure} />
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" align={align === 'center' ? align : undefined}>
         {label}
       </Text>
     </Column>
   );
 }
 
+/** A row of left-aligned figures that wraps when large text leaves no room. */
+export function StatGroup({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  return (
+    <Row gap={12} align="flex-start" wraps style={style}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  equalWidth: { flex: 1 },
+  equalWidth: { flex: 1, paddingHorizontal: 4 },
   contentWidth: { flexGrow: 1, flexShrink: 1 },
   measure: { maxWidth: '100%' },
   unit: { flexShrink: 0 },

@@ -14,7 +14,7 @@ import { formatDistance, formatDuration, formatPace, joinMeasure } from '@/lib/r
 import { sumTotals, type DayTotals } from '@/lib/runs/history';
 import { useWeekTotals } from '@/lib/runs/queries';
 import { useToday } from '@/lib/runs/use-clock-time';
-import { MeasureText, Stat } from './Stat';
+import { MeasureText, Stat, StatGroup } from './Stat';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 56;
@@ -72,11 +72,11 @@ export function WeekCard(): ReactNode {
           </Column>
           <DayBars days={days} today={today} />
         </Row>
-        <Row gap={12} align="flex-start" style={styles.totals}>
+        <StatGroup style={styles.totals}>
           <Stat label={runCount === 1 ? 'Run' : 'Runs'} value={String(runCount)} />
           <Stat label="Time" value={formatDuration(durationS)} />
           <Stat label="Pace" {...formatPace({ distanceM, durationS }, units)} />
-        </Row>
+        </StatGroup>
         <GoalProgressRow goal={goal} onEdit={() => setIsEditingGoal(true)} />
       </HeroCard>
       {isEditingGoal && <GoalSheet goal={goal} onClose={() => setIsEditingGoal(false)} />}

@@ -7,7 +7,7 @@ import type { Size } from '@/components/ui/MeasuredView';
 import { Text } from '@/components/ui/Text';
 import { fixedColors } from '@/constants/colors';
 import { radii } from '@/constants/layout';
-import { getCellColors } from '@/constants/map-style';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/RuntimeContext';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import { useTerritoryShapes } from '@/lib/territory/queries';
@@ -15,16 +15,6 @@ import { fitRegion, zoomViewport, type Region, type Viewport } from '@/lib/terri
 import { BlankCellMap } from './BlankCellMap';
 
 const ZOOM_STEP = 2;
-
-function LegendItem({ label, isNew }: { label: string; isNew: boolean }): ReactNode {
-  const { fill, stroke } = getCellColors(isNew);
-  return (
-    <Row gap={6}>
-      <View style={[styles.swatch, { backgroundColor: fill, borderColor: stroke }]} />
-      <Text variant="metadata">{label}</Text>
-    </Row>
-  );
-}
 
 /** The blank map covers the Google map until its tiles have loaded. */
 export function TerritoryMap({
@@ -90,28 +80,23 @@ export function TerritoryMap({
           />
         </Column>
         {shapesQuery.data?.isMerged && (
-          <View style={[styles.label, styles.hint]}>
-            <Text variant="metadata">Zoom in to see single cells</Text>
+          <View style={styles.label}>
+            <Text variant="metadata" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+              Zoom in to see single cells
+            </Text>
           </View>
         )}
-        <Row gap={14} wraps style={[styles.label, styles.legend]}>
-          {shapesQuery.isError ? (
-            <>
-              <Text variant="label">The cells did not load.</Text>
-              <Button
-                label="Retry"
-                size="small"
-                isBusy={shapesQuery.isFetching}
-                onPress={shapesQuery.refetch}
-              />
-            </>
-          ) : (
-            <>
-              <LegendItem label="Covered" isNew={false} />
-              <LegendItem label="New this month" isNew />
-            </>
-          )}
-        </Row>
+        {shapesQuery.isError && (
+          <Row gap={10} wraps style={styles.label}>
+            <Text variant="label">The cells did not load.</Text>
+            <Button
+              label="Retry"
+              size="small"
+              isBusy={shapesQuery.isFetching}
+              onPress={shapesQuery.refetch}
+            />
+          </Row>
+        )}
       </View>
     </ThemeContext>
   );
@@ -119,15 +104,14 @@ export function TerritoryMap({
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', top: 10, right: 10 },
-  hint: { top: 10, maxWidth: '75%' },
-  legend: { bottom: 10, maxWidth: '94%' },
   label: {
     position: 'absolute',
+    top: 10,
     left: 10,
+    maxWidth: '78%',
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: radii.row,
     backgroundColor: fixedColors.scrim,
   },
-  swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
 });

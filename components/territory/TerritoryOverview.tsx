@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StartRunButton } from '@/components/recording/StartRunButton';
-import { Stat } from '@/components/runs/Stat';
+import { Stat, StatGroup } from '@/components/runs/Stat';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { gutters, radii } from '@/constants/layout';
@@ -14,6 +14,7 @@ import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { formatInteger } from '@/lib/format/counts';
 import { UNIT_DISTANCES_M } from '@/lib/runs/units';
 import type { Territory } from '@/lib/territory/queries';
+import { TerritoryLegend } from './TerritoryLegend';
 import { TerritoryMap } from './TerritoryMap';
 
 function TerritoryStats({ cellCount, areaM2, newCellCount }: Territory): ReactNode {
@@ -21,11 +22,11 @@ function TerritoryStats({ cellCount, areaM2, newCellCount }: Territory): ReactNo
   const area = areaM2 / UNIT_DISTANCES_M[units] ** 2;
   return (
     <Card>
-      <Row gap={12} align="flex-start">
+      <StatGroup>
         <Stat label="Cells" value={formatInteger(cellCount)} />
         <Stat label="Area" value={area.toFixed(area < 10 ? 2 : 1)} unit={`${units}²`} />
         <Stat label="New this month" color="record" value={formatInteger(newCellCount)} />
-      </Row>
+      </StatGroup>
     </Card>
   );
 }
@@ -52,6 +53,7 @@ export function TerritoryOverview({ territory }: { territory: Territory }): Reac
       <MeasuredView style={styles.map}>
         {(size) => <TerritoryMap homeRegion={homeRegion} {...size} />}
       </MeasuredView>
+      <TerritoryLegend />
     </Column>
   );
 }

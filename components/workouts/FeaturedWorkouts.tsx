@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
-import { Text } from '@/components/ui/Text';
+import { SeeAllButton } from '@/components/runs/SeeAllButton';
+import { Section } from '@/components/ui/Section';
 import { gaps, gutters } from '@/constants/layout';
 import { WORKOUTS } from '@/lib/workouts/catalogue';
 import { AllowanceLine } from './AllowanceLine';
@@ -14,23 +13,16 @@ const CARD_WIDTH = 248;
 
 export function FeaturedWorkouts(): ReactNode {
   return (
-    <Column gap={gaps.row}>
-      <Row gap={12}>
-        <Column flex={1} gap={2}>
-          <Text role="heading" variant="section">
-            Guided workouts
-          </Text>
-          <AllowanceLine />
-        </Column>
-        <Button
-          label="See all"
+    <Section
+      title="Guided workouts"
+      action={
+        <SeeAllButton
           accessibilityLabel="See all workouts"
-          variant="text"
-          size="small"
           onPress={() => router.push('/workouts')}
-          style={styles.link}
         />
-      </Row>
+      }
+    >
+      <AllowanceLine />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -45,7 +37,7 @@ export function FeaturedWorkouts(): ReactNode {
           </View>
         ))}
       </ScrollView>
-    </Column>
+    </Section>
   );
 }
 

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { radii } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useUser } from '@/contexts/AccountContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { formatDuration, formatPace } from '@/lib/runs/format';
@@ -26,6 +27,19 @@ function getVerdict(deviation: number): { text: string; color: ColorName } {
   return { text: 'On pace', color: 'accent' };
 }
 
+function EndLabel({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      variant="metadata"
+      color="secondaryText"
+      maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+      aria-hidden
+    >
+      {text}
+    </Text>
+  );
+}
+
 /** `deviation` is the fraction by which the speed exceeds the target, or null if either is unknown. */
 function DeviationScale({ deviation }: { deviation: number | null }): ReactNode {
   const styles = useStyles();
@@ -38,15 +52,15 @@ function DeviationScale({ deviation }: { deviation: number | null }): ReactNode 
         {verdict && <View style={[styles.marker, { left: `${percent}%` }]} />}
       </View>
       <Row justify="space-between" gap={8}>
-        <Text variant="metadata" color="secondaryText" aria-hidden>
-          Slower
+        <EndLabel text="Slower" />
+        <Text
+          variant="header"
+          color={verdict?.color ?? 'mutedText'}
+          maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+        >
+          {verdict?.text ?? 'Waiting for pace'}
         </Text>
-        <Text variant="header" color={verdict?.color ?? 'mutedText'}>
-          {verdict?.text ?? 'Waiting for your pace'}
-        </Text>
-        <Text variant="metadata" color="secondaryText" aria-hidden>
-          Faster
-        </Text>
+        <EndLabel text="Faster" />
       </Row>
     </Column>
   );

@@ -42,7 +42,7 @@ export function WorkoutCard({ workout }: { workout: Workout }): ReactNode {
           <Text variant="sheetTitle" numberOfLines={1} adjustsFontSizeToFit>
             {workout.name}
           </Text>
-          <Text variant="caption" style={styles.totals}>
+          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.totals}>
             {durationMin} min · about {joinMeasure(formatDistance(distanceM, units, 1))}
           </Text>
         </Column>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Stat } from '@/components/runs/Stat';
-import { Column, Row } from '@/components/ui/Flex';
+import { Stat, StatGroup } from '@/components/runs/Stat';
+import { Column } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/contexts/AccountContext';
@@ -24,11 +24,11 @@ export function WorkoutHero({ workout }: { workout: Workout }): ReactNode {
         </Text>
       </Column>
       <StepGraph steps={steps} height={84} />
-      <Row gap={12} align="flex-start">
+      <StatGroup>
         <Stat label="Time" value={String(durationMin)} unit="min" />
         <Stat label="Distance" {...formatDistance(distanceM, units, 1)} />
         <Stat label="Steps" value={String(steps.length)} />
-      </Row>
+      </StatGroup>
     </HeroCard>
   );
 }

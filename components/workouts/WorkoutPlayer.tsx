@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { createTint, fixedColors, type HeroTone } from '@/constants/colors';
 import { radii } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useUser } from '@/contexts/AccountContext';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { useAnnouncement } from '@/lib/feedback/use-announcement';
@@ -59,7 +60,7 @@ function NextStepRow({ nextStep }: { nextStep: PlannedStep | undefined }): React
         <Text variant="overline" style={styles.dimmed}>
           Next
         </Text>
-        <Text variant="header">
+        <Text variant="header" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
           {nextStep
             ? `${getStepTitle(nextStep)} · ${formatStepLength(nextStep.length, units)}`
             : 'End of workout'}

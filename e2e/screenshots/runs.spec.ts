@@ -12,6 +12,8 @@ import {
 test('runs: history, records and a saved run', async ({ app }) => {
   await launchWithHistory(app);
   await app.captureScreen('runs-tab');
+  await scrollToHeading(app, 'Personal records');
+  await app.captureScreen('runs-tab-records');
   await scrollToHeading(app, / 20\d\d$/);
   await app.captureScreen('runs-history');
 
@@ -22,7 +24,9 @@ test('runs: history, records and a saved run', async ({ app }) => {
   await app.captureScreen('runs-detail');
   await app.pressButton('Enlarge the map');
   await app.captureScreen('runs-detail-map');
-  await app.pressButton('Close');
+  await app.pressButton('Back');
+  await scrollToHeading(app, 'Half marathon');
+  await app.captureScreen('runs-detail-figures');
   await scrollToHeading(app, 'Elevation');
   await app.captureScreen('runs-detail-elevation');
   await app.pressButton('Delete run');
@@ -43,6 +47,11 @@ test('runs: live run and summary', async ({ app }) => {
 
   await app.pressButton('Back');
   await app.captureScreen('runs-recording-bar');
+  await app.pressButton('Analysis');
+  await app.captureScreen('runs-recording-bar-footer');
+  await app.pressButton('Back');
+  await app.pressButton('See all records');
+  await app.captureScreen('runs-recording-bar-stack');
   await app.pressButton('Recording. Open your run');
 
   await app.setControls({ fastReplayLimitS: null });
@@ -50,6 +59,8 @@ test('runs: live run and summary', async ({ app }) => {
   await app.captureScreen('runs-live-autopaused');
   await finishRun(app);
   await app.captureScreen('runs-summary');
+  await scrollToHeading(app, /personal records?$/);
+  await app.captureScreen('runs-summary-records');
   await scrollToHeading(app, 'Splits');
   await app.captureScreen('runs-summary-splits');
   await app.pressButton('Discard');
@@ -84,6 +95,10 @@ test('runs: weak signal, pause, interruption and sync problems', async ({ app })
   await app.setControls({ isGpsLost: true, fastReplayLimitS: 360 });
   await expect(app.getByText('Weak GPS signal')).toBeVisible();
   await app.captureScreen('runs-live-weak-signal');
+  await app.setControls({ locationAccess: 'denied' });
+  await expect(app.getByRole('button', 'Fix location access')).toBeVisible();
+  await app.captureScreen('runs-live-access-lost');
+  await app.setControls({ locationAccess: 'granted' });
 
   await app.page.reload();
   await expect(app.getByText('Interrupted')).toBeVisible();
@@ -98,12 +113,20 @@ test('runs: weak signal, pause, interruption and sync problems', async ({ app })
   await app.fillField('Title', 'An easy shake-out round the old town before the long weekend');
   await app.pressButton('Save run');
   await expect(app.getByText('Waiting to sync')).toBeVisible();
+  await scrollToHeading(app, / 20\d\d$/);
   await app.captureScreen('runs-offline');
 
   await app.failRequests('/runs/*-*', { status: 422, code: 'impossible_run' });
   await app.setControls({ isAirplaneMode: false });
   await app.getByText('Not synced').click();
+  await app.getByRole('button', 'Try syncing again').scrollIntoViewIfNeeded();
   await app.captureScreen('runs-detail-refused');
+});
+
+test('runs: a run that no longer exists', async ({ app }) => {
+  await app.launchSignedIn('/runs/deleted-run');
+  await expect(app.getByText('Not available')).toBeVisible();
+  await app.captureScreen('runs-detail-missing');
 });
 
 test('runs: miles and settings', async ({ app }) => {

@@ -8,7 +8,6 @@ import { startAndDiscardWorkout } from '../support/training';
 
 test('training: a subscriber with a history', async ({ app }) => {
   await launchWithHistory(app, {}, 'pro-runner@splitframe.test');
-  await app.captureScreen('train-runs-tab-goal');
   await app.pressButton('Analysis');
   await app.getByRole('slider', 'Distance by week').click({ position: { x: 240, y: 100 } });
   await app.captureScreen('analysis-weekly');

@@ -1,6 +1,7 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ArtEditor } from '@/components/art/ArtEditor';
+import { StartRunButton } from '@/components/recording/StartRunButton';
 import { RunPickerList } from '@/components/runs/RunPickerList';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { StackHeader } from '@/components/ui/Headers';
@@ -37,7 +38,8 @@ export default function NewArtScreen(): ReactNode {
           header={<StackHeader title="Choose a run" subtitle="Its route and time go on your art" />}
         >
           <RunPickerList
-            emptyMessage="Record a run in Runs, then turn it into art."
+            emptyMessage="Record a run, then turn it into art."
+            emptyAction={<StartRunButton label="Start run" />}
             onSelect={(id) => router.setParams({ runId: id })}
           />
         </Screen>

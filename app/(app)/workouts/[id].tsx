@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StackHeader } from '@/components/ui/Headers';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -12,12 +12,14 @@ import { StartWorkoutButton } from '@/components/workouts/StartWorkoutButton';
 import { StepList } from '@/components/workouts/StepList';
 import { WorkoutHero } from '@/components/workouts/WorkoutHero';
 import { useRecords } from '@/lib/runs/queries';
+import { useSetting } from '@/lib/settings/use-setting';
 import { findReferenceEffort, formatEffort } from '@/lib/training/zones';
 import { findWorkout } from '@/lib/workouts/catalogue';
 
 export default function WorkoutScreen(): ReactNode {
   const workout = findWorkout(useLocalSearchParams<{ id: string }>().id);
   const referenceEffort = findReferenceEffort(useRecords().data ?? []);
+  const [areVoiceCuesEnabled, setAreVoiceCuesEnabled] = useSetting('areVoiceCuesEnabled');
   if (!workout) return <Redirect href="/workouts" />;
   return (
     <Screen
@@ -36,10 +38,12 @@ export default function WorkoutScreen(): ReactNode {
           <StepList blocks={workout.blocks} />
         </Section>
         <RowGroup>
-          <ListRow
+          <SwitchRow
             icon="headset"
-            title="A voice guides each step"
-            subtitle="It plays over your music, also with the screen locked."
+            title="Voice cues"
+            subtitle="Hear each step over your music, also with the screen locked."
+            isOn={areVoiceCuesEnabled}
+            onChange={setAreVoiceCuesEnabled}
           />
           <ListRow
             icon="speedometer"

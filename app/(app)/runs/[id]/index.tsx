@@ -14,6 +14,20 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { formatRunStart } from '@/lib/runs/format';
 import { useRun } from '@/lib/runs/queries';
+import type { Run } from '@/lib/runs/run-repository';
+
+function RunHeading({ run }: { run: Run }): ReactNode {
+  return (
+    <Column gap={2}>
+      <Text role="heading" variant="screenTitle">
+        {run.title}
+      </Text>
+      <Text variant="row" color="secondaryText">
+        {formatRunStart(run)}
+      </Text>
+    </Column>
+  );
+}
 
 export default function RunScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -31,15 +45,7 @@ export default function RunScreen(): ReactNode {
         <QueryState query={runQuery} skeleton={<RunReportSkeleton />}>
           {(run) => (
             <>
-              <RunReport run={run}>
-                <Column gap={2}>
-                  <Text role="heading" variant="screenTitle">
-                    {run.title}
-                  </Text>
-                  <Text variant="row" color="secondaryText">
-                    {formatRunStart(run)}
-                  </Text>
-                </Column>
+              <RunReport run={run} heading={<RunHeading run={run} />}>
                 {run.notes ? <Text selectable>{run.notes}</Text> : null}
                 <RunSyncNotice runId={id} />
                 <RunShareActions runId={id} onOpen={router.push} />
