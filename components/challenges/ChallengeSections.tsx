@@ -6,6 +6,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { formatChallengeTitle } from '@/lib/challenges/format';
 import { useChallenges, type Challenge } from '@/lib/challenges/queries';
 import { formatCount } from '@/lib/format/counts';
@@ -18,10 +19,10 @@ function EarnedBadge({ challenge }: { challenge: Challenge }): ReactNode {
   return (
     <Column align="center" gap={2} accessible style={styles.badge}>
       <ChallengeEmblem challenge={challenge} size={84} />
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         {formatChallengeTitle(challenge)}
       </Text>
-      <Text variant="metadata" color="secondaryText">
+      <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         {formatLocalDate(challenge.month, 'yyyy')}
       </Text>
     </Column>

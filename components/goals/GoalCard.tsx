@@ -41,7 +41,7 @@ function NoGoal({ onEdit }: { onEdit: () => void }): ReactNode {
           <Heading />
           <Text variant="sheetTitle">Give your week a finish line</Text>
           <Text variant="caption" color="secondaryText">
-            A distance or a number of runs.
+            By distance or by runs.
           </Text>
         </Column>
       </Row>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { gutters, MIN_TOUCH_SIZE } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -41,12 +42,24 @@ export function StackHeader({
       <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} />
       <Column flex={1}>
         {title ? (
-          <Text role="heading" variant="header" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="header"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="metadata" color="secondaryText" align="center" numberOfLines={1}>
+          <Text
+            variant="metadata"
+            color="secondaryText"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, variant = 'section', action, children }: SectionProps): ReactNode {
   return (
     <Column gap={gaps.row}>
-      <Row justify="space-between" gap={12}>
+      <Row justify="space-between" wraps style={{ columnGap: 12 }}>
         <Text role="heading" variant={variant} color={variant === 'overline' ? 'accent' : 'text'}>
           {title}
         </Text>

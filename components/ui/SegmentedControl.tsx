@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { Row } from './Flex';
@@ -48,7 +49,13 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {segment.icon && <Icon name={segment.icon} size={17} color={color} />}
-            <Text variant="bodyStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="bodyStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            >
               {segment.label}
             </Text>
           </Touchable>

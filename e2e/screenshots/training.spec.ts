@@ -144,6 +144,8 @@ test('training: loading, offline and error', async ({ app }) => {
     requests: '/challenges*',
     session,
   });
+  await scrollToHeading(app, 'Monthly challenges');
+  await app.captureScreen('train-challenges-error');
   await captureQueryStates(app, {
     name: 'challenge',
     path: '/challenges/50k',

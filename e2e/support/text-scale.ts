@@ -15,8 +15,8 @@ function addTextScaleStyle(fontScale) {
     return props;
   }
 
-  function getMultiplier({ allowFontScaling = true, maxFontSizeMultiplier = fontScale }) {
-    return allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+  function getMultiplier({ maxFontSizeMultiplier = fontScale }) {
+    return Math.min(fontScale, maxFontSizeMultiplier);
   }
 
   const texts = [...document.querySelectorAll('body [dir], body [dir] span')]
@@ -24,6 +24,7 @@ function addTextScaleStyle(fontScale) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight, props: getTextProps(element) };
     })
+    .filter(({ props }) => props.allowFontScaling !== false)
     .filter(({ element }) => element.textContent || element.matches('input, textarea'));
   const style = document.head.appendChild(document.createElement('style'));
 
