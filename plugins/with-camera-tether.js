@@ -1,6 +1,7 @@
 const {
   AndroidConfig,
   withAndroidManifest,
+  withEntitlementsPlist,
   withInfoPlist,
   withPlugins,
 } = require('expo/config-plugins');
@@ -53,11 +54,17 @@ function addInfoPlistEntries(config) {
   return config;
 }
 
+function addEntitlements(config) {
+  config.modResults['com.apple.developer.networking.HotspotConfiguration'] = true;
+  return config;
+}
+
 /** Declares what modules/camera-tether needs from the native projects. */
 module.exports = function withCameraTether(config) {
   return withPlugins(config, [
     [AndroidConfig.Permissions.withPermissions, ANDROID_PERMISSIONS],
     [withAndroidManifest, addManifestEntries],
     [withInfoPlist, addInfoPlistEntries],
+    [withEntitlementsPlist, addEntitlements],
   ]);
 };

@@ -43,6 +43,9 @@ const EXPECTED_TETHER_ENTRIES = {
     /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/,
     /<key>NSLocalNetworkUsageDescription<\/key>\s*<string>[^<]*your camera/,
   ],
+  'ios/Splitframe/Splitframe.entitlements': [
+    /<key>com.apple.developer.networking.HotspotConfiguration<\/key>\s*<true\/>/,
+  ],
   'ios/Splitframe.xcodeproj/project.pbxproj': [
     /productType = "com.apple.product-type.app-extension"/,
     /PRODUCT_BUNDLE_IDENTIFIER = "app.splitframe.upload-activity"/,

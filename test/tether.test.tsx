@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { tetherSessions } from '@/lib/database/schema/tether';
+import { openEvents, tetherSessions } from '@/lib/database/schema/tether';
 import { EVENT, EVENT_RESPONSES } from './support/events';
 import { createPage } from './support/fake-api';
 import { renderApp } from './support/render-app';
@@ -43,4 +43,42 @@ it('does not offer a closed event', async () => {
   });
 
   expect(await screen.findByText('No open event')).toBeOnTheScreen();
+});
+
+it('stores the open events of every page without a visit to the Tether tab', async () => {
+  const { runtime } = await renderApp({
+    ...OPTIONS,
+    url: '/earnings',
+    responses: {
+      'GET /me/events': ({ url }) =>
+        url.includes('cursor=')
+          ? createPage([{ ...EVENT, id: 'second' }])
+          : { items: [EVENT], nextCursor: 'next' },
+    },
+  });
+  const { database } = await runtime.getAccount(PHOTOGRAPHER.id);
+
+  await waitFor(async () => expect(await database.$count(openEvents)).toBe(2));
+});
+
+it('forgets a stored event that has been closed', async () => {
+  const { runtime } = await renderApp({
+    ...OPTIONS,
+    responses: { 'GET /me/events': createPage([{ ...EVENT, status: 'closed' }]) },
+    prepareAccount: ({ database }) => database.insert(openEvents).values(EVENT),
+  });
+  const { database } = await runtime.getAccount(PHOTOGRAPHER.id);
+
+  await waitFor(async () => expect(await database.$count(openEvents)).toBe(0));
+});
+
+it('leaves the choice among several cameras on the network to the user', async () => {
+  const { services } = await renderApp(OPTIONS);
+  services.cameraLink.listLocalSubnets = async () => ['10.0.0.1/29'];
+  fireEvent.press(await screen.findByText('Hotspot'));
+
+  fireEvent.press(screen.getByText('Find my camera'));
+
+  await screen.findByText(/^Found 5 cameras/);
+  expect(screen.getByLabelText('IP address')).toHaveDisplayValue('');
 });

@@ -4,7 +4,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
 import type { TetherSetup } from '@/lib/database/schema/tether';
 import { formatCount } from '@/lib/format/counts';
-import { useTetherState } from '@/lib/tether/hooks';
+import { useRejoinNetwork, useTetherState } from '@/lib/tether/hooks';
+import { getConnectionMode } from '@/lib/tether/setup-form';
 import type { CameraState } from '@/lib/tether/tether-state';
 import { describeProblem } from './camera-guides';
 import { SessionAlert } from './SessionAlert';
@@ -50,6 +51,7 @@ export function CameraAlerts({ setup }: { setup: TetherSetup }): ReactNode {
   const { tether } = useAccount();
   const { system } = useServices();
   const { status, problem, camera } = useTetherState();
+  const rejoinNetwork = useRejoinNetwork(setup);
   if (status === 'connected') return camera && <ConnectedAlerts camera={camera} />;
   if (status === 'pairing') {
     return (
@@ -64,13 +66,25 @@ export function CameraAlerts({ setup }: { setup: TetherSetup }): ReactNode {
   return (
     <>
       {problem && (
-        <SessionAlert icon="alert-circle" {...describeProblem(problem, setup)}>
+        <SessionAlert
+          icon="alert-circle"
+          {...describeProblem(problem, { brand: setup.brand, mode: getConnectionMode(setup) })}
+        >
           {status === 'blocked' && (
             <Button
               label="Try again"
               icon="refresh"
               size="small"
               onPress={() => tether.connectCamera()}
+            />
+          )}
+          {problem === 'noCamera' && setup.ssid !== null && (
+            <Button
+              label={`Join ${setup.ssid} again`}
+              icon="wifi"
+              size="small"
+              isBusy={rejoinNetwork.isPending}
+              onPress={rejoinNetwork.mutate}
             />
           )}
           {problem === 'permissionDenied' && (

@@ -5,15 +5,14 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, type ColorName } from '@/constants/colors';
-import type { TetherSetup } from '@/lib/database/schema/tether';
 import { useAnnouncement } from '@/lib/feedback/use-announcement';
 import { useTetherState } from '@/lib/tether/hooks';
+import type { ConnectionMode } from '@/lib/tether/setup-form';
 import type { TetherState } from '@/lib/tether/tether-state';
+import { MODE_NAMES } from './camera-guides';
 
 const LOW_BATTERY_PERCENT = 20;
 const FULL_BATTERY_PERCENT = 70;
-
-const LINK_NAMES: Record<TetherSetup['link'], string> = { cable: 'Cable', wifi: 'Wi-Fi' };
 
 const STATUS_APPEARANCES: Record<
   TetherState['status'],
@@ -39,7 +38,7 @@ function BatteryLevel({ percent }: { percent: number }): ReactNode {
   );
 }
 
-export function ConnectionRow({ link }: Pick<TetherSetup, 'link'>): ReactNode {
+export function ConnectionRow({ mode }: { mode: ConnectionMode }): ReactNode {
   const { status, camera } = useTetherState();
   const { label, icon, color } = STATUS_APPEARANCES[status];
   const batteryPercent = status === 'connected' ? (camera?.batteryPercent ?? null) : null;
@@ -50,7 +49,7 @@ export function ConnectionRow({ link }: Pick<TetherSetup, 'link'>): ReactNode {
       <Column flex={1} gap={2}>
         <Text variant="header">{camera?.model ?? label}</Text>
         <Text variant="caption" color={color === 'record' ? color : 'secondaryText'}>
-          {camera ? `${label} · ${LINK_NAMES[link]}` : LINK_NAMES[link]}
+          {camera ? `${label} · ${MODE_NAMES[mode]}` : MODE_NAMES[mode]}
         </Text>
       </Column>
       {batteryPercent !== null && <BatteryLevel percent={batteryPercent} />}

@@ -10,6 +10,7 @@ import { UploadSizeSection } from '@/components/uploads/UploadSizeSection';
 import { gaps } from '@/constants/layout';
 import type { TetherSetup } from '@/lib/database/schema/tether';
 import { useTetherState } from '@/lib/tether/hooks';
+import { getConnectionMode } from '@/lib/tether/setup-form';
 import { useQueueConditions, useUploadCounts } from '@/lib/uploads/queries';
 import { countAllUploads } from '@/lib/uploads/upload-rows';
 import { CameraAlerts } from './CameraAlerts';
@@ -28,6 +29,7 @@ export function SessionScreen({ setup }: { setup: TetherSetup }): ReactNode {
   const counts = useUploadCounts(setup.eventId).data;
   const hasShots = counts !== undefined && countAllUploads(counts) > 0;
   const hasBegun = camera !== null || hasShots;
+  const mode = getConnectionMode(setup);
 
   return (
     <Screen
@@ -42,7 +44,7 @@ export function SessionScreen({ setup }: { setup: TetherSetup }): ReactNode {
       <ScrollContent>
         <Column gap={gaps.row}>
           <HeroCard gap={hasBegun ? 8 : gaps.section}>
-            <ConnectionRow link={setup.link} />
+            <ConnectionRow mode={mode} />
             {counts && hasBegun ? (
               <SessionCounters counts={counts} isPaused={pausedEventId !== null} />
             ) : (
@@ -58,7 +60,7 @@ export function SessionScreen({ setup }: { setup: TetherSetup }): ReactNode {
         {(hasShots || status === 'connected') && <ShotStrip eventId={setup.eventId} />}
         {!camera && (
           <Section title="Check your set-up" variant="overline">
-            <SetupSteps brand={setup.brand} link={setup.link} />
+            <SetupSteps brand={setup.brand} mode={mode} />
           </Section>
         )}
         <StyleRow />

@@ -1,26 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleRow } from '@/components/presets/StyleRow';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconLine } from '@/components/ui/IconLine';
+import { ErrorNotice } from '@/components/ui/Notice';
 import type { Option } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
-import { TextField } from '@/components/ui/TextField';
 import { UploadSummaryCard } from '@/components/uploads/UploadSummaryCard';
 import { tetherSessions, type TetherSetup } from '@/lib/database/schema/tether';
-import { addressFormSchema } from '@/lib/tether/address-form';
 import { useStartTetherSession } from '@/lib/tether/hooks';
-import { BRAND_GUIDES } from './camera-guides';
+import {
+  getSetupValues,
+  setupFormSchema,
+  type CameraSetup,
+  type ConnectionMode,
+  type SetupFormInput,
+} from '@/lib/tether/setup-form';
+import { BRAND_GUIDES, MODE_NAMES } from './camera-guides';
 import { EventChooser } from './EventChooser';
 import { LinkDiagram } from './LinkDiagram';
+import { HotspotFields, WifiFields } from './NetworkFields';
 import { SetupSteps } from './SetupSteps';
 
 interface SetupFormProps {
@@ -30,41 +37,41 @@ interface SetupFormProps {
   lastSetup: TetherSetup | null;
 }
 
-const LINK_SEGMENTS: Segment<TetherSetup['link']>[] = [
-  { value: 'cable', label: 'Cable', icon: 'link' },
-  { value: 'wifi', label: 'Wi-Fi', icon: 'wifi' },
+const MODE_SEGMENTS: Segment<ConnectionMode>[] = [
+  { value: 'cable', label: MODE_NAMES.cable, icon: 'link' },
+  { value: 'wifi', label: MODE_NAMES.wifi, icon: 'wifi' },
+  { value: 'hotspot', label: MODE_NAMES.hotspot, icon: 'radio-outline' },
 ];
 
 export function SetupForm({ header, events, event, lastSetup }: SetupFormProps): ReactNode {
   const startSession = useStartTetherSession();
-  const [link, setLink] = useState(lastSetup?.link ?? 'cable');
-  const [brand, setBrand] = useState(lastSetup?.brand ?? 'canon');
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(addressFormSchema),
-    defaultValues: { host: lastSetup?.host ?? '' },
+  const form = useForm<SetupFormInput, unknown, CameraSetup>({
+    resolver: zodResolver(setupFormSchema),
+    defaultValues: getSetupValues(lastSetup),
   });
+  const [mode, brand] = useWatch({ control: form.control, name: ['mode', 'brand'] });
+  const submitForm = form.handleSubmit((setup) =>
+    startSession.mutate({ ...setup, eventId: event.value, eventName: event.title }),
+  );
 
-  function connectCamera({ host }: Pick<TetherSetup, 'host'>): void {
-    startSession.mutate({ eventId: event.value, eventName: event.title, link, brand, host });
-  }
-
-  const submitForm =
-    link === 'wifi' ? handleSubmit(connectCamera) : () => connectCamera({ host: null });
   return (
     <Screen
       header={header}
       footer={
-        <Button
-          label="Connect camera"
-          icon="camera"
-          isBusy={startSession.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorNotice error={startSession.error} />
+          <Button
+            label="Connect camera"
+            icon="camera"
+            isBusy={startSession.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <ScrollContent>
         <HeroCard>
-          <LinkDiagram link={link} />
+          <LinkDiagram link={mode === 'cable' ? 'cable' : 'wifi'} />
         </HeroCard>
         <EventChooser
           options={events}
@@ -75,9 +82,9 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
         <Section title="Your camera" variant="overline">
           <SegmentedControl
             accessibilityLabel="Connection"
-            segments={LINK_SEGMENTS}
-            value={link}
-            onChange={setLink}
+            segments={MODE_SEGMENTS}
+            value={mode}
+            onChange={(value) => form.setValue('mode', value)}
           />
           <Row wraps style={{ columnGap: 8 }}>
             {tetherSessions.brand.enumValues.map((value) => (
@@ -85,27 +92,20 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
                 key={value}
                 label={BRAND_GUIDES[value].label}
                 isSelected={value === brand}
-                onPress={() => setBrand(value)}
+                onPress={() => form.setValue('brand', value)}
               />
             ))}
           </Row>
-          <SetupSteps brand={brand} link={link} />
+          <SetupSteps brand={brand} mode={mode} />
           <IconLine
             icon="shield-checkmark-outline"
             text="Only new shots go on sale. Your card isn't changed."
           />
         </Section>
-        {link === 'wifi' && (
-          <TextField
-            control={control}
-            name="host"
-            label="Camera's IP address (optional)"
-            hint="Needed only if the camera has joined your hotspot or a router."
-            placeholder="Found automatically"
-            keyboardType="decimal-pad"
-            autoComplete="off"
-          />
-        )}
+        <FormProvider {...form}>
+          {mode === 'wifi' && <WifiFields />}
+          {mode === 'hotspot' && <HotspotFields />}
+        </FormProvider>
         <StyleRow />
       </ScrollContent>
     </Screen>

@@ -8,22 +8,23 @@ import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
-import type { TetherSetup } from '@/lib/database/schema/tether';
-import type { RaceEvent } from '@/lib/events/queries';
+import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
+import type { OpenEvent, TetherSetup } from '@/lib/database/schema/tether';
 import { formatCalendarDate } from '@/lib/format/calendar-dates';
-import { useOpenEvents } from '@/lib/tether/use-open-events';
+import { useOpenEvents } from '@/lib/tether/open-events';
 import { SetupForm } from './SetupForm';
 
-function createEventOption({ id, name, city, date }: RaceEvent): Option {
+function createEventOption({ id, name, city, date }: OpenEvent): Option {
   return { value: id, title: name, subtitle: `${city} · ${formatCalendarDate(date, 'medium')}` };
 }
 
 export function SetupScreen({ lastSetup }: { lastSetup: TetherSetup | null }): ReactNode {
   const { eventId } = useLocalSearchParams<{ eventId?: string }>();
-  const { query, openEvents } = useOpenEvents();
+  const { query, events: openEvents } = useOpenEvents();
+  useRefreshOnReturn(query.refetch);
   const header = <TabHeader title="Tether" subtitle="Every shot on sale as you take it" />;
 
-  // Without a signal, the last event can still be shot: its frames queue on the phone.
+  // With neither a signal nor a stored list, the last event can still be shot.
   const offlineEvents =
     lastSetup && (query.isPaused || query.error)
       ? [{ value: lastSetup.eventId, title: lastSetup.eventName, subtitle: 'Your last event' }]

@@ -5,10 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { applyOpacity } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import type { TetherSetup } from '@/lib/database/schema/tether';
-import { listSetupSteps } from './camera-guides';
+import { listSetupSteps, type CameraChoice } from './camera-guides';
 
-export function SetupSteps(choice: Pick<TetherSetup, 'brand' | 'link'>): ReactNode {
+export function SetupSteps(choice: CameraChoice): ReactNode {
   const styles = useStyles();
   return (
     <Card gap={14}>

@@ -1,17 +1,26 @@
 import type { TetherSetup } from '@/lib/database/schema/tether';
+import type { ConnectionMode } from '@/lib/tether/setup-form';
 import type { CameraProblem } from '@/lib/tether/tether-state';
 
-type CameraChoice = Pick<TetherSetup, 'brand' | 'link'>;
-
-interface BrandGuide {
-  label: string;
-  /** The camera's own settings for each kind of link. */
-  cable: string[];
-  wifi: string[];
+export interface CameraChoice {
+  brand: TetherSetup['brand'];
+  mode: ConnectionMode;
 }
+
+/** The camera's own settings for each connection mode. */
+type BrandGuide = { label: string } & Record<ConnectionMode, string[]>;
+
+export const MODE_NAMES: Record<ConnectionMode, string> = {
+  cable: 'Cable',
+  wifi: 'Wi-Fi',
+  hotspot: 'Hotspot',
+};
 
 const SONY_DESTINATION_STEP =
   'Set “Still Img. Save Dest.” to “PC+Camera”, so the card keeps every shot.';
+
+const STANDARD_WIFI_STEP =
+  "Turn on the camera's Wi-Fi mode for computers (PTP/IP). Fujifilm cameras need the cable.";
 
 export const BRAND_GUIDES: Record<TetherSetup['brand'], BrandGuide> = {
   canon: {
@@ -22,12 +31,16 @@ export const BRAND_GUIDES: Record<TetherSetup['brand'], BrandGuide> = {
     wifi: [
       'On the camera, open “Wi-Fi connection”, choose “Remote control (EOS Utility)”, then “Camera access point mode”.',
     ],
+    hotspot: ['On the camera, open “Wi-Fi connection” and choose “Remote control (EOS Utility)”.'],
   },
   nikon: {
     label: 'Nikon',
     cable: ["If the camera's network menu has a USB setting, choose “MTP/PTP”."],
     wifi: [
       'On the camera, choose “Connect to smart device”, then “Wi-Fi connection”. “Connect to computer” does not work.',
+    ],
+    hotspot: [
+      'On the camera, choose “Connect to smart device”, then “Wi-Fi connection (STA mode)”. A body without that mode needs Wi-Fi or the cable.',
     ],
   },
   sony: {
@@ -37,41 +50,46 @@ export const BRAND_GUIDES: Record<TetherSetup['brand'], BrandGuide> = {
       'Turn “PC Remote” on with “Wi-Fi Direct”, and turn “Access Authentication” off.',
       SONY_DESTINATION_STEP,
     ],
+    hotspot: [
+      'Turn “PC Remote” on with “Wi-Fi Access Point”, and turn “Access Authentication” off.',
+      SONY_DESTINATION_STEP,
+    ],
   },
   other: {
     label: 'Other',
     cable: ["Set the camera's USB mode to PTP, MTP or tether shooting, not mass storage."],
-    wifi: [
-      "Turn on the camera's Wi-Fi mode for computers (PTP/IP). Fujifilm cameras need the cable.",
-    ],
+    wifi: [STANDARD_WIFI_STEP],
+    hotspot: [STANDARD_WIFI_STEP],
   },
 };
 
 const JPEG_STEP = 'Set the camera to JPEG or RAW+JPEG.';
 
-const CONNECTION_STEPS: Record<TetherSetup['link'], string> = {
+const CONNECTION_STEPS: Record<ConnectionMode, string> = {
   cable: 'Plug the camera into this phone with a data cable, and switch it on.',
-  wifi: "Join the camera's network in this phone's Wi-Fi settings, and leave mobile data on.",
+  wifi: 'Enter the network name and password that the camera shows, and leave mobile data on.',
+  hotspot: "Have the camera join this phone's hotspot, or the Wi-Fi network that this phone is on.",
 };
 
-export function listSetupSteps({ brand, link }: CameraChoice): string[] {
-  return [JPEG_STEP, ...BRAND_GUIDES[brand][link], CONNECTION_STEPS[link]];
+export function listSetupSteps({ brand, mode }: CameraChoice): string[] {
+  return [JPEG_STEP, ...BRAND_GUIDES[brand][mode], CONNECTION_STEPS[mode]];
 }
+
+const NO_CAMERA_MESSAGES: Record<ConnectionMode, string> = {
+  cable: 'Check both ends of the cable, and half-press the shutter to wake the camera.',
+  wifi: 'Wake the camera, and check that this phone is on its network. On an iPhone, allow Local Network for Splitframe in Settings.',
+  hotspot:
+    'Wake the camera, and check that it is on the network. If its address has changed, end the session and find it again.',
+};
 
 /** Returns what went wrong, and what the photographer can do about it. */
 export function describeProblem(
   problem: CameraProblem,
-  { brand, link }: CameraChoice,
+  { brand, mode }: CameraChoice,
 ): { title: string; message: string } {
   switch (problem) {
     case 'noCamera':
-      return {
-        title: 'No camera found',
-        message:
-          link === 'cable'
-            ? 'Check both ends of the cable, and half-press the shutter to wake the camera.'
-            : 'Wake the camera, and check that this phone is on its network. On an iPhone, allow Local Network for Splitframe in Settings.',
-      };
+      return { title: 'No camera found', message: NO_CAMERA_MESSAGES[mode] };
     case 'permissionDenied':
       return {
         title: 'Allow access to the camera',
@@ -92,7 +110,7 @@ export function describeProblem(
     case 'transferRefused':
       return {
         title: "The camera won't share its photos",
-        message: BRAND_GUIDES[brand][link].join(' '),
+        message: BRAND_GUIDES[brand][mode].join(' '),
       };
     case 'noCard':
       return {

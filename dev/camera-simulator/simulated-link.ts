@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { concatBytes, encodeUint16, encodeUint32 } from '@/lib/ptp/bytes';
 import { OPERATIONS } from '@/lib/ptp/codes';
 import { encodePacket, readPacketBody } from '@/lib/ptp/packet-stream';
@@ -11,10 +12,15 @@ import { createIpAcceptor, openUsbResponder, readRequest, serveUsb } from './fra
 import { createChannelPair } from './memory-channels';
 import type { Responder, SimulatedCamera } from './simulated-camera';
 
-/** Stands in for the native module: a cable and a Wi-Fi network in memory, with `camera` on both. */
+export const SIMULATED_NETWORK = { ssid: 'Camera-4F2A', passphrase: '12345678' };
+
+const HOTSPOT = { prefix: '172.20.10.', subnet: '172.20.10.1/28', cameraHost: '172.20.10.4' };
+
+/** Stands in for the native module: `camera` on a cable, its own Wi-Fi and a hotspot, in memory. */
 export class SimulatedLink implements CameraLinkService {
   /** `bulk` behaves as Android does, and `relay` as iOS does. */
   cableKind: 'bulk' | 'relay' = 'bulk';
+  hasJoinedNetwork = false;
 
   private isPluggedIn = true;
   private readonly openChannels = new Set<{ close(): void }>();
@@ -47,8 +53,10 @@ export class SimulatedLink implements CameraLinkService {
     return { kind: 'bulk', channel };
   }
 
-  async openSocket(): Promise<ByteChannel> {
+  async openSocket(host: string): Promise<ByteChannel> {
     if (!this.isPluggedIn) throw new Error('The simulated camera is unplugged');
+    if (host.startsWith(HOTSPOT.prefix) && host !== HOTSPOT.cameraHost)
+      throw new Error(`No simulated camera listens on host ${host}`);
     const [channel, cameraChannel] = createChannelPair();
     this.openChannels.add(channel);
     this.acceptIpConnection(cameraChannel);
@@ -57,6 +65,19 @@ export class SimulatedLink implements CameraLinkService {
 
   async getWifiGateway(): Promise<null> {
     return null;
+  }
+
+  async listLocalSubnets(): Promise<string[]> {
+    return [HOTSPOT.subnet];
+  }
+
+  async joinNetwork(ssid: string, passphrase: string): Promise<boolean> {
+    this.hasJoinedNetwork = this.isPluggedIn && isEqual({ ssid, passphrase }, SIMULATED_NETWORK);
+    return this.hasJoinedNetwork;
+  }
+
+  leaveNetwork(): void {
+    this.hasJoinedNetwork = false;
   }
 
   private openRelay(responder: Responder): CommandChannel {

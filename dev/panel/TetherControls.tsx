@@ -2,11 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
+import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useSessionUser } from '@/lib/session/use-session';
+import { SIMULATED_NETWORK } from '../camera-simulator/simulated-link';
 import { shootFrames, SIMULATED_BIB } from '../stand-ins/tethered-camera';
 import { ControlChips } from './ControlChips';
 import { ControlSwitch } from './ControlSwitch';
@@ -52,6 +54,11 @@ export function TetherControls(): ReactNode {
           labels={{ JPEG: 'JPEG', 'RAW+JPEG': 'RAW+JPEG', RAW: 'RAW only', HEIF: 'HEIF' }}
         />
         <RowGroup>
+          <ListRow
+            icon="key-outline"
+            title={SIMULATED_NETWORK.ssid}
+            subtitle={`Its Wi-Fi network, with the password ${SIMULATED_NETWORK.passphrase}`}
+          />
           <ControlSwitch name="isCameraUnplugged" icon="unlink-outline" title="Unplug the camera" />
           <ControlSwitch name="isUploadSlow" icon="hourglass-outline" title="Slow uploads" />
           <ControlSwitch name="isRouteLost" icon="wifi-outline" title="Wi-Fi without internet" />

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { callApi } from '../support/api';
 import { expect, test } from '../support/app';
 import { setSubscription } from '../support/commerce';
 import { API_URL } from '../support/environment';
@@ -111,6 +112,36 @@ test('tether: the session and its queue survive a restart without a signal', asy
   await app.setControls({ isAirplaneMode: false });
 
   await waitUntilOnSale(app, 2);
+});
+
+test('tether: after a restart without a signal, a first session starts in any open event', async ({
+  app,
+}) => {
+  const session = await createPhotographerSession();
+  const event = await createEvent(session, { name: 'Remote Trail Race', date: '2019-01-01' });
+  await openTether(app, { session });
+  await app.launchApp('/tether', { session, controls: { isAirplaneMode: true } });
+
+  await app.pressButton(/^Riverside 10K/);
+  await app.getByText(event.name).click();
+  await connectCamera(app);
+  await shootFrames(app, 2);
+  await expect(getShots(app, 'Queued')).toHaveCount(2);
+  await app.setControls({ isAirplaneMode: false });
+
+  await waitUntilOnSale(app, 2);
+  expect((await callApi('GET', `/events/${event.id}/gallery`, session)).items).toHaveLength(2);
+});
+
+test('tether: the app finds a camera on the hotspot and connects to it', async ({ app }) => {
+  await openTether(app);
+  await app.getByRole('radio', 'Hotspot').click();
+
+  await app.pressButton('Find my camera');
+  await expect(app.getByText(/^Found a camera/)).toBeVisible();
+  await app.pressButton('Connect camera');
+
+  await expect(app.getByText('Connected · Hotspot')).toBeVisible();
 });
 
 test('tether: a file at the reduced size arrives upright, with its capture time', async ({

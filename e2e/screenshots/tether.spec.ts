@@ -28,7 +28,7 @@ test('tether: loading, error, offline and no event', async ({ app }) => {
   await captureQueryStates(app, {
     name: 'tether',
     path: '/tether',
-    requests: '/me/events',
+    requests: '/me/events?*',
     session,
   });
 
@@ -52,19 +52,32 @@ test('tether: set-up and refusals', async ({ app }) => {
   await captureWithText(app, 'Allow access to the camera', 'denied');
   await app.pressButton('Cancel');
 
-  await app.getByRole('radio', 'Wi-Fi').click();
-  await app.pressButton('Nikon');
-  await app.fillField("Camera's IP address (optional)", '192.168');
+  await app.getByRole('radio', 'Hotspot').click();
+  await app.setControls({ isCameraUnplugged: true });
+  await app.pressButton('Find my camera');
   await app.pressButton('Connect camera');
   await scrollToEnd(app);
-  await captureWithText(app, /^Enter four numbers/, 'setup-wifi');
+  await captureWithText(app, /^No camera found/, 'setup-hotspot-empty');
+  await app.setControls({ isCameraUnplugged: false });
+  await app.pressButton('Find my camera');
+  await captureWithText(app, /^Found a camera/, 'setup-hotspot');
 
-  await app.fillField("Camera's IP address (optional)", '');
+  await app.getByRole('radio', 'Wi-Fi').click();
+  await app.pressButton('Nikon');
+  await app.fillField('Network name', 'Camera-4F2A');
+  await app.fillField('Password', '87654321');
+  await app.pressButton('Connect camera');
+  await scrollToEnd(app);
+  await captureWithText(app, /^Couldn't join/, 'setup-wifi');
+
+  await app.fillField('Password', '12345678');
   await app.setControls({ tetherFault: 'pairingPending' });
   await app.pressButton('Connect camera');
   await captureWithText(app, 'Confirm on the camera', 'pairing');
   await app.setControls({ tetherFault: 'transferRefused', tetherBrand: 'nikon' });
   await captureWithText(app, "The camera won't share its photos", 'refused');
+  await app.setControls({ isCameraUnplugged: true });
+  await captureWithText(app, 'Join Camera-4F2A again', 'network-lost');
 });
 
 test('tether: a session', async ({ app }) => {

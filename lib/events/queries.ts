@@ -19,6 +19,9 @@ export const eventKeys = {
   lists: ['events', 'list'] as const,
   photographerList: ['events', 'list', 'photographer'] as const,
   cities: ['events', 'list', 'cities'] as const,
+  /** Outside `all`, which each processed upload invalidates. */
+  openList: ['open-events', 'server'] as const,
+  storedOpenList: ['open-events', 'stored'] as const,
   getSearchKey: (params: EventSearchParams) => ['events', 'list', 'search', params] as const,
   getDetailKey: (eventId: string) => ['events', 'detail', eventId] as const,
 };
@@ -69,6 +72,7 @@ export function useCurrencies(): UseQueryResult<Schemas['Currency'][]> {
 export function cacheSavedEvent(queryClient: QueryClient, event: RaceEvent): void {
   queryClient.setQueryData(eventKeys.getDetailKey(event.id), event);
   void queryClient.invalidateQueries({ queryKey: eventKeys.lists });
+  void queryClient.invalidateQueries({ queryKey: eventKeys.openList });
 }
 
 export function useSetEventStatus(

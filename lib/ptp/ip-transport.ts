@@ -44,7 +44,8 @@ const INITIATOR_NAME = 'Splitframe';
 const PROTOCOL_VERSION = 0x0001_0000;
 const DATA_IN_PHASE = 1;
 const BUSY_FAILURE_REASON = 2;
-const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_S = 5;
+const EVENT_ACK_TIMEOUT_MS = 10_000;
 const PAIRING_PROMPT_DELAY_MS = 500;
 const PAIRING_TIMEOUT_MS = 60_000;
 /** A camera can refuse the second connection for a moment after it accepts the first. */
@@ -116,7 +117,7 @@ export async function openIpTransport(
   const closeChannels = (): void => channels.forEach((channel) => channel.close());
 
   async function openStream(): Promise<PacketStream> {
-    const channel = await cameraLink.openSocket(host, PTP_IP_PORT).catch(() => {
+    const channel = await cameraLink.openSocket(host, PTP_IP_PORT, CONNECT_TIMEOUT_S).catch(() => {
       throw new CameraConnectionError('noCamera');
     });
     channels.push(channel);
@@ -143,7 +144,7 @@ export async function openIpTransport(
       [PACKET_TYPES.initEventRequest, connectionNumber].flatMap(encodeUint32),
     );
     const eventAck = readAcknowledgement(eventStream, PACKET_TYPES.initEventAck);
-    await enforceTimeout(background, CONNECT_TIMEOUT_MS, eventAck);
+    await enforceTimeout(background, EVENT_ACK_TIMEOUT_MS, eventAck);
 
     const addedHandles: number[] = [];
     receiveEvents(eventStream, addedHandles).catch(closeChannels);

@@ -41,6 +41,7 @@ export function useRemoveMember(id: string): UseMutationResult<unknown, Error, s
     onSuccess() {
       void queryClient.invalidateQueries({ queryKey: teamKeys.getTeamKey(id) });
       void queryClient.invalidateQueries({ queryKey: eventKeys.all });
+      void queryClient.invalidateQueries({ queryKey: eventKeys.openList });
     },
   });
 }

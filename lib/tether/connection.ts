@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/lib/api/errors';
 import type { TetherSetup } from '@/lib/database/schema/tether';
 import { RESPONSES } from '@/lib/ptp/codes';
 import type { DeviceInfo } from '@/lib/ptp/datasets';
@@ -28,6 +29,17 @@ const DEFAULT_HOSTS: Record<TetherSetup['brand'], string> = {
 
 async function findHost({ cameraLink }: LinkServices, setup: TetherSetup): Promise<string> {
   return setup.host ?? (await cameraLink.getWifiGateway()) ?? DEFAULT_HOSTS[setup.brand];
+}
+
+/** Does nothing for a set-up without an `ssid`. */
+export async function joinCameraNetwork(
+  { cameraLink }: LinkServices,
+  { ssid, passphrase }: TetherSetup,
+): Promise<void> {
+  if (!ssid || (await cameraLink.joinNetwork(ssid, passphrase ?? ''))) return;
+  throw new UserFacingError(
+    `Couldn't join ${ssid}. Check the name and password on the camera's screen.`,
+  );
 }
 
 /** Connects to the camera for the duration of `handleConnection`. */

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { randomBytes } from 'node:crypto';
 import { SimulatedCamera } from '@/dev/camera-simulator/simulated-camera';
+import { SIMULATED_NETWORK } from '@/dev/camera-simulator/simulated-link';
 import { createFakeUploadServer } from '@/test/support/fake-upload-server';
 import { launchPhotoTransfers } from '@/test/support/photo-transfers';
 import { createTestServices } from '@/test/support/services';
@@ -346,5 +347,41 @@ describe('live progress', () => {
       statusText: 'Sign in to continue',
       isOngoing: false,
     });
+  });
+});
+
+describe('the camera’s own network', () => {
+  const WIFI_SETUP = { link: 'wifi', ...SIMULATED_NETWORK };
+
+  it('is joined at the start of the session', async () => {
+    await startSession(WIFI_SETUP);
+
+    expect(link.hasJoinedNetwork).toBe(true);
+  });
+
+  it('is left at the end of the session', async () => {
+    await startSession(WIFI_SETUP);
+
+    await app.tether.endSession();
+    await waitForIdle();
+
+    expect(link.hasJoinedNetwork).toBe(false);
+  });
+
+  it('stays joined when a session starts while the last one is closing', async () => {
+    await startSession(WIFI_SETUP);
+
+    await app.tether.endSession();
+    await Promise.all([app.tether.startSession({ ...SETUP, ...WIFI_SETUP }), waitForIdle()]);
+
+    expect(link.hasJoinedNetwork).toBe(true);
+  });
+
+  it('starts no session with a wrong passphrase', async () => {
+    await expect(startSession({ ...WIFI_SETUP, passphrase: '87654321' })).rejects.toThrow(
+      "Couldn't join",
+    );
+
+    expect(getState().status).toBe('idle');
   });
 });

@@ -7,7 +7,12 @@ import { tetherSessions, type TetherSetup } from '@/lib/database/schema/tether';
 import type { AppServices } from '@/lib/services/app-services';
 import type { UploadQueue } from '@/lib/uploads/upload-queue';
 import { closeBaselines, openBaseline } from './baseline';
-import { getCameraProblem, runWithCamera, type CameraConnection } from './connection';
+import {
+  getCameraProblem,
+  joinCameraNetwork,
+  runWithCamera,
+  type CameraConnection,
+} from './connection';
 import { FrameCopier } from './frame-copier';
 import {
   createCameraState,
@@ -63,6 +68,9 @@ export class TetherSession {
   }
 
   async startSession(setup: TetherSetup): Promise<void> {
+    // The previous session must have left its network before this one joins.
+    if (setup.ssid) await this.cameraMutex.waitForUnlock();
+    await joinCameraNetwork(this.dependencies.services, setup);
     await this.dependencies.database.transaction(async (transaction) => {
       await closeBaselines(transaction);
       await transaction.delete(tetherSessions);
@@ -92,6 +100,7 @@ export class TetherSession {
     this.shouldPauseOnFailure = false;
     this.store.setState({ status: 'idle', problem: null, camera: null });
     this.dependencies.uploadQueue.setPausedEvent(null);
+    void this.cameraMutex.runExclusive(() => this.dependencies.services.cameraLink.leaveNetwork());
   }
 
   async endSession(): Promise<void> {

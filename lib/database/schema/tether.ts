@@ -1,13 +1,24 @@
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-/** One row: the latest session's set-up, which also lets a new session start offline. */
+/** The server's last list of the events that take the user's uploads, for a start without a signal. */
+export const openEvents = sqliteTable('open_events', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  city: text().notNull(),
+  date: text().notNull(),
+});
+
+/** One row: the latest session's set-up. */
 export const tetherSessions = sqliteTable('tether_sessions', {
   eventId: text().primaryKey(),
   eventName: text().notNull(),
   link: text({ enum: ['cable', 'wifi'] }).notNull(),
   brand: text({ enum: ['canon', 'nikon', 'sony', 'other'] }).notNull(),
-  /** The camera's IP address, or null to find it. */
+  /** The camera's IP address on a hotspot or router. Null on the camera's own network. */
   host: text(),
+  /** The camera's own network, if the app is to join it. */
+  ssid: text(),
+  passphrase: text(),
   /** Epoch milliseconds until which a launch resumes the session. 0 once the user has ended it. */
   resumeUntilMs: integer().notNull(),
 });
@@ -44,4 +55,5 @@ export const cameraFrames = sqliteTable(
   (table) => [primaryKey({ columns: [table.baselineId, table.frameKey] })],
 );
 
+export type OpenEvent = typeof openEvents.$inferSelect;
 export type TetherSetup = Omit<typeof tetherSessions.$inferSelect, 'resumeUntilMs'>;

@@ -30,8 +30,8 @@ export const deviceCameraLink: CameraLinkService = {
     };
   },
 
-  async openSocket(host, port) {
-    const socketId = await cameraTether.openSocket(host, port);
+  async openSocket(host, port, timeoutS) {
+    const socketId = await cameraTether.openSocket(host, port, timeoutS);
     return {
       readBytes: () => cameraTether.readSocket(socketId),
       writeBytes: (bytes) => cameraTether.writeSocket(socketId, bytes),
@@ -40,4 +40,7 @@ export const deviceCameraLink: CameraLinkService = {
   },
 
   getWifiGateway: () => cameraTether.getWifiGateway(),
+  listLocalSubnets: () => cameraTether.listLocalSubnets(),
+  joinNetwork: (ssid, passphrase) => cameraTether.joinNetwork(ssid, passphrase),
+  leaveNetwork: () => cameraTether.leaveNetwork(),
 };
