@@ -1,8 +1,16 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { purchaseKeys } from '@/lib/purchases/queries';
 import { hasPro, usePaywallStore } from '@/lib/subscription/pro-gate';
 import { COMMERCE_RESPONSES, fillCart, PURCHASE, SUBSCRIPTION } from './support/commerce';
 import { EVENT, PREVIEW } from './support/events';
 import { renderApp } from './support/render-app';
+
+const SECOND_PURCHASE = {
+  ...PURCHASE,
+  id: 'second',
+  filename: 'second.jpg',
+  photo: { ...PREVIEW, id: 'second' },
+};
 
 it('explains checkout in a build without a payment sheet', async () => {
   await renderApp({ url: '/cart', responses: COMMERCE_RESPONSES, prepareAccount: fillCart });
@@ -46,17 +54,11 @@ it('ends a cached entitlement at its expiry date', () => {
 
 it('saves no photo twice when Save all is repeated after a failed download', async () => {
   const savedUris = [];
-  const secondPurchase = {
-    ...PURCHASE,
-    id: 'second',
-    filename: 'second.jpg',
-    photo: { ...PREVIEW, id: 'second' },
-  };
   const { services } = await renderApp({
     url: `/purchases/${EVENT.id}`,
     responses: {
       ...COMMERCE_RESPONSES,
-      [`GET /events/${EVENT.id}/purchases`]: { items: [PURCHASE, secondPurchase] },
+      [`GET /events/${EVENT.id}/purchases`]: { items: [PURCHASE, SECOND_PURCHASE] },
     },
   });
   services.gallery.saveImage = async (uri) => savedUris.push(uri);
@@ -71,4 +73,24 @@ it('saves no photo twice when Save all is repeated after a failed download', asy
 
   await screen.findByText('2 photos saved to your gallery.');
   expect(savedUris).toEqual(['temporary:first.jpg', 'temporary:second.jpg']);
+});
+
+it('downloads from the current signed URL in a viewer that stayed open', async () => {
+  const { runtime, services } = await renderApp({
+    url: `/purchases/${EVENT.id}`,
+    responses: COMMERCE_RESPONSES,
+  });
+  const savedUris = [];
+  services.files.downloadFile = async (url) => url;
+  services.gallery.saveImage = async (uri) => savedUris.push(uri);
+  fireEvent.press(await screen.findByLabelText(/^Photo taken at/));
+  services.network.responses[`GET /events/${EVENT.id}/purchases`] = {
+    items: [{ ...PURCHASE, originalUrl: '/renewed' }, SECOND_PURCHASE],
+  };
+  await act(() => runtime.queryClient.invalidateQueries({ queryKey: purchaseKeys.all }));
+  await screen.findByText('Save all 2');
+
+  fireEvent.press(screen.getByText('Save to gallery'));
+
+  await waitFor(() => expect(savedUris).toEqual([`${services.apiUrl}/renewed`]));
 });

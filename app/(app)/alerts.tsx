@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/Headers';
 import { PagedList } from '@/components/ui/List';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { RowSkeletons } from '@/components/ui/Skeleton';
+import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { gaps } from '@/constants/layout';
 import { useAlerts } from '@/lib/alerts/queries';
 import { useNotificationPermission } from '@/lib/notifications/push';
@@ -19,7 +19,7 @@ export default function AlertsScreen(): ReactNode {
     <Screen header={<StackHeader title="Bib alerts" />}>
       <PagedList
         query={query}
-        skeleton={<RowSkeletons rowCount={3} />}
+        skeleton={<BlockSkeletons heights={[108, 108]} />}
         renderItem={({ item }) => <AlertCard key={item.id} alert={item} />}
         ListHeaderComponent={
           isPushDenied ? (

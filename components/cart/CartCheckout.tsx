@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { useState, type ReactNode } from 'react';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
-import { Column } from '@/components/ui/Flex';
 import { StackHeader } from '@/components/ui/Headers';
+import { ImageViewer } from '@/components/ui/ImageViewer';
 import { List } from '@/components/ui/List';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
-import { gaps } from '@/constants/layout';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { buildCartGroups, type CartGroup } from '@/lib/cart/cart-groups';
 import { useCartQuote, useRemoveFromCart } from '@/lib/cart/queries';
 import type { CartItem } from '@/lib/database/schema/cart';
-import { formatCount } from '@/lib/format/counts';
 import { useCheckout } from '@/lib/orders/queries';
 import { CartLineCard } from './CartLineCard';
+import { CartNotices } from './CartNotices';
 import { TotalBar } from './TotalBar';
 
 /** The cart screen while it holds photos: current prices, what has changed, and checkout. */
@@ -24,6 +22,7 @@ export function CartCheckout({ items }: { items: CartItem[] }): ReactNode {
   const removeFromCart = useRemoveFromCart();
   const checkout = useCheckout();
   const isOnline = useIsOnline();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (!quoteQuery.data)
     return (
       <FallbackScreen
@@ -36,6 +35,7 @@ export function CartCheckout({ items }: { items: CartItem[] }): ReactNode {
   const { unavailablePhotoIds } = quoteQuery.data;
   const groups = buildCartGroups(items, quoteQuery.data.items);
   const lines = groups.flatMap((group) => group.lines);
+  const payingCurrency = checkout.isPending ? checkout.variables.currency : null;
 
   function startCheckout(group: CartGroup): void {
     checkout.mutate(group, {
@@ -55,8 +55,8 @@ export function CartCheckout({ items }: { items: CartItem[] }): ReactNode {
           currency={group.currency}
           label={groups.length > 1 ? `Check out in ${group.currency}` : 'Check out'}
           icon="lock-closed"
-          isBusy={checkout.isPending}
-          isDisabled={!isOnline}
+          isBusy={group.currency === payingCurrency}
+          isDisabled={!isOnline || (checkout.isPending && group.currency !== payingCurrency)}
           onPress={() => startCheckout(group)}
         />
       ))}
@@ -68,40 +68,26 @@ export function CartCheckout({ items }: { items: CartItem[] }): ReactNode {
       <List
         data={lines}
         keyExtractor={(line) => line.photo.id}
-        renderItem={({ item }) => (
-          <CartLineCard line={item} onRemove={() => removeFromCart.mutate([item.photo.id])} />
+        renderItem={({ item, index }) => (
+          <CartLineCard
+            line={item}
+            onOpen={() => setOpenIndex(index)}
+            onRemove={() => removeFromCart.mutate([item.photo.id])}
+          />
         )}
         onRefresh={quoteQuery.refetch}
         ListHeaderComponent={
-          <Column gap={gaps.row} style={{ paddingBottom: gaps.row }}>
-            {unavailablePhotoIds.length > 0 && (
-              <Notice
-                icon="eye-off"
-                color="record"
-                message={`${formatCount(unavailablePhotoIds.length, 'photo is', 'photos are')} no longer on sale, and not in your total.`}
-                action={
-                  <Button
-                    label="OK"
-                    variant="text"
-                    size="small"
-                    onPress={() => removeFromCart.mutate(unavailablePhotoIds)}
-                  />
-                }
-              />
-            )}
-            {lines.some((line) => line.previousPrice) && (
-              <Notice
-                icon="pricetag"
-                color="record"
-                message="A price has changed since you added the photo."
-              />
-            )}
-            {groups.length > 1 && (
-              <Notice message="These races use different currencies, so each is paid separately." />
-            )}
-          </Column>
+          <CartNotices groups={groups} unavailablePhotoIds={unavailablePhotoIds} />
         }
       />
+      {openIndex !== null && (
+        <ImageViewer
+          photos={lines.map((line) => line.photo)}
+          initialIndex={openIndex}
+          getUrl={(photo) => photo.previewUrl}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
     </Screen>
   );
 }

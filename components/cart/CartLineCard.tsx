@@ -6,26 +6,31 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/layout';
 import type { CartLine } from '@/lib/cart/cart-groups';
 import { formatMoney } from '@/lib/format/money';
 
 export function CartLineCard({
   line,
+  onOpen,
   onRemove,
 }: {
   line: CartLine;
+  onOpen: () => void;
   onRemove: () => void;
 }): ReactNode {
   const { photo, eventName, previousPrice } = line;
   return (
     <Card gap={12} style={styles.card}>
-      <RemoteImage
-        url={photo.thumbnailUrl}
-        thumbhash={photo.thumbhash}
-        contentPosition="top"
-        style={styles.thumbnail}
-      />
+      <Touchable aria-label="View photo" onPress={onOpen}>
+        <RemoteImage
+          url={photo.thumbnailUrl}
+          thumbhash={photo.thumbhash}
+          contentPosition="top"
+          style={styles.thumbnail}
+        />
+      </Touchable>
       <Column flex={1} gap={2}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {eventName}

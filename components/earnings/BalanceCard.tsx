@@ -11,7 +11,7 @@ import { formatDate } from '@/lib/format/times';
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column flex={1} accessible>
+    <Column accessible style={{ flexGrow: 1, minWidth: '45%' }}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
@@ -28,16 +28,11 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
         <Text variant="overline" color="secondaryText">
           Available
         </Text>
-        <Text
-          variant="timer"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={{ fontSize: 44, lineHeight: 54 }}
-        >
+        <Text variant="heroStat" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(availableCents, currency)}
         </Text>
       </Column>
-      <Row gap={12} align="flex-start">
+      <Row gap={12} align="flex-start" wraps>
         <Figure label="Pending" value={formatMoney(pendingCents, currency)} />
         <Figure
           label="Next release"

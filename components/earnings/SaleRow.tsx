@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
+import { AmountRow } from '@/components/ui/AmountRow';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { StatusAmount } from '@/components/ui/StatusAmount';
 import { radii } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
 import type { Sale } from '@/lib/earnings/queries';
 import { formatMoney } from '@/lib/format/money';
 import { formatTimeAgo } from '@/lib/format/times';
 
-const THUMBNAIL_SIZE = 52;
+const THUMBNAIL_SIZE = 60;
 
 const STATUS_BADGES: Record<Sale['status'], BadgeProps> = {
   pending: { label: 'Pending', color: 'record' },
@@ -27,7 +26,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactNode {
     backgroundColor: useColors().card,
   };
   return (
-    <ListRow
+    <AmountRow
       leading={
         thumbnailUrl ? (
           <RemoteImage url={thumbnailUrl} contentPosition="top" style={thumbnailStyle} />
@@ -36,14 +35,10 @@ export function SaleRow({ sale }: { sale: Sale }): ReactNode {
         )
       }
       title={sale.eventName}
-      subtitle={`${formatMoney(priceCents, currency)} less ${formatMoney(feeCents, currency)} fee\n${formatTimeAgo(sale.soldAt)}`}
-      trailing={
-        <StatusAmount
-          amountCents={priceCents - feeCents}
-          currency={currency}
-          badge={STATUS_BADGES[sale.status]}
-        />
-      }
+      subtitle={`${formatMoney(priceCents, currency)} less ${formatMoney(feeCents, currency)} fee · ${formatTimeAgo(sale.soldAt)}`}
+      amountCents={priceCents - feeCents}
+      currency={currency}
+      badge={STATUS_BADGES[sale.status]}
     />
   );
 }

@@ -26,25 +26,21 @@ export function SalesChartCard({
   const period = selectedDay
     ? formatCalendarDate(selectedDay.date, 'full')
     : `Last ${days.length} days`;
-  const earnings = formatMoney(
-    sumBy(shownDays, (day) => day.netCents),
-    currency,
-  );
+  const saleCount = sumBy(shownDays, (day) => day.saleCount);
+  const netCents = sumBy(shownDays, (day) => day.netCents);
+  const earnings = formatMoney(netCents, currency);
 
   return (
     <Card gap={12}>
-      <Row gap={12} align="flex-end">
-        <Column flex={1}>
-          <Text variant="caption" color="secondaryText">
-            {period}
-          </Text>
+      <Column accessible>
+        <Text variant="caption" color="secondaryText">
+          {period}
+        </Text>
+        <Row align="baseline" justify="space-between" wraps style={{ columnGap: 12 }}>
           <Text variant="stat">{earnings}</Text>
-        </Column>
-        <Text variant="label" color="accent">{`${formatCount(
-          sumBy(shownDays, (day) => day.saleCount),
-          'photo',
-        )} sold`}</Text>
-      </Row>
+          <Text variant="label" color="accent">{`${formatCount(saleCount, 'photo')} sold`}</Text>
+        </Row>
+      </Column>
       <BarChart
         bars={days.map((day, index) => ({
           value: day.netCents / 100,

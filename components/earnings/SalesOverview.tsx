@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from '@/components/ui/IconTile';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useDayTotals, useEventTotals, useSales } from '@/lib/earnings/queries';
 import { formatCount } from '@/lib/format/counts';
-import { formatMoney } from '@/lib/format/money';
 import { SaleRow } from './SaleRow';
 import { SalesChartCard } from './SalesChartCard';
 
@@ -45,16 +44,13 @@ export function SalesOverview({ currency }: { currency: string }): ReactNode {
           {eventQuery.data
             .filter((total) => total.currency === currency)
             .map((total) => (
-              <ListRow
+              <AmountRow
                 key={total.eventId}
-                icon="flag-outline"
+                leading={<IconTile icon="flag-outline" size={44} />}
+                amountCents={total.netCents}
+                currency={currency}
                 title={total.eventName}
                 subtitle={`${formatCount(total.saleCount, 'photo')} sold`}
-                trailing={
-                  <Text variant="price" color="accent">
-                    {formatMoney(total.netCents, currency)}
-                  </Text>
-                }
               />
             ))}
         </RowGroup>

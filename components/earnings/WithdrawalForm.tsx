@@ -14,8 +14,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestWithdrawal, type Balance } from '@/lib/earnings/queries';
-import { createWithdrawalFormSchema } from '@/lib/earnings/withdrawal-form';
+import { createWithdrawalFormSchema, getRefusedField } from '@/lib/earnings/withdrawal-form';
 import { showSuccessBanner } from '@/lib/feedback/banners';
 import { formatAmountInput, formatMoney } from '@/lib/format/money';
 import { DestinationFields, EMPTY_DESTINATION } from './DestinationFields';
@@ -31,7 +32,7 @@ export function WithdrawalForm({ balance }: { balance: Balance }): ReactNode {
     defaultValues: { amountCents: '', destination: EMPTY_DESTINATION },
   });
   const submitForm = form.handleSubmit((values) =>
-    requestWithdrawal.mutate({ ...values, id, currency }),
+    requestWithdrawal.mutate({ ...values, id, currency }, { onError: showFieldError }),
   );
 
   // An effect, so that the guard below has been lifted before the screen is left.
@@ -40,6 +41,11 @@ export function WithdrawalForm({ balance }: { balance: Balance }): ReactNode {
     showSuccessBanner('Withdrawal requested.');
     router.replace('/photographer/withdrawals');
   }, [isSuccess]);
+
+  function showFieldError(error: Error): void {
+    const field = getRefusedField(error);
+    if (field) form.setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
+  }
 
   function fillAvailableAmount(): void {
     form.setValue('amountCents', formatAmountInput(availableCents), {
@@ -53,7 +59,9 @@ export function WithdrawalForm({ balance }: { balance: Balance }): ReactNode {
       header={<StackHeader title="Withdraw" />}
       footer={
         <>
-          <ErrorNotice error={requestWithdrawal.error} />
+          {!getRefusedField(requestWithdrawal.error) && (
+            <ErrorNotice error={requestWithdrawal.error} />
+          )}
           <Button
             label="Request withdrawal"
             isBusy={requestWithdrawal.isPending}
@@ -64,8 +72,8 @@ export function WithdrawalForm({ balance }: { balance: Balance }): ReactNode {
     >
       <ScrollContent gap={18}>
         <HeroCard>
-          <Row gap={12}>
-            <Column flex={1} accessible>
+          <Row gap={12} justify="space-between" wraps>
+            <Column accessible>
               <Text variant="overline" color="secondaryText">
                 Available
               </Text>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { IconLine } from '@/components/ui/IconLine';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { fixedColors } from '@/constants/colors';
 import { gaps, radii } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { RaceEvent } from '@/lib/events/queries';
 import { formatCalendarDate } from '@/lib/format/calendar-dates';
@@ -20,10 +21,12 @@ function DateBadge({ date }: { date: string }): ReactNode {
   return (
     <ThemeContext value="light">
       <Column align="center" style={styles.dateBadge} aria-hidden>
-        <Text variant="overline" color="accent">
+        <Text variant="overline" color="accent" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
           {formatCalendarDate(date, 'month')}
         </Text>
-        <Text variant="section">{formatCalendarDate(date, 'day')}</Text>
+        <Text variant="section" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+          {formatCalendarDate(date, 'day')}
+        </Text>
       </Column>
     </ThemeContext>
   );
@@ -31,12 +34,11 @@ function DateBadge({ date }: { date: string }): ReactNode {
 
 interface EventCardProps {
   event: RaceEvent;
-  /** Shown beside the name. */
-  trailing?: ReactNode;
+  footer?: ReactNode;
   onPress: () => void;
 }
 
-export function EventCard({ event, trailing, onPress }: EventCardProps): ReactNode {
+export function EventCard({ event, footer, onPress }: EventCardProps): ReactNode {
   const photoCountText =
     event.photoCount > 0 ? formatCount(event.photoCount, 'photo') : 'No photos yet';
   return (
@@ -46,18 +48,16 @@ export function EventCard({ event, trailing, onPress }: EventCardProps): ReactNo
         <DateBadge date={event.date} />
         <PhotoLabel icon="images" text={photoCountText} style={styles.photoCount} />
       </View>
-      <Row gap={12} style={styles.details}>
-        <Column flex={1} gap={4}>
-          <Text variant="section" numberOfLines={2}>
-            {event.name}
-          </Text>
-          <IconLine
-            icon="location-outline"
-            text={`${event.city} · ${formatCalendarDate(event.date, 'medium')}`}
-          />
-        </Column>
-        {trailing}
-      </Row>
+      <Column gap={4} style={styles.details}>
+        <Text variant="section" numberOfLines={2}>
+          {event.name}
+        </Text>
+        <IconLine
+          icon="location-outline"
+          text={`${event.city} · ${formatCalendarDate(event.date, 'medium')}`}
+        />
+        {footer}
+      </Column>
     </Card>
   );
 }

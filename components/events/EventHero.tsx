@@ -68,7 +68,7 @@ export function EventHeroHeader({
     opacity: withTiming(isSolid ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   return (
-    <Row justify="space-between" style={[styles.header, { paddingTop: topInset + 8 }]}>
+    <Row gap={8} style={[styles.header, { paddingTop: topInset + 8 }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, fadeStyle]} />
       <IconButton
         icon="chevron-back"
@@ -76,6 +76,15 @@ export function EventHeroHeader({
         accessibilityLabel="Back"
         onPress={navigateBack}
       />
+      <Column flex={1}>
+        {isSolid && (
+          <ThemeContext value="dark">
+            <Text variant="header" align="center" numberOfLines={1}>
+              {event.name}
+            </Text>
+          </ThemeContext>
+        )}
+      </Column>
       <IconButton
         icon="share-outline"
         variant="overlay"

@@ -4,6 +4,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSetEventStatus } from '@/lib/events/queries';
 import { formatCount } from '@/lib/format/counts';
 import { useUploadCounts } from '@/lib/uploads/queries';
+import { countUnsentUploads } from '@/lib/uploads/upload-rows';
 
 const CLOSING_MESSAGE =
   "Its photos stay searchable and on sale, but nobody can add more or edit the event. This can't be undone.";
@@ -12,7 +13,7 @@ export function CloseEventButton({ eventId }: { eventId: string }): ReactNode {
   const setStatus = useSetEventStatus(eventId);
   const [isConfirming, setIsConfirming] = useState(false);
   const counts = useUploadCounts(eventId).data;
-  const unsentCount = counts ? counts.queued + counts.uploading : 0;
+  const unsentCount = counts ? countUnsentUploads(counts) : 0;
   const unsentWarning =
     unsentCount > 0
       ? `\n\n${formatCount(unsentCount, 'photo')} still waiting on this phone won't go on sale.`

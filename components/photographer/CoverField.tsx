@@ -34,7 +34,9 @@ export function CoverField({
       style={styles.cover}
     >
       <EventCover coverUrl={coverUrl} />
-      {newCover && <Image source={newCover.uri} style={StyleSheet.absoluteFill} />}
+      {newCover && (
+        <Image source={newCover.uri} enforceEarlyResizing style={StyleSheet.absoluteFill} />
+      )}
       <PhotoLabel icon="image" text={label} style={styles.label} />
     </Touchable>
   );

@@ -7,7 +7,7 @@ import { PagedList } from '@/components/ui/List';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { gaps, gutters } from '@/constants/layout';
 import type { RaceEvent } from '@/lib/events/queries';
-import { useGallery, type GalleryFilter } from '@/lib/photos/gallery-queries';
+import { useGallery, useRefreshGalleries, type GalleryFilter } from '@/lib/photos/gallery-queries';
 import { GALLERY_TILE_MARGIN, GalleryTile } from './GalleryTile';
 
 const FILTERS: { value: GalleryFilter; label: string }[] = [
@@ -39,11 +39,13 @@ export function EventGallery({
 }): ReactNode {
   const [filter, setFilter] = useState<GalleryFilter>('all');
   const query = useGallery(event.id, filter);
+  const refreshGalleries = useRefreshGalleries();
   const hasNoPhotos = filter === 'all' && query.data?.length === 0;
 
   return (
     <PagedList
       query={query}
+      onRefresh={refreshGalleries}
       numColumns={3}
       gutter={gutters.list - GALLERY_TILE_MARGIN}
       ItemSeparatorComponent={null}

@@ -62,7 +62,7 @@ export function TimeZoneField({ control }: FieldProps): ReactNode {
       {isOpen && (
         <OptionSheet
           title="Time zone"
-          searchLabel="Search by city or country"
+          searchLabel="City or country"
           options={TIME_ZONE_OPTIONS}
           selectedValue={value}
           onSelect={onChange}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EventCard } from '@/components/events/EventCard';
-import { Column } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useEventTotals } from '@/lib/earnings/queries';
 import type { RaceEvent } from '@/lib/events/queries';
@@ -17,8 +17,8 @@ export function PhotographerEventCard({ event }: { event: RaceEvent }): ReactNod
     <EventCard
       event={event}
       onPress={() => router.push(`/photographer/events/${event.id}`)}
-      trailing={
-        <Column gap={6} align="flex-end">
+      footer={
+        <Row gap={8} justify="space-between" wraps style={{ paddingTop: 6 }}>
           <EventStatusBadge status={event.status} />
           {totals && (
             <Text variant="label" color={total ? 'accent' : 'mutedText'}>
@@ -27,7 +27,7 @@ export function PhotographerEventCard({ event }: { event: RaceEvent }): ReactNod
                 : 'No sales yet'}
             </Text>
           )}
-        </Column>
+        </Row>
       }
     />
   );

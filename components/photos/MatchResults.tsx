@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AlertMeCard } from '@/components/alerts/AlertMeCard';
 import { SelectionMark } from '@/components/cart/SelectionMark';
 import { TotalBar } from '@/components/cart/TotalBar';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { StackHeader } from '@/components/ui/Headers';
 import { List, loadNextPage, NextPageFooter } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { gaps } from '@/constants/layout';
 import type { PagedQuery } from '@/lib/api/types';
 import { usePhotoSelection, type PhotoSelection } from '@/lib/cart/use-photo-selection';
 import type { RaceEvent } from '@/lib/events/queries';
@@ -63,6 +65,8 @@ interface MatchResultsProps {
   /** The source of `matches`, if they can be refreshed and paged. */
   query?: PagedQuery<PhotoMatch>;
   notice?: ReactNode;
+  /** The searched bib, or null for a selfie search. */
+  bib: string | null;
 }
 
 /** The screen of a search that found photos. */
@@ -72,6 +76,7 @@ export function MatchResults({
   matches,
   query,
   notice,
+  bib,
 }: MatchResultsProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const selection = usePhotoSelection(event);
@@ -116,12 +121,21 @@ export function MatchResults({
         }
         onRefresh={query?.refetch}
         onEndReached={() => query && loadNextPage(query)}
-        ListFooterComponent={query && <NextPageFooter query={query} />}
+        ListFooterComponent={
+          <>
+            {query && <NextPageFooter query={query} />}
+            {event.status === 'open' && !query?.hasNextPage && (
+              <Column style={styles.alertCard}>
+                <AlertMeCard eventId={event.id} bib={bib} />
+              </Column>
+            )}
+          </>
+        }
         ListHeaderComponent={
           <Column gap={14} style={styles.header}>
             {notice}
-            <Row gap={12}>
-              <Column flex={1}>
+            <Row gap={12} justify="space-between" wraps>
+              <Column>
                 <Text
                   role="heading"
                   variant="sheetTitle"
@@ -151,5 +165,6 @@ export function MatchResults({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 14 },
+  alertCard: { paddingTop: gaps.section },
   suggestionHeading: { paddingTop: 14, paddingBottom: 2 },
 });

@@ -15,6 +15,12 @@ interface PurchaseViewerProps {
 
 export function PurchaseViewer({ purchases, ...viewerProps }: PurchaseViewerProps): ReactNode {
   const photoExport = usePhotoExport();
+
+  /** The viewer keeps the list that it opened with, whose signed URLs expire. */
+  function getLatestPurchase(purchase: Purchase): Purchase {
+    return purchases.find(({ id }) => id === purchase.id) ?? purchase;
+  }
+
   return (
     <PhotoViewer
       {...viewerProps}
@@ -24,17 +30,17 @@ export function PurchaseViewer({ purchases, ...viewerProps }: PurchaseViewerProp
           icon="share-outline"
           accessibilityLabel="Share photo"
           isDisabled={photoExport.progress !== null}
-          onPress={() => photoExport.sharePhoto.mutate(purchase)}
+          onPress={() => photoExport.sharePhoto.mutate(getLatestPurchase(purchase))}
         />
       )}
       renderActions={({ purchase }) => (
         <>
           <SavePhotosButton
             label="Save to gallery"
-            purchases={[purchase]}
+            purchases={[getLatestPurchase(purchase)]}
             photoExport={photoExport}
           />
-          <CreateArtButton purchase={purchase} onLeave={viewerProps.onClose} />
+          <CreateArtButton purchase={getLatestPurchase(purchase)} onLeave={viewerProps.onClose} />
         </>
       )}
     />

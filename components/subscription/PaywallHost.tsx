@@ -2,7 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { closePaywall, useIsPro, usePaywallStore } from '@/lib/subscription/pro-gate';
 import { PlanChooser } from './PlanChooser';
-import { PRO_FEATURES, ProBenefits } from './ProBenefits';
+import { PRO_FEATURES } from './pro-features';
+import { ProBenefits } from './ProBenefits';
 
 /** The one paywall. It closes when the user has Pro, and continues the action that opened it. */
 export function PaywallHost(): ReactNode {

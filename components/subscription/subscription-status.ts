@@ -1,12 +1,11 @@
-import type { BadgeProps } from '@/components/ui/Badge';
 import { formatDate } from '@/lib/format/times';
 import type { Subscription } from '@/lib/subscription/queries';
 
-export const SUBSCRIPTION_BADGES: Record<Subscription['status'], BadgeProps> = {
-  trial: { label: 'Free trial', color: 'distance' },
-  active: { label: 'Active', color: 'accent' },
-  grace: { label: 'Payment due', color: 'danger' },
-  expired: { label: 'Ended', color: 'secondaryText' },
+export const STATUS_LABELS: Record<Subscription['status'], string> = {
+  trial: 'Free trial',
+  active: 'Active',
+  grace: 'Payment due',
+  expired: 'Ended',
 };
 
 export function describeSubscription({ status, expiresAt, isRenewing }: Subscription): string {

@@ -5,6 +5,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/RuntimeContext';
 import { showErrorBanner } from '@/lib/feedback/banners';
+import { createInvitation, formatJoinCode } from '@/lib/teams/join-form';
 
 export function JoinCodeCard({
   joinCode,
@@ -14,8 +15,7 @@ export function JoinCodeCard({
   eventName: string;
 }): ReactNode {
   const { system } = useServices();
-  const code = `${joinCode.slice(0, 4)}-${joinCode.slice(4)}`;
-  const invitation = `Shoot ${eventName} with me. In Splitframe, open My events and join with the code ${code}`;
+  const invitation = createInvitation(eventName, joinCode);
   return (
     <HeroCard gap={16}>
       <Column gap={4}>
@@ -28,7 +28,7 @@ export function JoinCodeCard({
           aria-label={[...joinCode].join(' ')}
           style={{ letterSpacing: 4 }}
         >
-          {code}
+          {formatJoinCode(joinCode)}
         </Text>
         <Text variant="caption" color="secondaryText">
           Anyone with this code can add photos. Each photographer is paid for their own.

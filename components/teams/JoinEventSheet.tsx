@@ -2,19 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import type { RaceEvent } from '@/lib/events/queries';
+import { joinFormSchema } from '@/lib/teams/join-form';
 import { useJoinEvent } from '@/lib/teams/queries';
-
-const CODE_MESSAGE = 'Enter the eight characters of the code.';
-
-const joinFormSchema = z.object({
-  code: z.string().trim().min(8, CODE_MESSAGE).max(20, CODE_MESSAGE),
-});
 
 export function JoinEventSheet({ onClose }: { onClose: () => void }): ReactNode {
   const joinEvent = useJoinEvent();

@@ -55,7 +55,7 @@ export function UploadCard({ upload }: { upload: UploadRow }): ReactNode {
       <Row gap={12}>
         <UploadThumbnail upload={upload} size={56} />
         <Column flex={1} gap={6}>
-          <Row gap={8} justify="space-between">
+          <Row gap={6} justify="space-between" wraps>
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
               {upload.filename}
             </Text>

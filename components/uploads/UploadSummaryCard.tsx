@@ -31,14 +31,16 @@ export function UploadSummaryCard({ eventId }: { eventId: string }): ReactNode {
       <Row gap={12}>
         <IconTile icon={isFinished ? 'cloud-done-outline' : 'cloud-upload-outline'} />
         <Column flex={1} gap={2}>
-          <Text variant="bodyStrong">{`${formatInteger(counts.onSale)} of ${formatInteger(totalCount)} on sale`}</Text>
+          <Row wraps style={{ columnGap: 8 }}>
+            <Text variant="bodyStrong">{`${formatInteger(counts.onSale)} of ${formatInteger(totalCount)} on sale`}</Text>
+            {counts.failed > 0 && (
+              <Badge label={`${formatInteger(counts.failed)} failed`} color="danger" />
+            )}
+          </Row>{' '}
           <Text variant="metadata" color="secondaryText">
             {isFinished ? 'Added from this phone' : activeText}
           </Text>
         </Column>
-        {counts.failed > 0 && (
-          <Badge label={`${formatInteger(counts.failed)} failed`} color="danger" />
-        )}
         <Icon name="chevron-forward" size={18} color="mutedText" />
       </Row>
       {!isFinished && (

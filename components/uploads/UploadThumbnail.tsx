@@ -34,6 +34,8 @@ export function UploadThumbnail({ upload, size }: { upload: UploadRow; size: num
           source={localUri}
           recyclingKey={upload.fileKey}
           cachePolicy="memory"
+          // Otherwise iOS decodes the whole frame for each tile, which is 180 MB at 45 MP.
+          enforceEarlyResizing
           style={StyleSheet.absoluteFill}
         />
       )}

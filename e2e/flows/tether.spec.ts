@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { callApi } from '../support/api';
+import { callApi, createSession } from '../support/api';
 import { expect, test } from '../support/app';
 import { setSubscription } from '../support/commerce';
 import { API_URL } from '../support/environment';
@@ -179,6 +179,18 @@ test('tether: an event’s own page leads to the set-up for that event', async (
   await expect(app.page.getByRole('heading', { name: 'Tether' }).locator('..')).toContainText(
     event.name,
   );
+});
+
+test('tether: an event that a notification opened in runner mode leads to the set-up', async ({
+  app,
+}) => {
+  const session = await createSession({ roles: ['runner', 'photographer'] });
+  await app.launchApp(`/photographer/events/${(await createEvent(session)).id}`, { session });
+
+  await app.pressButton('Add photos');
+  await app.pressButton(/^Camera/);
+
+  await expect(app.getByRole('button', 'Connect camera')).toBeVisible();
 });
 
 test('tether: a frame shot with Style on goes on sale with its preset', async ({ app }) => {

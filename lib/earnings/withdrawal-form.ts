@@ -1,4 +1,6 @@
+import type { FieldPath } from 'react-hook-form';
 import { z } from 'zod';
+import { hasErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { formatAmountInput, formatMoney, parseAmountCents } from '@/lib/format/money';
 import type { Balance } from './queries';
@@ -63,4 +65,10 @@ export function createWithdrawalFormSchema(
       if (problem) context.addIssue(problem);
     });
   return z.object({ amountCents: amountSchema, destination: destinationSchema });
+}
+
+/** Returns the field that the server's `error` is about, if it is about one. */
+export function getRefusedField(error: Error | null): FieldPath<WithdrawalFormInput> | null {
+  if (hasErrorCode(error, 'invalid_iban')) return 'destination.accountNumber';
+  return hasErrorCode(error, 'bank_code_required') ? 'destination.bankCode' : null;
 }

@@ -8,6 +8,9 @@ it.each([
   ['50.00', 5000],
   ['50,00', 5000],
   [' € 9,5 ', 950],
+  ['R$ 9,50', 950],
+  ['9.50 eur', 950],
+  ['٩.٥', 950],
   ['.99', 99],
   ['19.99', 1999],
   ['1 250,00', 125_000],
@@ -15,9 +18,12 @@ it.each([
   expect(parseAmountCents(text)).toBe(expectedCents);
 });
 
-it.each(['', '.', '-5', '1,234', '1.234', '1e3', '5.0.0', 'nine'])('refuses %j', (text) => {
-  expect(parseAmountCents(text)).toBeNull();
-});
+it.each(['', '.', '-5', '1,234', '1.234', '1e3', '5.0.0', 'nine', '5k', '9€50'])(
+  'refuses %j',
+  (text) => {
+    expect(parseAmountCents(text)).toBeNull();
+  },
+);
 
 it('reads back every amount that it formats', () => {
   fc.assert(

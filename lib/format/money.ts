@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { normalizeDigits } from './digits';
 
 const getCurrencyFormat = memoize(
   (currency: string) => new Intl.NumberFormat(undefined, { style: 'currency', currency }),
@@ -27,9 +28,14 @@ const AMOUNT_PATTERNS = [
   /^(\d{1,3}(?:\.\d{3}){1,2}),(\d{1,2})$/,
 ];
 
+/** A sign such as `€` or `R$`, or a code such as `EUR`, at either end. */
+const CURRENCY_PATTERN = /^(?:[a-z]{0,2}\p{Sc}|[a-z]{3})|(?:\p{Sc}|[a-z]{3})$/giu;
+
 /** Reads `50`, `50.00`, `50,00`, `€ 50` or `1.250,00` as integer cents; null for anything else. */
 export function parseAmountCents(text: string): number | null {
-  const amount = text.replace(/[\s'’\p{Sc}]/gu, '');
+  const amount = normalizeDigits(text)
+    .replace(/[\s'’]/g, '')
+    .replace(CURRENCY_PATTERN, '');
   const match = AMOUNT_PATTERNS.map((pattern) => amount.match(pattern)).find(Boolean);
   if (!match || !/\d/.test(amount)) return null;
   const [, wholePart = '', decimals = ''] = match;

@@ -11,6 +11,20 @@ it('ignores spaces, a prefix and leading zeros', () => {
   );
 });
 
+it.each([
+  'No. 1234',
+  'nº 1234',
+  'bib #1234',
+  '1,234',
+  '1.234',
+  '12 34',
+  '１２３４',
+  '١٢٣٤',
+  '१२३४',
+])('reads %j', (text) => {
+  expect(parseBib(text)).toBe('1234');
+});
+
 it.each(['', 'A', '1234567', '12.5', '-12'])('refuses %j', (text) => {
   expect(parseBib(text)).toBeNull();
 });

@@ -1,11 +1,14 @@
 import { z } from 'zod';
+import { normalizeDigits } from '@/lib/format/digits';
 
 const BIB_MESSAGE = 'Enter the 1 to 6 digits on your bib.';
 
-/** Returns the digits of a typed bib such as `#A 0123` (`123`), or null if it is not one. */
+/** Returns the digits of a typed bib such as `#A 0123` or `No. 1,234`, or null if it is not one. */
 export function parseBib(text: string): string | null {
-  const compactText = text.normalize('NFKC').replace(/\s/g, '');
-  return compactText.match(/^#?(?:\p{L}+-?)?0*(\d{1,6})$/u)?.[1] ?? null;
+  const compactText = normalizeDigits(text)
+    .replace(/\s/g, '')
+    .replace(/(\d)[.,](\d{3})$/, '$1$2');
+  return compactText.match(/^#?(?:\p{L}+[-.:#°]?)?0*(\d{1,6})$/u)?.[1] ?? null;
 }
 
 export const bibFormSchema = z.object({

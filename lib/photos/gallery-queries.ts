@@ -31,6 +31,11 @@ export async function invalidateGalleries(queryClient: QueryClient): Promise<voi
   ]);
 }
 
+export function useRefreshGalleries(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateGalleries(queryClient);
+}
+
 export function useGallery(id: string, filter: GalleryFilter): PagedQuery<Photo> {
   const { api } = useAccount();
   return usePagedQuery({

@@ -1,10 +1,12 @@
+import { delay } from 'es-toolkit';
 import { resizeImage } from '@/lib/images/resize-image';
 import { createTestServices } from '@/test/support/services';
-import { captureSelfie } from './selfie';
+import { captureSelfie, deleteLeftoverSelfies } from './selfie';
 
 jest.mock('@/lib/images/resize-image', () => ({ resizeImage: jest.fn() }));
 
-const { files } = createTestServices();
+const services = createTestServices();
+const { files } = services;
 
 function writeImage(uri, byte) {
   files.contents.set(uri, Uint8Array.of(byte));
@@ -14,7 +16,7 @@ function writeImage(uri, byte) {
 function captureFaces(faceWidths) {
   const camera = { takePhoto: async () => writeImage('capture', 1) };
   return captureSelfie(camera, {
-    files,
+    ...services,
     faceDetector: { detectFaceWidths: async () => faceWidths },
   });
 }
@@ -39,6 +41,16 @@ it('leaves no file when resizing fails', async () => {
   resizeImage.mockRejectedValue(new Error('Out of memory'));
 
   await Promise.allSettled([captureFaces([400])]);
+
+  expect(files.contents.size).toBe(0);
+});
+
+it('deletes at the next launch the files of a search that never finished', async () => {
+  void captureFaces(new Promise(() => {}));
+  await delay(0);
+  expect(files.contents.size).toBe(2);
+
+  await deleteLeftoverSelfies(services);
 
   expect(files.contents.size).toBe(0);
 });

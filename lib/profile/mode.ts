@@ -1,5 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useUser } from '@/contexts/AccountContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Schemas } from '@/lib/api/types';
 import { showErrorBanner } from '@/lib/feedback/banners';
 import { useSetting } from '@/lib/settings/use-setting';
@@ -26,4 +28,10 @@ export function useSwitchMode(): UseMutationResult<void, Error, Mode> {
     },
     onError: showErrorBanner,
   });
+}
+
+/** Selects photographer mode, for a screen that leads to its tabs and that a link can open in runner mode. */
+export function usePhotographerMode(): void {
+  const { settings } = useRuntime();
+  useEffect(() => void settings.setState({ preferredMode: 'photographer' }), [settings]);
 }

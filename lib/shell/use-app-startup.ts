@@ -9,6 +9,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { deleteLeftoverSelfies } from '@/lib/photos/selfie';
 
 const FONT_SOURCES = {
   BarlowCondensed_800ExtraBold,
@@ -27,7 +28,11 @@ export function useAppStartup(): boolean {
 
   useEffect(() => {
     // The app also opens after a failure here: in the system font, or signed out.
-    void Promise.allSettled([loadFonts(FONT_SOURCES), runtime.restoreState()]).then(() => {
+    void Promise.allSettled([
+      loadFonts(FONT_SOURCES),
+      runtime.restoreState(),
+      deleteLeftoverSelfies(runtime.services),
+    ]).then(() => {
       setIsReady(true);
       hideSplashScreen();
     });

@@ -51,15 +51,14 @@ export async function claimNextUpload(
   return upload;
 }
 
-/** Counts the uploads of one event, or of all events. */
 export async function countUploads(
   database: LocalDatabase,
-  eventId?: string,
+  eventId: string,
 ): Promise<UploadCounts> {
   const rows = await database
     .select({ status: uploads.status, rowCount: count() })
     .from(uploads)
-    .where(eventId ? eq(uploads.eventId, eventId) : undefined)
+    .where(eq(uploads.eventId, eventId))
     .groupBy(uploads.status);
   const counts = { queued: 0, uploading: 0, processing: 0, onSale: 0, failed: 0 };
   for (const { status, rowCount } of rows) counts[status] = rowCount;

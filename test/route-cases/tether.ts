@@ -8,4 +8,10 @@ export default {
     responses: EVENT_RESPONSES,
     expectedText: 'Connect camera',
   },
+  '(app)/photographer/progress': {
+    url: '/photographer/progress',
+    user: { ...PHOTOGRAPHER, roles: ['runner', 'photographer'] },
+    responses: EVENT_RESPONSES,
+    expectedText: 'Connect camera',
+  },
 };

@@ -10,6 +10,8 @@ import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
+import { useRefreshEarnings } from '@/lib/earnings/queries';
 import { usePhotographerEvents } from '@/lib/events/queries';
 
 function openNewEvent(): void {
@@ -19,6 +21,10 @@ function openNewEvent(): void {
 export default function MyEventsScreen(): ReactNode {
   const query = usePhotographerEvents();
   const [isJoining, setIsJoining] = useState(false);
+  const refreshEarnings = useRefreshEarnings();
+  const refreshEvents = (): Promise<unknown> => Promise.all([query.refetch(), refreshEarnings()]);
+  useRefreshOnReturn(refreshEvents);
+
   const actions = (
     <>
       <InboxButton />
@@ -41,6 +47,7 @@ export default function MyEventsScreen(): ReactNode {
     >
       <PagedList
         query={query}
+        onRefresh={refreshEvents}
         skeleton={<EventCardSkeletons />}
         renderItem={({ item }) => <PhotographerEventCard event={item} />}
         emptyState={

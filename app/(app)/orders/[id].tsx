@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { getOrderOutcome } from '@/components/orders/order-outcomes';
+import { OrderSummary } from '@/components/orders/OrderSummary';
 import { Receipt } from '@/components/orders/Receipt';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
@@ -37,7 +37,6 @@ export default function OrderScreen(): ReactNode {
       />
     );
 
-  const { icon, color, title, message } = getOrderOutcome(order);
   const footers = {
     pending: null,
     paid: <Button label="View my photos" icon="images" onPress={() => openPurchases(order)} />,
@@ -50,7 +49,7 @@ export default function OrderScreen(): ReactNode {
       footer={footers[order.status]}
     >
       <ScrollContent gap={0} onRefresh={query.refetch}>
-        <EmptyState icon={icon} color={color} title={title} message={message} />
+        <OrderSummary order={order} />
         <Receipt order={order} />
       </ScrollContent>
     </Screen>

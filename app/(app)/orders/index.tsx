@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { FindPhotosButton } from '@/components/events/FindPhotosButton';
 import { getOrderOutcome } from '@/components/orders/order-outcomes';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
+import { IconTile } from '@/components/ui/IconTile';
 import { PagedList } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { RowSkeletons } from '@/components/ui/Skeleton';
-import { StatusAmount } from '@/components/ui/StatusAmount';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/lib/format/counts';
 import { formatDate } from '@/lib/format/times';
 import { useOrders, type Order } from '@/lib/orders/queries';
@@ -20,19 +21,16 @@ function renderOrder(order: Order): ReactElement {
   const photoCount = sumBy(order.lines, (line) => line.photoIds.length);
   return (
     <RowGroup>
-      <ListRow
-        icon="receipt-outline"
-        title={order.lines.map((line) => line.eventName).join(', ')}
-        subtitle={`${formatCount(photoCount, 'photo')} · ${formatDate(order.createdAt)}`}
-        trailing={
-          <StatusAmount
-            amountCents={order.totalCents}
-            currency={order.currency}
-            badge={{ label, color }}
-          />
-        }
-        onPress={() => router.push(`/orders/${order.id}`)}
-      />
+      <Touchable onPress={() => router.push(`/orders/${order.id}`)}>
+        <AmountRow
+          leading={<IconTile icon="receipt-outline" size={44} />}
+          amountCents={order.totalCents}
+          currency={order.currency}
+          badge={{ label, color }}
+          title={order.lines.map((line) => line.eventName).join(', ')}
+          subtitle={`${formatCount(photoCount, 'photo')} · ${formatDate(order.createdAt)}`}
+        />
+      </Touchable>
     </RowGroup>
   );
 }
@@ -49,7 +47,7 @@ export default function OrdersScreen(): ReactNode {
           <EmptyState
             icon="receipt-outline"
             title="No orders yet"
-            message="The receipt for every photo you buy is kept here."
+            message="Buy a race photo, and its receipt is kept here for whenever you need it."
           >
             <FindPhotosButton />
           </EmptyState>

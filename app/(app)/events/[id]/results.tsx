@@ -29,7 +29,9 @@ export default function BibResultsScreen(): ReactNode {
     );
   }
   if (matches.length > 0) {
-    return <MatchResults title={title} event={event} matches={matches} query={matchQuery} />;
+    return (
+      <MatchResults title={title} event={event} bib={bib} matches={matches} query={matchQuery} />
+    );
   }
   return (
     <Screen header={<StackHeader title={title} subtitle={event.name} />}>

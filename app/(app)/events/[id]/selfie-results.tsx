@@ -25,7 +25,9 @@ export default function SelfieResultsScreen(): ReactNode {
 
   const notice = <Notice icon="shield-checkmark" message="Your selfie has been discarded." />;
   if (matches.length > 0) {
-    return <MatchResults title={title} event={event} matches={matches} notice={notice} />;
+    return (
+      <MatchResults title={title} event={event} bib={null} matches={matches} notice={notice} />
+    );
   }
   return (
     <Screen header={<StackHeader title={title} subtitle={event.name} />}>

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
+import { AmountRow } from '@/components/ui/AmountRow';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
+import { IconTile } from '@/components/ui/IconTile';
 import { PagedList } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { RowSkeletons } from '@/components/ui/Skeleton';
-import { StatusAmount } from '@/components/ui/StatusAmount';
 import { useWithdrawals, type Withdrawal } from '@/lib/earnings/queries';
 import { formatDate } from '@/lib/format/times';
 
@@ -27,17 +28,13 @@ function renderWithdrawal({
 }: Withdrawal): ReactElement {
   return (
     <RowGroup>
-      <ListRow
-        icon="arrow-up"
+      <AmountRow
+        leading={<IconTile icon="arrow-up" size={44} />}
+        amountCents={amountCents}
+        currency={currency}
+        badge={STATUS_BADGES[status]}
         title={destination}
         subtitle={formatDate(createdAt)}
-        trailing={
-          <StatusAmount
-            amountCents={amountCents}
-            currency={currency}
-            badge={STATUS_BADGES[status]}
-          />
-        }
       />
       {rejectionReason ? (
         <ListRow title="The money is back in your balance" subtitle={rejectionReason} />

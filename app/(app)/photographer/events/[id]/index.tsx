@@ -19,12 +19,14 @@ import { useEvent, useSetEventStatus } from '@/lib/events/queries';
 import { useShareEvent } from '@/lib/events/use-share-event';
 import { showErrorBanner } from '@/lib/feedback/banners';
 import { formatCalendarDate } from '@/lib/format/calendar-dates';
+import { usePhotographerMode } from '@/lib/profile/mode';
 
 export default function PhotographerEventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEvent(id);
   const setStatus = useSetEventStatus(id);
   const shareEvent = useShareEvent();
+  usePhotographerMode();
   const event = query.data;
   if (!event)
     return (
@@ -75,7 +77,7 @@ export default function PhotographerEventScreen(): ReactNode {
           <Text role="heading" variant="screenTitle">
             {event.name}
           </Text>
-          <Row gap={10}>
+          <Row gap={10} wraps>
             <EventStatusBadge status={event.status} />
             <IconLine
               icon="location-outline"

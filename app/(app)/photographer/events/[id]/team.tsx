@@ -1,10 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { JoinCodeCard } from '@/components/teams/JoinCodeCard';
+import { RemoveMemberSheet } from '@/components/teams/RemoveMemberSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,41 +16,7 @@ import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { useAccount } from '@/contexts/AccountContext';
 import { useEvent } from '@/lib/events/queries';
 import { formatCount } from '@/lib/format/counts';
-import { useRemoveMember, useTeam, type TeamMember } from '@/lib/teams/queries';
-
-function RemovalSheet({
-  eventId,
-  member,
-  onClose,
-}: {
-  eventId: string;
-  member: TeamMember;
-  onClose: () => void;
-}): ReactNode {
-  const removeMember = useRemoveMember(eventId);
-  const isLeaving = member.userId === useAccount().userId;
-
-  function handleRemoved(): void {
-    onClose();
-    if (isLeaving) router.dismissTo('/my-events');
-  }
-
-  return (
-    <ConfirmSheet
-      title={isLeaving ? 'Leave this event?' : `Remove ${member.displayName}?`}
-      message={
-        isLeaving
-          ? 'Your photos stay on sale and you keep what they earn.'
-          : 'Their photos stay on sale and they keep what they earn. The join code changes.'
-      }
-      confirmLabel={isLeaving ? 'Leave event' : 'Remove'}
-      isDestructive
-      mutation={removeMember}
-      onConfirm={() => removeMember.mutate(member.userId, { onSuccess: handleRemoved })}
-      onClose={onClose}
-    />
-  );
-}
+import { useTeam, type TeamMember } from '@/lib/teams/queries';
 
 export default function TeamScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -107,7 +73,7 @@ export default function TeamScreen(): ReactNode {
         </RowGroup>
       </ScrollContent>
       {memberToRemove && (
-        <RemovalSheet
+        <RemoveMemberSheet
           eventId={id}
           member={memberToRemove}
           onClose={() => setMemberToRemove(null)}
