@@ -4,6 +4,7 @@ import {
   createEvent,
   createPhotographerSession,
   drawRacePhoto,
+  LONG_EVENT_NAME,
   publishPhoto,
 } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
@@ -17,7 +18,7 @@ test('alerts: list and inbox', async ({ app }) => {
   await app.captureScreen('alerts-list-empty');
 
   const photographer = await createPhotographerSession();
-  const event = await createEvent(photographer);
+  const event = await createEvent(photographer, { name: LONG_EVENT_NAME });
   const options = { session, controls: { isNotificationsDenied: true } };
   await app.launchApp(`/events/${event.id}`, options);
   await app.getByRole('switch', 'Alert me').click();
@@ -25,13 +26,15 @@ test('alerts: list and inbox', async ({ app }) => {
   await app.fillField('Bib number', '77');
   await app.captureScreen('alerts-new');
   await app.pressButton('Turn on alerts');
-  await app.getByText('Notifications are off').scrollIntoViewIfNeeded();
-  await app.captureScreen('alerts-denied');
+  await expect(app.getByText('Notifications are off')).toBeVisible();
+  await app.captureScreenEnd('alerts-denied');
 
   await publishPhoto(photographer, event, await drawRacePhoto('77', 'IMG_0001.jpg', 1));
   await app.launchApp('/alerts', options);
   await expect(app.getByText('Bib 77')).toBeVisible();
   await app.captureScreen('alerts-list');
+  await app.pressButton('Delete the alert for bib 77');
+  await app.captureScreen('alerts-delete');
 
   await app.launchApp('/notifications', options);
   await expect(app.getByText('1 new photo of bib 77')).toBeVisible();

@@ -1,6 +1,7 @@
 import { callApi, createSession } from '../support/api';
 import { expect, test } from '../support/app';
-import { createShop, setSubscription } from '../support/commerce';
+import { buyPhotos, createShop, setSubscription } from '../support/commerce';
+import { LONG_EVENT_NAME, findSeededEvent } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
 
 test('buying: from results to purchases', async ({ app }) => {
@@ -69,7 +70,7 @@ test('buying: from results to purchases', async ({ app }) => {
 test('buying: a cart with changes and two currencies', async ({ app }) => {
   const euroShop = await createShop();
   const poundShop = await createShop({
-    name: 'The Forty-Second International Coastal Ultramarathon',
+    name: LONG_EVENT_NAME,
     currency: 'GBP',
   });
   const session = await createSession();
@@ -87,6 +88,13 @@ test('buying: a cart with changes and two currencies', async ({ app }) => {
   await app.pressButton('View cart');
   await expect(app.getByText('Was €9.00')).toBeVisible();
   await app.captureScreen('buying-cart-changed');
+
+  await captureQueryStates(app, {
+    name: 'buying-quote',
+    path: '/cart',
+    requests: '/quotes',
+    session,
+  });
 });
 
 test('buying: empty, loading, error and offline', async ({ app }) => {
@@ -96,6 +104,9 @@ test('buying: empty, loading, error and offline', async ({ app }) => {
     await expect(app.getByText('Find your race')).toBeVisible();
     await app.captureScreen(`buying-${name}-empty`);
   }
+  await app.launchApp(`/purchases/${(await findSeededEvent(session)).id}`, { session });
+  await expect(app.getByText('No photos here')).toBeVisible();
+  await app.captureScreen('buying-photos-empty');
   await captureQueryStates(app, {
     name: 'buying-purchases',
     path: '/purchases',
@@ -104,10 +115,41 @@ test('buying: empty, loading, error and offline', async ({ app }) => {
   });
 });
 
+test('buying: one photo from an event with a long name', async ({ app }) => {
+  const { photoIds } = await createShop({
+    photoCount: 1,
+    name: LONG_EVENT_NAME,
+    pricePerPhotoCents: 50_000,
+    currency: 'BRL',
+  });
+  const session = await createSession();
+  await buyPhotos(photoIds, { session });
+  await app.launchApp('/purchases', { session });
+  await expect(app.getByText(LONG_EVENT_NAME)).toBeVisible();
+  await app.captureScreen('buying-long-name-purchases');
+  await app.pressButton('Orders');
+  await expect(app.getByText('Paid')).toBeVisible();
+  await app.captureScreen('buying-long-name-orders');
+  await app.getByText('Paid').click();
+  await expect(app.getByText('All yours')).toBeVisible();
+  await app.captureScreenEnd('buying-long-name-receipt');
+});
+
+test('buying: orders and photos while loading, failed and offline', async ({ app }) => {
+  const session = await createSession();
+  const screens = [
+    { name: 'buying-orders', path: '/orders', requests: '/orders' },
+    { name: 'buying-order', path: '/orders/any', requests: '/orders/*' },
+    { name: 'buying-photos', path: '/purchases/any', requests: '/events/*/purchases' },
+  ];
+  for (const screen of screens) await captureQueryStates(app, { ...screen, session });
+});
+
 test('subscription: each status', async ({ app }) => {
   const session = await app.launchSignedIn('/subscription');
   await expect(app.getByText('Start free trial')).toBeVisible();
   await app.captureScreen('subscription-plans');
+  await app.captureScreenEnd('subscription-plans-end');
   await captureQueryStates(app, {
     name: 'subscription',
     path: '/subscription',

@@ -10,6 +10,7 @@ test('earnings: balance, sales and a withdrawal', async ({ app }) => {
   await app.getByRole('slider', 'Earnings by day').click();
   await app.page.mouse.wheel(0, 280);
   await app.captureScreen('earnings-day-selected');
+  await app.captureScreenEnd('earnings-end');
 
   await app.pressButton('See all sales');
   await app.captureScreen('earnings-sales');
@@ -44,4 +45,22 @@ test('earnings: empty, loading, error and offline', async ({ app }) => {
     requests: '/earnings/balances',
     session,
   });
+});
+
+test('earnings: sales and withdrawals while loading, failed and offline', async ({ app }) => {
+  const session = await createPhotographerSession();
+  const screens = [
+    {
+      name: 'earnings-sales',
+      path: '/photographer/sales?currency=EUR',
+      requests: '/earnings/sales?*',
+    },
+    { name: 'earnings-withdrawals', path: '/photographer/withdrawals', requests: '/withdrawals' },
+    {
+      name: 'earnings-withdraw',
+      path: '/photographer/withdrawals/new?currency=EUR',
+      requests: '/earnings/balances',
+    },
+  ];
+  for (const screen of screens) await captureQueryStates(app, { ...screen, session });
 });

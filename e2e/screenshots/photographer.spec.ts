@@ -21,11 +21,18 @@ test('photographer: seeded events', async ({ app }) => {
   await firstPhoto.click();
   await expect(app.getByText('Hide from runners')).toBeVisible();
   await app.captureScreen('photographer-photo');
+  await app.pressButton('Zoom in');
+  await app.captureScreen('photographer-photo-zoom');
+  await app.pressButton('Close photo');
+  await app.pressButton('Delete photo');
+  await app.captureScreen('photographer-photo-delete');
+  await app.pressButton('Cancel');
   await app.pressButton('Back');
 
   await app.pressButton('Edit event');
   await expect(app.getByText('Change cover')).toBeVisible();
   await app.captureScreen('photographer-editor');
+  await app.captureScreenEnd('photographer-editor-end');
 
   await app.pressButton(/^Time zone/);
   await app.captureScreen('photographer-editor-time-zone');
@@ -65,14 +72,48 @@ test('photographer: a first event and its uploads', async ({ app }) => {
 
   await app.getByText('1 of 4 on sale').click();
   await app.captureScreen('photographer-uploads');
+  await app.pressButton('Discard');
+  await app.captureScreen('photographer-uploads-discard');
+  await app.pressButton('Cancel');
+  await app.pressButton('Queued');
+  await expect(app.getByText('Nothing here')).toBeVisible();
+  await app.captureScreen('photographer-uploads-empty');
+
+  await app.pressButton('Back');
+  await app.pressButton('IMG_0002.jpg, Failed');
+  await expect(app.getByText("This photo isn't on sale")).toBeVisible();
+  await app.captureScreen('photographer-photo-failed');
+});
+
+test('photographer: a closed event with a long name and a sale', async ({ app }) => {
+  const { photographer, photoIds } = await createShop({
+    name: LONG_EVENT_NAME,
+    city: 'Vila Real de Santo António, Algarve',
+    pricePerPhotoCents: 50_000,
+    currency: 'BRL',
+  });
+  await buyPhotos(photoIds);
+  await app.launchApp('/my-events', { session: photographer });
+  await expect(app.getByText(/^2 sold/)).toBeVisible();
+  await app.captureScreen('photographer-events-long-name');
+
+  await app.getByText(LONG_EVENT_NAME).click();
+  await app.pressButton('Edit event');
+  await app.pressButton('Close event');
+  await app.pressButton('Close for good');
+  await expect(app.getByText('This event is closed')).toBeVisible();
+  await app.captureScreen('photographer-editor-closed');
+  await app.pressButton('Done');
+  await app.captureScreen('photographer-event-closed');
 });
 
 test('photographer: loading, error and offline', async ({ app }) => {
   const session = await createPhotographerSession();
-  await captureQueryStates(app, {
-    name: 'photographer-events',
-    path: '/my-events',
-    requests: '/me/events',
-    session,
-  });
+  const screens = [
+    { name: 'photographer-events', path: '/my-events', requests: '/me/events' },
+    { name: 'photographer-event', path: '/photographer/events/any', requests: '/events/*' },
+    { name: 'photographer-editor', path: '/photographer/events/new', requests: '/currencies' },
+    { name: 'photographer-photo', path: '/photographer/photos/any', requests: '/photos/*' },
+  ];
+  for (const screen of screens) await captureQueryStates(app, { ...screen, session });
 });

@@ -4,6 +4,7 @@ import {
   createEvent,
   createPhotographerSession,
   findSeededEvent,
+  LONG_EVENT_NAME,
   SEEDED_EVENT_NAME,
 } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
@@ -74,9 +75,7 @@ test('photos: bib search', async ({ app }) => {
   await app.pressButton('Close');
   await app.pressButton('Close photo');
 
-  await app.page.mouse.move(200, 400);
-  await app.page.mouse.wheel(0, 2000);
-  await app.captureScreen('photos-results-suggested');
+  await app.captureScreenEnd('photos-results-suggested');
 
   await openSeededEvent(app, '/results?bib=9999');
   await expect(app.getByText(/^No photos yet —/)).toBeVisible();
@@ -106,6 +105,10 @@ test('photos: selfie search', async ({ app }) => {
   await app.pressButton('Take selfie and search');
   await app.captureScreen('photos-selfie-searching');
 
+  await openSeededEvent(app, '/selfie', { isAirplaneMode: true });
+  await expect(app.getByText("You're offline")).toBeVisible();
+  await app.captureScreen('photos-selfie-offline');
+
   await openSeededEvent(app, '/selfie', { isCameraDenied: true });
   await expect(app.getByText('Camera access is off')).toBeVisible();
   await app.captureScreen('photos-selfie-denied');
@@ -113,7 +116,7 @@ test('photos: selfie search', async ({ app }) => {
 
 test('photos: an event with long names and no photos', async ({ app }) => {
   const event = await createEvent(await createPhotographerSession(), {
-    name: 'The Forty-Second International Coastal Ultramarathon and Family Relay Festival',
+    name: LONG_EVENT_NAME,
     city: 'Vila Real de Santo António, Algarve',
     pricePerPhotoCents: 50_000,
     currency: 'BRL',
@@ -121,4 +124,12 @@ test('photos: an event with long names and no photos', async ({ app }) => {
   await app.launchSignedIn(`/events/${event.id}`);
   await expect(app.getByText(event.name)).toBeVisible();
   await app.captureScreen('photos-event-long-name');
+  await app.captureScreenEnd('photos-event-long-name-end');
+});
+
+test('photos: a link to a draft event', async ({ app }) => {
+  const event = await createEvent(await createPhotographerSession(), { status: 'draft' });
+  await app.launchSignedIn(`/events/${event.id}`);
+  await expect(app.getByText('Not available')).toBeVisible();
+  await app.captureScreen('photos-event-not-found');
 });

@@ -13,6 +13,7 @@ test('presets: locked, empty and refused', async ({ app }) => {
   await app.pressButton('Unlock Style');
   await expect(app.getByText('Start free trial')).toBeVisible();
   await app.captureScreen('subscription-paywall');
+  await app.captureScreenEnd('subscription-paywall-end');
 
   await app.pressButton('Start free trial');
   await pickFiles(app, 'Import a preset', [buildTemplateFile('JPEG 92', 'Export')]);
@@ -34,4 +35,7 @@ test('presets: list and preview', async ({ app }) => {
 
   await app.getByText('Finish line mono').click();
   await app.captureScreen('presets-preview');
+  await app.captureScreenEnd('presets-preview-end');
+  await app.getByText('Rename').click();
+  await app.captureScreen('presets-rename');
 });

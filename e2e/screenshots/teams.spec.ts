@@ -1,6 +1,7 @@
 import { callApi, createSession } from '../support/api';
 import { expect, test } from '../support/app';
 import { createEvent, createPhotographerSession } from '../support/events';
+import { captureQueryStates } from '../support/query-states';
 
 test('teams: joining and the owner’s list', async ({ app }) => {
   const owner = await createPhotographerSession();
@@ -21,10 +22,21 @@ test('teams: joining and the owner’s list', async ({ app }) => {
   await app.fillField('Join code', joinCode);
   await app.pressButton('Join');
   await app.pressButton('Photographers');
+  await expect(app.getByText('Leave')).toBeVisible();
+  await app.captureScreen('teams-member');
   await app.pressButton('Leave');
   await app.captureScreen('teams-leave');
 
-  await app.launchApp(`/photographer/events/${event.id}/team`, { session: owner });
+  const path = `/photographer/events/${event.id}/team`;
+  await app.launchApp(path, { session: owner });
   await expect(app.getByText('Share code')).toBeVisible();
   await app.captureScreen('teams-owner');
+  await app.captureScreenEnd('teams-owner-end');
+
+  await captureQueryStates(app, {
+    name: 'teams',
+    path,
+    requests: '/events/*/team',
+    session: owner,
+  });
 });

@@ -1,6 +1,6 @@
 import { callApi } from '../support/api';
 import { expect, test } from '../support/app';
-import { createEvent, createPhotographerSession } from '../support/events';
+import { createEvent, createPhotographerSession, LONG_EVENT_NAME } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
 import {
   connectCamera,
@@ -10,17 +10,9 @@ import {
   waitUntilOnSale,
 } from '../support/tether';
 
-const LONG_EVENT_NAME =
-  'The Thirty-Seventh International Riverside and Old Town Charity Half Marathon';
-
 async function captureWithText(app, text, name) {
   await expect(app.getByText(text).first()).toBeVisible();
   await app.captureScreen(`tether-${name}`);
-}
-
-async function scrollToEnd(app) {
-  await app.page.mouse.move(180, 300);
-  await app.page.mouse.wheel(0, 3000);
 }
 
 test('tether: loading, error, offline and no event', async ({ app }) => {
@@ -56,8 +48,8 @@ test('tether: set-up and refusals', async ({ app }) => {
   await app.setControls({ isCameraUnplugged: true });
   await app.pressButton('Find my camera');
   await app.pressButton('Connect camera');
-  await scrollToEnd(app);
-  await captureWithText(app, /^No camera found/, 'setup-hotspot-empty');
+  await expect(app.getByText(/^No camera found/)).toBeVisible();
+  await app.captureScreenEnd('tether-setup-hotspot-empty');
   await app.setControls({ isCameraUnplugged: false });
   await app.pressButton('Find my camera');
   await captureWithText(app, /^Found a camera/, 'setup-hotspot');
@@ -67,8 +59,8 @@ test('tether: set-up and refusals', async ({ app }) => {
   await app.fillField('Network name', 'Camera-4F2A');
   await app.fillField('Password', '87654321');
   await app.pressButton('Connect camera');
-  await scrollToEnd(app);
-  await captureWithText(app, /^Couldn't join/, 'setup-wifi');
+  await expect(app.getByText(/^Couldn't join/)).toBeVisible();
+  await app.captureScreenEnd('tether-setup-wifi');
 
   await app.fillField('Password', '12345678');
   await app.setControls({ tetherFault: 'pairingPending' });
@@ -106,8 +98,7 @@ test('tether: a session', async ({ app }) => {
   await app.setControls({ isAirplaneMode: false });
   await captureWithText(app, /^This event is closed/, 'event-closed');
 
-  await scrollToEnd(app);
-  await app.captureScreen('tether-options');
+  await app.captureScreenEnd('tether-options');
   await app.pressButton(/^2 photos already on the card/);
   await captureWithText(app, 'Add 2 photos?', 'add-existing');
   await app.pressButton('Cancel');

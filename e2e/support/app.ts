@@ -77,6 +77,11 @@ class AppDriver {
   captureScreen(name) {
     return captureScreen(this.page, name);
   }
+
+  /** Captures what is below the fold, whose height differs on each phone. */
+  captureScreenEnd(name) {
+    return captureScreen(this.page, name, { isScrolledToEnd: true });
+  }
 }
 
 export const test = baseTest.extend({

@@ -6,6 +6,9 @@ import { API_URL } from './environment';
 
 export const SEEDED_EVENT_NAME = 'Harbour Half Marathon';
 
+export const LONG_EVENT_NAME =
+  'The Forty-Second International Coastal Ultramarathon and Family Relay Festival';
+
 export async function findSeededEvent({ token }) {
   const { items } = await callApi('GET', `/events?q=${SEEDED_EVENT_NAME}`, { token });
   return items[0];

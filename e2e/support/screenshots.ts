@@ -29,13 +29,23 @@ function haveVisibleImagesLoaded() {
   });
 }
 
+function scrollListsToEnd() {
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+  }
+}
+
 /** Writes screenshots/<phone>/<name>.png for each of `PHONES`. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { isScrolledToEnd = false } = {}) {
   for (const [phoneName, phone] of Object.entries(PHONES)) {
     await emulatePhone(page, phone);
     await page.waitForFunction(haveVisibleImagesLoaded);
     await runWithFontScale(page, phone.fontScale ?? 1, async () => {
       await page.waitForTimeout(LAYOUT_DELAY_MS);
+      if (isScrolledToEnd) {
+        await page.evaluate(scrollListsToEnd);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+      }
       await page.screenshot({ path: `screenshots/${phoneName}/${name}.png` });
     });
   }
