@@ -1,19 +1,20 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { gutters } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
 
-/** The error boundary's screen. It renders outside the navigator, so it cannot use `Screen`. */
+/** The error boundary's screen. It renders outside the navigator, so it cannot use `Screen` or `ScrollContent`. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const backgroundColor = useColors().page;
   useEffect(() => hideSplashScreen(), []);
   return (
-    <SafeAreaView edges={['top']} style={{ flex: 1, backgroundColor }}>
-      <ScrollContent>
+    <SafeAreaView style={{ flex: 1, backgroundColor }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, padding: gutters.list }}>
         <EmptyState
           icon="bandage-outline"
           color="danger"
@@ -22,7 +23,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         >
           <Button label="Try again" icon="refresh" onPress={retry} />
         </EmptyState>
-      </ScrollContent>
+      </ScrollView>
     </SafeAreaView>
   );
 }

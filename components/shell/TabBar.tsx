@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { applyOpacity } from '@/constants/colors';
 import { FLOATING_SHADOW, TAB_BAR } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
 
@@ -12,6 +14,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const styles = useStyles();
   const colors = useColors();
   return (
+    <>
+    <LinearGradient
+      colors={[applyOpacity(colors.page, 0), colors.page, colors.page]}
+      style={[styles.backdrop, { height: insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height }]}
+    />
     <Row
       role="tablist"
       align="stretch"
@@ -52,10 +59,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         );
       })}
     </Row>
+</>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Fades out the content that scrolls beside and below the bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: TAB_BAR.sideMargin,

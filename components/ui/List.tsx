@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { gaps, gutters } from '@/constants/layout';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
@@ -10,7 +11,7 @@ import { QueryFallback } from './QueryState';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   gutter?: number;
   onRefresh?: () => Promise<unknown>;
 }
@@ -21,13 +22,19 @@ function RowSeparator(): ReactNode {
 
 /** The virtualised body of a `Screen`. It scrolls clear of the tab bar and the home indicator. */
 export function List<Item>({
+  ref,
   gutter = gutters.list,
   onRefresh,
   ...props
 }: ListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset() + gaps.section;
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       ItemSeparatorComponent={RowSeparator}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

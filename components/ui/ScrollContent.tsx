@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { gaps, gutters } from '@/constants/layout';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useRefreshControl } from './use-refresh-control';
@@ -26,8 +27,12 @@ export function ScrollContent({
   children,
 }: ScrollContentProps): ReactNode {
   const paddingBottom = useBottomInset() + gaps.section;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       testID="scroll-content"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"

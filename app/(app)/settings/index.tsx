@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NotificationsSection } from '@/components/notifications/NotificationsSection';
@@ -9,6 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { UploadSizeSection } from '@/components/uploads/UploadSizeSection';
 
 export default function SettingsScreen(): ReactNode {
@@ -42,6 +44,9 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => router.push('/settings/delete-account')}
           />
         </RowGroup>
+        <Text variant="metadata" color="mutedText" align="center">
+          {`Splitframe ${Constants.expoConfig?.version}`}
+        </Text>
       </ScrollContent>
     </Screen>
   );
