@@ -15,51 +15,51 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const colors = useColors();
   return (
     <>
-    <LinearGradient
-      colors={[applyOpacity(colors.page, 0), colors.page, colors.page]}
-      style={[styles.backdrop, { height: insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height }]}
-    />
-    <Row
-      role="tablist"
-      align="stretch"
-      style={[styles.bar, { bottom: insets.bottom + TAB_BAR.bottomMargin }]}
-    >
-      {state.routes.map((route, index) => {
-        const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'mutedText';
+      <LinearGradient
+        colors={[applyOpacity(colors.page, 0), colors.page, colors.page]}
+        style={[styles.backdrop, { height: insets.bottom + TAB_BAR.bottomMargin + TAB_BAR.height }]}
+      />
+      <Row
+        role="tablist"
+        align="stretch"
+        style={[styles.bar, { bottom: insets.bottom + TAB_BAR.bottomMargin }]}
+      >
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'mutedText';
 
-        function selectTab(): void {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name);
-        }
+          function selectTab(): void {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(route.name);
+          }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
-            <Text
-              variant="tabLabel"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
-</>
+              {tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
+              <Text
+                variant="tabLabel"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </>
   );
 }
 

@@ -1,6 +1,9 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { gaps, gutters } from '@/constants/layout';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useRefreshControl } from './use-refresh-control';

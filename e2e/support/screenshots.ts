@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { memoize } from 'es-toolkit';
+import { listAccessibilityViolations } from './accessibility';
 import { runWithFontScale } from './text-scale';
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -11,6 +13,9 @@ export const PHONES = {
   'small-light': { ...SMALL_PHONE, colorScheme: 'light' },
   'large-text': { ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
 };
+
+/** Together these cover both themes and both sizes. */
+const AUDITED_PHONES = [PHONES.light, PHONES['small-dark']];
 
 const LAYOUT_DELAY_MS = 350;
 
@@ -35,7 +40,7 @@ function scrollListsToEnd() {
   }
 }
 
-/** Writes screenshots/<phone>/<name>.png for each of `PHONES`. */
+/** Writes screenshots/<phone>/<name>.png for each of `PHONES`, and audits accessibility. */
 export async function captureScreen(page, name, { isScrolledToEnd = false } = {}) {
   for (const [phoneName, phone] of Object.entries(PHONES)) {
     await emulatePhone(page, phone);
@@ -48,6 +53,9 @@ export async function captureScreen(page, name, { isScrolledToEnd = false } = {}
       }
       await page.screenshot({ path: `screenshots/${phoneName}/${name}.png` });
     });
+    if (AUDITED_PHONES.includes(phone)) {
+      expect.soft(await listAccessibilityViolations(page), `${phoneName}/${name}`).toEqual([]);
+    }
   }
   await emulatePhone(page, PHONES.light);
 }
