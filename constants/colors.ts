@@ -8,15 +8,15 @@ export const lightColors = {
   strongBorder: '#B0D4C0',
   text: '#0A1F12',
   secondaryText: '#3D6B50',
-  mutedText: '#537662',
+  mutedText: '#4F715D',
   /** Routes, charts and marks. Green text uses `accent`. */
   brand: '#00A85E',
   accent: '#007542',
   buttonFill: '#00884C',
   buttonLabel: '#FFFFFF',
-  pace: '#CD3700',
-  distance: '#2770BC',
-  record: '#916700',
+  pace: '#C23400',
+  distance: '#256BB4',
+  record: '#8C6300',
   danger: '#CC2222',
 };
 

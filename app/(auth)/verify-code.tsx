@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/ui/Headers';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
 import { gutters } from '@/constants/layout';
 import { hasErrorCode } from '@/lib/api/errors';
 import { CODE_LENGTH, useRequestCode, useVerifyCode } from '@/lib/auth/email-sign-in';
@@ -36,13 +37,17 @@ export default function VerifyCodeScreen(): ReactNode {
     showSuccessBanner('A new code is on its way.');
   }
 
+  function resendCode(): void {
+    requestCode.mutate({ email }, { onSuccess: handleCodeResent, onError: showErrorBanner });
+  }
+
   return (
     <Screen header={<StackHeader />}>
       <ScrollContent gutter={gutters.form}>
         <FormIntro
           icon="keypad-outline"
           title="Check your email"
-          message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+          message={`Within 10 minutes, enter the code we sent to\n${email}`}
         />
         <Column gap={16}>
           <CodeInput
@@ -57,19 +62,19 @@ export default function VerifyCodeScreen(): ReactNode {
             isBusy={verifyCode.isPending}
             onPress={() => verifyCode.mutate({ email, code })}
           />
-          <Button
-            label={remainingS > 0 ? `Send a new code in ${remainingS} s` : 'Send a new code'}
-            variant="text"
-            size="small"
-            isDisabled={remainingS > 0}
-            isBusy={requestCode.isPending}
-            onPress={() =>
-              requestCode.mutate(
-                { email },
-                { onSuccess: handleCodeResent, onError: showErrorBanner },
-              )
-            }
-          />
+          {remainingS > 0 ? (
+            <Text color="secondaryText" align="center" style={{ paddingVertical: 11 }}>
+              {`Send a new code in ${remainingS}\u00A0s`}
+            </Text>
+          ) : (
+            <Button
+              label="Send a new code"
+              variant="text"
+              size="small"
+              isBusy={requestCode.isPending}
+              onPress={resendCode}
+            />
+          )}
         </Column>
       </ScrollContent>
     </Screen>

@@ -102,10 +102,10 @@ const styles = StyleSheet.create({
     marginBottom: -6,
   },
   member: {
-    marginRight: -12,
+    marginRight: -7,
     borderWidth: 2,
     borderRadius: radii.pill,
     borderColor: fixedColors.darkestGreen,
   },
-  memberCount: { marginLeft: 18 },
+  memberCount: { marginLeft: 13 },
 });

@@ -45,7 +45,7 @@ export function NotificationsSection(): ReactNode {
             <ListRow
               icon="notifications-outline"
               title="Allow notifications"
-              subtitle="For now they only reach your inbox"
+              subtitle="Until you do, they only reach your inbox"
               onPress={requestPermission}
             />
           )}

@@ -1,22 +1,39 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PostList } from '@/components/posts/PostList';
+import { PostList, PostSkeleton } from '@/components/posts/PostList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { gutters } from '@/constants/layout';
+import { BlockSkeletons, Skeleton } from '@/components/ui/Skeleton';
+import { gutters, radii } from '@/constants/layout';
 import { useUser } from '@/contexts/AccountContext';
 import { getCalendarDate } from '@/lib/format/calendar-dates';
 import type { PublicProfile } from '@/lib/people/queries';
 import { usePostsOf } from '@/lib/posts/queries';
 import { formatLocalDate } from '@/lib/runs/calendar';
 import { BlockSheet } from './BlockSheet';
-import { ProfileHeader } from './ProfileHeader';
+import { PROFILE_AVATAR_SIZE, ProfileHeader } from './ProfileHeader';
 import { FollowButton, UnblockButton } from './RelationshipButtons';
+
+export function PersonProfileSkeleton(): ReactNode {
+  return (
+    <Column gap={16}>
+      <Row gap={14}>
+        <Skeleton width={PROFILE_AVATAR_SIZE} aspectRatio={1} borderRadius={radii.pill} />
+        <Column flex={1} gap={10}>
+          <Skeleton width="70%" height={20} />
+          <Skeleton width="45%" height={12} />
+        </Column>
+      </Row>
+      <BlockSkeletons heights={[70, 54]} />
+      <PostSkeleton />
+    </Column>
+  );
+}
 
 export function PersonProfile({ profile }: { profile: PublicProfile }): ReactNode {
   const isOwn = useUser().id === profile.id;

@@ -37,6 +37,20 @@ export function AvatarRow({ avatar, title, subtitle, action, onPress }: AvatarRo
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 12 },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  // With large text the action moves to a second line, so the title keeps its width.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    padding: 12,
+  },
+  link: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
 });

@@ -50,6 +50,7 @@ export function ImageViewer<Photo extends ViewablePhoto>({
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index];
   if (!photo) return null;
+  const hasMultiplePhotos = photos.length > 1;
 
   function renderPhoto(item: Photo): ReactElement {
     return (
@@ -70,7 +71,9 @@ export function ImageViewer<Photo extends ViewablePhoto>({
         <View style={styles.page}>
           <Row justify="space-between" style={[styles.bar, { paddingTop: insets.top + 8 }]}>
             <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
-            <Text variant="header" aria-live="polite">{`${index + 1} of ${photos.length}`}</Text>
+            {hasMultiplePhotos && (
+              <Text variant="header" aria-live="polite">{`${index + 1} of ${photos.length}`}</Text>
+            )}
             {renderHeaderAction?.(photo) ?? <View style={{ width: MIN_TOUCH_SIZE }} />}
           </Row>
           <View
@@ -90,21 +93,25 @@ export function ImageViewer<Photo extends ViewablePhoto>({
           </View>
           <Column gap={14} style={[styles.bar, { paddingBottom: insets.bottom + 12 }]}>
             <Row gap={12}>
-              <IconButton
-                icon="chevron-back"
-                accessibilityLabel="Previous photo"
-                isDisabled={index === 0}
-                onPress={() => galleryRef.current?.setIndex(index - 1)}
-              />
+              {hasMultiplePhotos && (
+                <IconButton
+                  icon="chevron-back"
+                  accessibilityLabel="Previous photo"
+                  isDisabled={index === 0}
+                  onPress={() => galleryRef.current?.setIndex(index - 1)}
+                />
+              )}
               <Column flex={1} accessible>
                 {renderCaption?.(photo)}
               </Column>
-              <IconButton
-                icon="chevron-forward"
-                accessibilityLabel="Next photo"
-                isDisabled={index === photos.length - 1}
-                onPress={() => galleryRef.current?.setIndex(index + 1)}
-              />
+              {hasMultiplePhotos && (
+                <IconButton
+                  icon="chevron-forward"
+                  accessibilityLabel="Next photo"
+                  isDisabled={index === photos.length - 1}
+                  onPress={() => galleryRef.current?.setIndex(index + 1)}
+                />
+              )}
             </Row>
             {renderActions?.(photo)}
           </Column>

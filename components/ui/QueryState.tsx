@@ -35,7 +35,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
         icon="cloud-offline-outline"
         color="secondaryText"
         title="You're offline"
-        message="This needs a connection. Check your signal or Wi-Fi."
+        message={'This needs a connection.\nCheck your signal or Wi-Fi.'}
       >
         {retryButton}
       </EmptyState>

@@ -33,6 +33,18 @@ test('account: profile and settings', async ({ app }) => {
   await expect(app.getByText('Sign out')).toBeVisible();
   await app.captureScreen('account-profile');
 
+  await app.pressButton('Change profile photo');
+  await app.captureScreen('account-avatar');
+  await app.pressButton('Close');
+
+  await app.pressButton('Edit name');
+  await app.captureScreen('account-edit-name');
+  await app.pressButton('Close');
+
+  await app.getByRole('radio', 'Photographer').click();
+  await expect(app.getByRole('tab', 'Tether')).toBeVisible();
+  await app.captureScreen('account-profile-photographer');
+
   await app.pressButton('Sign out');
   await app.captureScreen('account-sign-out');
   await app.pressButton('Cancel');

@@ -28,6 +28,7 @@ test('community: feed, post and person', async ({ app }) => {
   await app.getByText('Spam or a scam').click();
   await app.captureScreen('community-report');
   await app.pressButton('Close');
+  await captureScrolled(app, 2000, 'post-comments');
   await app.getByText('Marathon Pacer').click();
   await captureWhenVisible(app, 'Follows you', 'person');
   await app.pressButton(/^Followers/);
@@ -38,7 +39,8 @@ test('community: feed, post and person', async ({ app }) => {
   await captureScrolled(app, 620, 'feed-photos');
   await captureScrolled(app, 660, 'feed-photo');
   await app.pressButton('Photo 1 of 1');
-  await captureWhenVisible(app, '1 of 1', 'viewer');
+  await expect(app.getByRole('button', 'Close photo')).toBeVisible();
+  await app.captureScreen('community-viewer');
 });
 
 test('community: search and clubs', async ({ app }) => {
@@ -59,6 +61,37 @@ test('community: search and clubs', async ({ app }) => {
   await app.pressButton('Create a club');
   await app.pressButton('Create club');
   await captureWhenVisible(app, 'Give your club a name.', 'club-new');
+});
+
+test('community: managing a club', async ({ app }) => {
+  const session = await createSession();
+  const club = await createClub(session, 'Thursday Morning Hill Repeats And Coffee Running Club');
+  await app.launchApp(`/clubs/${club.id}`, { session });
+  await captureWhenVisible(app, 'No posts yet', 'club-own');
+  await app.pressButton('Manage club');
+  await captureWhenVisible(app, 'Edit club', 'club-menu');
+  await app.pressButton('Edit club');
+  await app.fillField('Description', 'Six repeats, then breakfast.');
+  await app.captureScreen('community-club-edit');
+  await app.pressButton('Back');
+  await captureWhenVisible(app, 'Discard changes?', 'club-discard');
+  await app.pressButton('Discard');
+  await app.pressButton('Manage club');
+  await app.pressButton('Delete club');
+  await captureWhenVisible(app, 'Delete this club?', 'club-delete');
+  await app.pressButton('Delete');
+  await expect(app.getByText('Club deleted')).toBeVisible();
+  await app.launchApp(`/clubs/${club.id}`, { session });
+  await captureWhenVisible(app, 'Not available', 'club-missing');
+});
+
+test('community: empty lists', async ({ app }) => {
+  const session = await app.launchSignedIn('/settings/blocked');
+  await captureWhenVisible(app, 'Nobody is blocked', 'blocked-empty');
+  await app.launchApp(`/people/${session.user.id}`, { session });
+  await captureWhenVisible(app, 'No posts yet', 'person-own');
+  await app.pressButton(/^Followers/);
+  await captureWhenVisible(app, 'No followers yet', 'followers-empty');
 });
 
 test('community: profile and composer', async ({ app }) => {
@@ -131,6 +164,10 @@ test('community: loading, error and offline', async ({ app }) => {
     ['person', `/people/${id}`, '/people/*'],
     ['club', `/clubs/${id}`, '/clubs/*'],
     ['search', '/discover', '/people*'],
+    ['followers', `/people/${id}/follows`, '/people/*/followers*'],
+    ['club-members', `/clubs/${id}/members`, '/clubs/**'],
+    ['blocked', '/settings/blocked', '/me/blocks*'],
+    ['delete-account', '/settings/delete-account', '/earnings/balances'],
   ]) {
     await captureQueryStates(app, { name: `community-${name}`, path, requests, session });
   }

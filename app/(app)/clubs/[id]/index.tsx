@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ClubHome } from '@/components/clubs/ClubHome';
+import { PostSkeleton } from '@/components/posts/PostList';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { hasErrorCode } from '@/lib/api/errors';
@@ -15,7 +16,12 @@ export default function ClubScreen(): ReactNode {
     <FallbackScreen
       title="Club"
       query={clubQuery}
-      skeleton={<BlockSkeletons heights={[200, 54, 320]} />}
+      skeleton={
+        <>
+          <BlockSkeletons heights={[200, 54]} />
+          <PostSkeleton />
+        </>
+      }
     />
   );
 }

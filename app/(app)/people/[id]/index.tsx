@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PersonProfile } from '@/components/people/PersonProfile';
+import { PersonProfile, PersonProfileSkeleton } from '@/components/people/PersonProfile';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
-import { BlockSkeletons } from '@/components/ui/Skeleton';
 import { hasErrorCode } from '@/lib/api/errors';
 import { usePublicProfile } from '@/lib/people/queries';
 
@@ -12,10 +11,6 @@ export default function PersonScreen(): ReactNode {
   return profileQuery.data && !hasErrorCode(profileQuery.error, 'not_found') ? (
     <PersonProfile profile={profileQuery.data} />
   ) : (
-    <FallbackScreen
-      title="Profile"
-      query={profileQuery}
-      skeleton={<BlockSkeletons heights={[84, 70, 54, 320]} />}
-    />
+    <FallbackScreen title="Profile" query={profileQuery} skeleton={<PersonProfileSkeleton />} />
   );
 }
