@@ -1,5 +1,5 @@
 import { rawTimeZones } from '@vvo/tzdb';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { CalendarSheet } from '@/components/ui/CalendarSheet';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
@@ -79,10 +79,12 @@ export function CurrencyField({
   isLocked,
 }: FieldProps & { currencies: Schemas['Currency'][]; isLocked: boolean }): ReactNode {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'currency' });
   const [isOpen, setIsOpen] = useState(false);
+  // The form focuses its first invalid field, which can be out of view.
+  useImperativeHandle(ref, () => ({ focus: () => setIsOpen(true) }));
   const options = currencies.map(({ code, name }) => ({
     value: code,
     title: name,
