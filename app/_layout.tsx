@@ -24,6 +24,7 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={status === 'signedOut'}>
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
+      <Stack.Screen name="privacy" options={{ animation: 'default' }} />
     </Stack>
   );
 }

@@ -6,7 +6,8 @@ import { SocialSignInButtons } from '@/components/auth/SocialSignInButtons';
 import { WelcomeBackground, WelcomeIllustration } from '@/components/auth/WelcomeArtwork';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -22,8 +23,16 @@ export default function WelcomeScreen(): ReactNode {
     <ThemeContext value="dark">
       <Screen isFullBleed>
         <WelcomeBackground />
-        <ScrollContent gutter={gutters.form} gap={20} topPadding={topInset + 16}>
-          <Wordmark height={30} />
+        <ScrollContent gutter={gutters.form} gap={20} topPadding={topInset + 8}>
+          <Row justify="space-between">
+            <Wordmark height={30} />
+            <IconButton
+              icon="shield-checkmark-outline"
+              variant="plain"
+              accessibilityLabel="Your privacy"
+              onPress={() => router.push('/privacy')}
+            />
+          </Row>
           <View style={styles.illustration}>
             <WelcomeIllustration />
           </View>

@@ -75,7 +75,7 @@ export function ClubHome({ club }: { club: Club }): ReactNode {
       <PostList
         query={usePostsOf('clubs', club.id)}
         header={header}
-        showsClubs={false}
+        listedOn="club"
         emptyState={
           <EmptyState
             icon="chatbubbles-outline"

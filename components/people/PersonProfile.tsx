@@ -83,7 +83,7 @@ export function PersonProfile({ profile }: { profile: PublicProfile }): ReactNod
 
   return (
     <Screen header={<StackHeader title="Profile" actions={blockButton} />}>
-      <PostList query={postsQuery} header={header} emptyState={emptyState} />
+      <PostList query={postsQuery} header={header} listedOn="author" emptyState={emptyState} />
       {isBlocking && <BlockSheet person={profile} onBlocked={closeSheet} onClose={closeSheet} />}
     </Screen>
   );

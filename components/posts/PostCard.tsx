@@ -14,9 +14,10 @@ import { PostActions } from './PostActions';
 import { PostImages } from './PostImages';
 import { RunCard } from './RunCard';
 
-interface PostCardProps {
+export interface PostCardProps {
   post: Post;
-  showsClub?: boolean;
+  /** The page that lists the post, to which the card needs no link. */
+  listedOn?: 'author' | 'club';
   /** In a list, long text is cut short, and a tap on the text or the run calls this. */
   onOpen?: () => void;
   onComment: () => void;
@@ -60,7 +61,7 @@ function ClubLink({ club }: { club: NonNullable<Post['club']> }): ReactNode {
 
 export function PostCard({
   post,
-  showsClub = true,
+  listedOn,
   onOpen,
   onComment,
   onRemoved,
@@ -76,10 +77,11 @@ export function PostCard({
   );
   return (
     <Column testID="post" gap={12} style={styles.post}>
-      {showsClub && club && <ClubLink club={club} />}
+      {listedOn !== 'club' && club && <ClubLink club={club} />}
       <Row style={styles.header}>
         <Touchable
-          accessibilityHint="Opens their profile"
+          role={listedOn === 'author' ? 'summary' : 'button'}
+          disabled={listedOn === 'author'}
           onPress={() => router.navigate(`/people/${author.id}`)}
           style={styles.author}
         >

@@ -9,13 +9,11 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { PagedQuery } from '@/lib/api/types';
 import { useRefreshCommunity } from '@/lib/community/cache';
 import { useOpenPost, type Post } from '@/lib/posts/queries';
-import { PostCard } from './PostCard';
+import { PostCard, type PostCardProps } from './PostCard';
 
-interface PostListProps {
+interface PostListProps extends Pick<PostCardProps, 'listedOn'> {
   query: PagedQuery<Post>;
   header: ReactElement | null;
-  /** False in a club's own feed, where every post has the same club. */
-  showsClubs?: boolean;
   emptyState: ReactElement;
 }
 
@@ -40,7 +38,7 @@ export function PostSkeleton(): ReactNode {
 }
 
 /** Posts from edge to edge below `header`. Pulling refreshes the header's data too. */
-export function PostList({ query, header, showsClubs, emptyState }: PostListProps): ReactNode {
+export function PostList({ query, header, listedOn, emptyState }: PostListProps): ReactNode {
   const styles = useStyles();
   const openPost = useOpenPost();
   return (
@@ -69,7 +67,7 @@ export function PostList({ query, header, showsClubs, emptyState }: PostListProp
       renderItem={({ item }) => (
         <PostCard
           post={item}
-          showsClub={showsClubs}
+          listedOn={listedOn}
           onOpen={() => openPost(item)}
           onComment={() => openPost(item)}
         />

@@ -45,7 +45,7 @@ export function DevPanel({ children }: { children?: ReactNode }): ReactNode {
         label="Test logins"
         size="small"
         onPress={() => setIsOpen(true)}
-        style={[styles.loginButton, { top: topInset + 10 }]}
+        style={[styles.loginButton, { top: topInset + 56 }]}
       />
     );
   }

@@ -27,7 +27,7 @@ export default function SettingsScreen(): ReactNode {
             <ListRow
               icon="shield-checkmark-outline"
               title="Your privacy"
-              onPress={() => router.push('/settings/privacy')}
+              onPress={() => router.push('/privacy')}
             />
             <ListRow
               icon="ban-outline"
