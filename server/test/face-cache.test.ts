@@ -19,8 +19,8 @@ beforeEach(async () => {
   cache = new FaceCache(server.database, faceModelId, CHUNK_BYTES);
 });
 
-function findRunner(event = race.event) {
-  return cache.findSimilarFaces(event.id, createEmbedding('runner'));
+async function findRunner(event = race.event) {
+  return (await cache.findSimilarFaces(event.id, createEmbedding('runner'))).similarFaces;
 }
 
 it('finds a photo that another process published after the event was cached', async () => {

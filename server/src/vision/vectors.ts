@@ -1,4 +1,5 @@
 import { clamp, sumBy } from 'es-toolkit';
+import { EMBEDDING_DIMENSIONS } from './types.js';
 
 /** A component of a unit embedding stays within ±0.25, which this factor maps to the int8 range. */
 const QUANTIZATION_SCALE = 508;
@@ -23,4 +24,9 @@ export function quantizeVector(unitVector: Float32Array): Int8Array {
   return new Int8Array(
     unitVector.map((component) => clamp(Math.round(component * QUANTIZATION_SCALE), -127, 127)),
   );
+}
+
+/** Returns a view of one of the consecutive `embeddings`. */
+export function getEmbeddingAt(embeddings: Int8Array, index: number): Int8Array {
+  return embeddings.subarray(index * EMBEDDING_DIMENSIONS, (index + 1) * EMBEDDING_DIMENSIONS);
 }

@@ -19,7 +19,8 @@ export const linkFacesJob: Job<PhotoReference> = {
     const { strong } = getFaceThresholds(await countFaces(database, eventId));
     for (const face of await listFaces(database, eventId, eq(faces.photoId, photoId))) {
       const query = normalizeVector(face.embedding);
-      const links = (await faceCache.findSimilarFaces(eventId, query))
+      const { similarFaces } = await faceCache.findSimilarFaces(eventId, query);
+      const links = similarFaces
         .filter(({ faceIndex, similarity }) => faceIndex < face.faceIndex && similarity >= strong)
         .slice(0, MAX_LINK_COUNT_PER_FACE)
         .map(({ faceIndex, similarity }) => ({

@@ -3,6 +3,7 @@ import { compact, intersection, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context.js';
 import { faces } from '../../db/schema/faces.js';
 import { averageVectors, computeDotProduct, normalizeVector } from '../../vision/vectors.js';
+import type { ScoredFace } from './embedding-index.js';
 import { countFaces, listFaces, type IndexedFace } from './face-repository.js';
 import { getFaceThresholds, wearsOtherBib, type FaceThresholds } from './matching-rules.js';
 import { listPhotoIdsWithBib, type FoundPhotos } from './results.js';
@@ -25,14 +26,14 @@ function getPhotoIds(matches: FaceMatch[]): string[] {
 }
 
 /** Returns the most similar face of each photo that has one of `minSimilarity`, best first. */
-async function findFaceMatches(
+async function loadFaceMatches(
   context: AppContext,
   eventId: string,
-  query: Float32Array,
+  similarFaces: ScoredFace[],
   minSimilarity: number,
 ): Promise<FaceMatch[]> {
   const similarities = new Map(
-    (await context.faceCache.findSimilarFaces(eventId, query))
+    similarFaces
       .filter(({ similarity }) => similarity >= minSimilarity)
       .map(({ faceIndex, similarity }) => [faceIndex, similarity]),
   );
@@ -83,7 +84,8 @@ export async function matchSelfie(
   selfie: Float32Array,
 ): Promise<FoundPhotos> {
   const thresholds = getFaceThresholds(await countFaces(context.database, eventId));
-  const matches = await findFaceMatches(context, eventId, selfie, thresholds.match);
+  const { similarFaces, shortlist } = await context.faceCache.findSimilarFaces(eventId, selfie);
+  const matches = await loadFaceMatches(context, eventId, similarFaces, thresholds.match);
   const bestSimilarity = matches[0]?.similarity ?? 0;
   const minStrongSimilarity = Math.max(thresholds.strong, bestSimilarity - MAX_GAP_TO_BEST_MATCH);
   const strongMatches = matches.filter(({ similarity }) => similarity >= minStrongSimilarity);
@@ -100,10 +102,12 @@ export async function matchSelfie(
   const raceDayEmbeddings = strongMatches
     .filter(agreesWithBib)
     .map(({ embedding }) => normalizeVector(embedding));
-  const raceDayMatches = await findFaceMatches(
+  const raceDayQuery = averageVectors([selfie, ...raceDayEmbeddings]);
+  const raceDayResult = await context.faceCache.findSimilarFaces(eventId, raceDayQuery, shortlist);
+  const raceDayMatches = await loadFaceMatches(
     context,
     eventId,
-    averageVectors([selfie, ...raceDayEmbeddings]),
+    raceDayResult.similarFaces,
     thresholds.match + EXPANSION_MARGIN,
   );
   const suggestedPhotoIds = [...bibPhotoIds, ...getPhotoIds(raceDayMatches.filter(agreesWithBib))];
