@@ -23,6 +23,7 @@ describe('search', () => {
   it.each([
     ['Éclair Sprinter', ' SPRINTER  eclair'],
     ['100% Effort', '%'],
+    ['Road\\Trail', '\\'],
     ['snake_case', '_'],
     ['Fast 🦊', '🦊'],
     ['عداء الصباح', 'الصباح'],

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buyPhotos, createShop, getBalance } from './support/commerce.js';
-import { createPhotographer } from './support/factories.js';
+import { addEventPhotographer, createPhotographer } from './support/factories.js';
 import { createPhoto, uploadFile } from './support/photos.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -92,4 +92,14 @@ it('does not let one photographer remove another', async () => {
   await joinEvent(otherMember, joinCode);
 
   expect((await member.api.delete(`${teamPath}/${otherMember.id}`)).status).toBe(403);
+});
+
+it('counts each photographer’s photos on sale', async () => {
+  const { photographer, event } = await createShop(server, { photoCount: 2 });
+  await addEventPhotographer(server, event);
+  await createPhoto(server, event, { hiddenById: photographer.id });
+
+  const { body } = await photographer.api.get(`/events/${event.id}/team`);
+
+  expect(body.members.map(({ photoCount }) => photoCount)).toEqual([2, 0]);
 });

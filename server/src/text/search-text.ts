@@ -16,5 +16,7 @@ export function normalizeSearchText(text: string): string {
 /** Matches rows whose `normalizedText` contains every word of `query`, literally and in any order. */
 export function containsAllWords(normalizedText: SQLWrapper, query: string): SQL | undefined {
   const words = normalizeSearchText(query).split(' ');
-  return and(...words.map((word) => sql`strpos(${normalizedText}, ${word}) > 0`));
+  // `like` can use a trigram index, which `strpos` cannot.
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return and(...patterns.map((pattern) => sql`${normalizedText} like ${pattern}`));
 }

@@ -37,13 +37,17 @@ export const authorizationRequests = pgTable('authorization_requests', {
 });
 
 /** The one-time code that returns to the app after a social sign-in. */
-export const exchangeCodes = pgTable('exchange_codes', {
-  codeHash: text().primaryKey(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  appCodeChallenge: text().notNull(),
-  expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
-});
+export const exchangeCodes = pgTable(
+  'exchange_codes',
+  {
+    codeHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    appCodeChallenge: text().notNull(),
+    expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
 
 export type AuthorizationRequestRow = typeof authorizationRequests.$inferSelect;

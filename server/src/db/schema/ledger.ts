@@ -65,6 +65,9 @@ export const ledgerEntries = pgTable(
       table.availableAt,
     ),
     index().on(table.photoId, table.orderId),
+    index().on(table.orderId),
+    index().on(table.eventId),
+    index().on(table.withdrawalId),
   ],
 );
 

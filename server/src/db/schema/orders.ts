@@ -69,7 +69,11 @@ export const purchases = pgTable(
       .references(() => orders.id),
     ...createdAtColumn,
   },
-  (table) => [uniqueIndex().on(table.userId, table.photoId), index().on(table.photoId)],
+  (table) => [
+    uniqueIndex().on(table.userId, table.photoId),
+    index().on(table.photoId),
+    index().on(table.orderId),
+  ],
 );
 
 export type OrderRow = typeof orders.$inferSelect;

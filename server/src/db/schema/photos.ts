@@ -77,6 +77,14 @@ export const photos = pgTable(
     index()
       .on(table.duplicateOfPhotoId)
       .where(sql`${table.duplicateOfPhotoId} is not null`),
+    index()
+      .on(table.hiddenById)
+      .where(sql`${table.hiddenById} is not null`),
+    index('photos_on_sale_index')
+      .on(table.eventId, table.photographerId)
+      .where(
+        sql`${table.status} = 'onSale' and ${table.hiddenById} is null and ${table.deletedAt} is null`,
+      ),
     index('photos_unfinished_index')
       .on(table.createdAt)
       .where(sql`${table.status} in ('uploading', 'processing')`),

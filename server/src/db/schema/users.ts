@@ -22,7 +22,10 @@ export const users = pgTable(
     deletedAt: timestamp(TIMESTAMP_OPTIONS),
     ...createdAtColumn,
   },
-  (table) => [index().on(table.normalizedName, table.id)],
+  (table) => [
+    index().on(table.normalizedName, table.id),
+    index('users_name_trigram_index').using('gin', table.normalizedName.op('gin_trgm_ops')),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -16,7 +16,8 @@ type Relationship = Pick<Person, 'isFollowed' | 'followsCaller'>;
 
 function hasFollow(followerId: string | Column, followeeId: string | Column): SQL<boolean> {
   const isFollow = and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
-  return sql`exists (select from ${follows} where ${isFollow})`;
+  // For `exists`, PostgreSQL would hash all of a popular user's follows to fill one page.
+  return sql`(select count(*) > 0 from ${follows} where ${isFollow})`;
 }
 
 export function getPersonColumns(

@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getSingleRow } from '../../db/database.js';
 import { eventPhotographers, events, type EventRow } from '../../db/schema/events.js';
@@ -31,16 +31,15 @@ async function findOrCreateJoinCode(context: AppContext, event: EventRow): Promi
 
 export async function getTeam(context: AppContext, user: UserRow, eventId: string): Promise<Team> {
   const { event, membership } = await requireEventPhotographer(context.database, user, eventId);
+  const photoCount = context.database.$count(
+    photos,
+    and(eq(photos.eventId, eventId), eq(photos.photographerId, users.id), isPhotoOnSale()),
+  );
   const members = await context.database
-    .select({ userId: users.id, displayName: users.displayName, photoCount: count(photos.id) })
+    .select({ userId: users.id, displayName: users.displayName, photoCount })
     .from(eventPhotographers)
     .innerJoin(users, eq(users.id, eventPhotographers.userId))
-    .leftJoin(
-      photos,
-      and(eq(photos.eventId, eventId), eq(photos.photographerId, users.id), isPhotoOnSale()),
-    )
     .where(eq(eventPhotographers.eventId, eventId))
-    .groupBy(users.id, eventPhotographers.joinedAt)
     .orderBy(eventPhotographers.joinedAt);
   const canInvite = membership === 'owner' && event.status !== 'closed';
   return {
