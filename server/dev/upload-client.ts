@@ -9,8 +9,30 @@ export interface ApiSession {
   token: string;
 }
 
+const DEFAULT_FILENAME = 'IMG_0001.JPG';
 const POLL_INTERVAL_MS = 100;
 const MAX_STATUS_BATCH_SIZE = 200;
+
+export const TUS_HEADER = { 'Tus-Resumable': '1.0.0' };
+
+export function buildCreationHeaders(
+  sizeBytes: number,
+  metadata: Record<string, string> = { filename: DEFAULT_FILENAME },
+): Record<string, string> {
+  return {
+    ...TUS_HEADER,
+    'Upload-Length': String(sizeBytes),
+    'Upload-Metadata': Metadata.stringify(metadata),
+  };
+}
+
+export function buildChunkHeaders(offset: number): Record<string, string> {
+  return {
+    ...TUS_HEADER,
+    'Upload-Offset': String(offset),
+    'Content-Type': 'application/offset+octet-stream',
+  };
+}
 
 export async function sendRequest(
   session: ApiSession,
@@ -32,26 +54,18 @@ export async function uploadPhoto(
   session: ApiSession,
   eventId: string,
   contents: Uint8Array,
-  filename = 'IMG_0001.JPG',
+  filename = DEFAULT_FILENAME,
   presetId?: string,
 ): Promise<string> {
   const creation = await sendRequest(session, `/events/${eventId}/photos`, {
     method: 'POST',
-    headers: {
-      'Tus-Resumable': '1.0.0',
-      'Upload-Length': String(contents.length),
-      'Upload-Metadata': Metadata.stringify({ filename, ...(presetId && { presetId }) }),
-    },
+    headers: buildCreationHeaders(contents.length, { filename, ...(presetId && { presetId }) }),
   });
   const photoId = creation.headers.get('Location')?.split('/').at(-1);
   if (!photoId) throw new Error('The creation response has no Location header');
   await sendRequest(session, `/uploads/${photoId}`, {
     method: 'PATCH',
-    headers: {
-      'Tus-Resumable': '1.0.0',
-      'Upload-Offset': '0',
-      'Content-Type': 'application/offset+octet-stream',
-    },
+    headers: buildChunkHeaders(0),
     body: new Uint8Array(contents),
   });
   return photoId;

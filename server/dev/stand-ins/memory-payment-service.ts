@@ -74,10 +74,17 @@ export class MemoryPaymentService implements PaymentService {
     return { paymentId: payment.paymentId, outcome, occurredAt };
   }
 
+  buildWebhook(confirmation: PaymentConfirmation): { headers: Record<string, string>; body: Blob } {
+    const text = JSON.stringify(confirmation);
+    const headers = { 'Content-Type': 'application/json', [SIGNATURE_HEADER]: this.signBody(text) };
+    return { headers, body: new Blob([text]) };
+  }
+
   sendWebhook(apiUrl: string, confirmation: PaymentConfirmation): Promise<Response> {
-    const body = JSON.stringify(confirmation);
-    const headers = { 'Content-Type': 'application/json', [SIGNATURE_HEADER]: this.signBody(body) };
-    return fetch(`${apiUrl}/payments/webhook`, { method: 'POST', headers, body });
+    return fetch(`${apiUrl}/payments/webhook`, {
+      method: 'POST',
+      ...this.buildWebhook(confirmation),
+    });
   }
 
   private signBody(body: string | Buffer): string {
