@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openEvents, tetherSessions } from '@/lib/database/schema/tether';
+import { uploads } from '@/lib/database/schema/uploads';
 import { EVENT, EVENT_RESPONSES } from './support/events';
 import { createPage } from './support/fake-api';
 import { renderApp } from './support/render-app';
@@ -80,5 +81,26 @@ it('leaves the choice among several cameras on the network to the user', async (
   fireEvent.press(screen.getByText('Find my camera'));
 
   await screen.findByText(/^Found 5 cameras/);
-  expect(screen.getByLabelText('IP address')).toHaveDisplayValue('');
+  expect(screen.getByLabelText("Camera's IP address")).toHaveDisplayValue('');
+});
+
+it('discards the failed uploads of a former event, except a frame that is not on the card', async () => {
+  const upload = { eventId: 'former', sizeBytes: 1, status: 'failed', isRetryable: true };
+  const { services } = await renderApp({
+    ...OPTIONS,
+    prepareAccount: ({ database }) =>
+      database.insert(uploads).values([
+        { ...upload, filename: 'A.JPG', fileKey: 'on-card' },
+        { ...upload, filename: 'B.JPG', fileKey: 'only-copy', isOnlyCopy: true },
+      ]),
+  });
+  await services.files.appendBytes('on-card', [1]);
+  await services.files.appendBytes('only-copy', [1]);
+  fireEvent.press(await screen.findByText('2 failed'));
+
+  fireEvent.press(await screen.findByText('Discard all'));
+  fireEvent.press(await screen.findByText('Discard uploads'));
+
+  await waitFor(() => expect(screen.queryByText('Discard uploads')).toBeNull());
+  expect(await services.files.listStoredKeys()).toEqual(['only-copy']);
 });

@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/ui/Flex';
@@ -18,6 +19,11 @@ import { EventCover } from './EventCover';
 
 const { darkestGreen } = fixedColors;
 
+/** The title, the facts and both search buttons, for which a small phone shows less of the cover. */
+const CONTENT_HEIGHT = 560;
+const MIN_COVER_HEIGHT = 80;
+const MAX_COVER_HEIGHT = 150;
+
 const SCRIM_COLORS = [
   applyOpacity(darkestGreen, 0.55),
   applyOpacity(darkestGreen, 0),
@@ -27,6 +33,11 @@ const SCRIM_COLORS = [
 
 export function EventHero({ event }: { event: RaceEvent }): ReactNode {
   const topInset = useSafeAreaInsets().top;
+  const coverHeight = clamp(
+    useWindowDimensions().height - CONTENT_HEIGHT,
+    MIN_COVER_HEIGHT,
+    MAX_COVER_HEIGHT,
+  );
   return (
     <ThemeContext value="dark">
       <View>
@@ -36,7 +47,7 @@ export function EventHero({ event }: { event: RaceEvent }): ReactNode {
           locations={[0, 0.3, 0.68, 1]}
           style={StyleSheet.absoluteFill}
         />
-        <Column gap={6} style={[styles.heroText, { paddingTop: topInset + 150 }]}>
+        <Column gap={6} style={[styles.heroText, { paddingTop: topInset + coverHeight }]}>
           <Text role="heading" variant="screenTitle">
             {event.name}
           </Text>

@@ -12,6 +12,8 @@ import { ThemeContext } from '@/contexts/ThemeContext';
 import type { Preset } from '@/lib/presets/queries';
 
 const HANDLE_SIZE = 40;
+/** Keeps the head of a portrait photo in the frame. */
+const CROP_POSITION = { top: '20%' };
 
 /** One photo with a divider that is dragged between its original and its styled version. */
 export function BeforeAfter({ preview }: { preview: NonNullable<Preset['preview']> }): ReactNode {
@@ -38,11 +40,19 @@ export function BeforeAfter({ preview }: { preview: NonNullable<Preset['preview'
         style={[styles.frame, { aspectRatio: clamp(preview.width / preview.height, 0.9, 1.5) }]}
       >
         <View style={[StyleSheet.absoluteFill, styles.layers]}>
-          <RemoteImage url={preview.afterUrl} style={StyleSheet.absoluteFill} />
+          <RemoteImage
+            url={preview.afterUrl}
+            contentPosition={CROP_POSITION}
+            style={StyleSheet.absoluteFill}
+          />
           <PhotoLabel text="After" style={[styles.label, { right: 10 }]} />
           <View style={[styles.beforeLayer, { width: fraction * width }]}>
             <View style={{ flex: 1, width }}>
-              <RemoteImage url={preview.beforeUrl} style={StyleSheet.absoluteFill} />
+              <RemoteImage
+                url={preview.beforeUrl}
+                contentPosition={CROP_POSITION}
+                style={StyleSheet.absoluteFill}
+              />
               <PhotoLabel text="Before" style={[styles.label, { left: 10 }]} />
             </View>
           </View>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RemoteImage } from '@/components/ui/RemoteImage';
@@ -19,6 +19,11 @@ export function PresetCard({
   preset: Preset;
 }): ReactNode {
   const [stylePresetId] = useSetting('stylePresetId');
+  const isInUse = id === stylePresetId;
+  const coverage =
+    ignoredSettings.length > 0
+      ? `${formatCount(ignoredSettings.length, 'setting')} left out`
+      : 'Every setting applies';
   const thumbnailStyle = {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
@@ -36,12 +41,8 @@ export function PresetCard({
           )
         }
         title={name}
-        subtitle={
-          ignoredSettings.length > 0
-            ? `${formatCount(ignoredSettings.length, 'setting')} left out`
-            : 'Every setting applies'
-        }
-        trailing={id === stylePresetId ? <Badge label="In use" icon="checkmark" /> : undefined}
+        subtitle={isInUse ? `In use · ${coverage}` : coverage}
+        trailing={isInUse ? <Icon name="checkmark-circle" size={24} color="accent" /> : undefined}
         onPress={() => router.push(`/photographer/presets/${id}`)}
       />
     </RowGroup>

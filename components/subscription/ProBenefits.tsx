@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -6,12 +7,15 @@ import { Text } from '@/components/ui/Text';
 import type { ProFeature } from '@/lib/subscription/pro-gate';
 import { PRO_FEATURES } from './pro-features';
 
-/** `highlightedFeature` is the one that opened the paywall, whose title replaces the heading. */
+/** `highlightedFeature` opened the paywall. It comes first, and the paywall's title is the heading. */
 export function ProBenefits({
   highlightedFeature,
 }: {
   highlightedFeature?: ProFeature;
 }): ReactNode {
+  const features = sortBy(Object.entries(PRO_FEATURES), [
+    ([feature]) => feature !== highlightedFeature,
+  ]);
   return (
     <HeroCard gap={12}>
       <Column gap={4}>
@@ -25,7 +29,7 @@ export function ProBenefits({
         )}
       </Column>
       <Column gap={10}>
-        {Object.entries(PRO_FEATURES).map(([feature, { icon, benefit }]) => {
+        {features.map(([feature, { icon, benefit }]) => {
           const color = feature === highlightedFeature ? 'record' : 'text';
           return (
             <Row key={feature} gap={12}>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, type ColorName } from '@/constants/colors';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/lib/feedback/use-announcement';
 import { useTetherState } from '@/lib/tether/hooks';
 import type { ConnectionMode } from '@/lib/tether/setup-form';
@@ -31,10 +32,14 @@ function BatteryLevel({ percent }: { percent: number }): ReactNode {
   const chargedIcon = percent >= FULL_BATTERY_PERCENT ? 'battery-full' : 'battery-half';
   const color = isLow ? 'record' : 'text';
   return (
-    <Row gap={5} accessible aria-label={`Camera battery ${percent}%`}>
+    <Column align="center" accessible aria-label={`Camera battery ${percent}%`}>
       <Icon name={isLow ? 'battery-dead' : chargedIcon} size={22} color={color} />
-      <Text variant="label" color={color}>{`${percent}%`}</Text>
-    </Row>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+      >{`${percent}%`}</Text>
+    </Column>
   );
 }
 

@@ -25,7 +25,7 @@ export function EventChooser({ options, selectedOption, onSelect }: EventChooser
       {isChoosing && (
         <OptionSheet
           title="Which event?"
-          searchLabel="Search your open events"
+          searchLabel="Search events"
           options={options}
           selectedValue={selectedOption.value}
           onSelect={onSelect}

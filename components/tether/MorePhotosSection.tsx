@@ -9,7 +9,7 @@ import { showErrorBanner } from '@/lib/feedback/banners';
 import { formatCount } from '@/lib/format/counts';
 import { useTetherState } from '@/lib/tether/hooks';
 import type { ExistingGroup } from '@/lib/tether/tether-state';
-import { useAddPhotos } from '@/lib/uploads/queries';
+import { useAddPhotos } from '@/lib/uploads/use-add-photos';
 
 interface ExistingFramesRowProps {
   group: ExistingGroup;

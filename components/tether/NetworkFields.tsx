@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/lib/feedback/use-announcement';
 import { useCameraSearch } from '@/lib/tether/hooks';
@@ -22,11 +21,11 @@ const VERBATIM_INPUT_PROPS = {
 export function WifiFields(): ReactNode {
   const { control } = useFormContext<SetupFormInput>();
   return (
-    <Section title="The camera's network" variant="overline">
+    <>
       <TextField
         control={control}
         name="ssid"
-        label="Network name"
+        label="Camera's network name"
         icon="wifi"
         {...VERBATIM_INPUT_PROPS}
       />
@@ -38,7 +37,7 @@ export function WifiFields(): ReactNode {
         hint="Leave both empty if you have joined it in this phone's settings."
         {...VERBATIM_INPUT_PROPS}
       />
-    </Section>
+    </>
   );
 }
 
@@ -68,7 +67,7 @@ export function HotspotFields(): ReactNode {
   }
 
   return (
-    <Section title="The camera's address" variant="overline">
+    <>
       <Button
         label={search.isPending ? 'Searching…' : 'Find my camera'}
         icon="search"
@@ -96,10 +95,10 @@ export function HotspotFields(): ReactNode {
       <TextField
         control={control}
         name="host"
-        label="IP address"
+        label="Camera's IP address"
         keyboardType="decimal-pad"
         autoComplete="off"
       />
-    </Section>
+    </>
   );
 }

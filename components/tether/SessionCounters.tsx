@@ -7,7 +7,11 @@ import { UPLOAD_STATUS_BADGES } from '@/components/uploads/upload-status';
 import { formatInteger } from '@/lib/format/counts';
 import { countAllUploads, type UploadCounts, type UploadStatus } from '@/lib/uploads/upload-rows';
 
-const COUNTED_STATUSES: UploadStatus[] = ['queued', 'uploading', 'processing', 'failed'];
+/** Each pair takes half of the width, and becomes a column at a large text size. */
+const STATUS_PAIRS: UploadStatus[][] = [
+  ['queued', 'uploading'],
+  ['processing', 'failed'],
+];
 
 export function SessionCounters({
   counts,
@@ -42,14 +46,18 @@ export function SessionCounters({
         color={isPaused ? 'record' : 'brand'}
         accessibilityLabel="Photos on sale"
       />
-      <Row gap={8} wraps>
-        {COUNTED_STATUSES.map((status) => (
-          <Stat
-            key={status}
-            label={UPLOAD_STATUS_BADGES[status].label}
-            value={formatInteger(counts[status])}
-            color={status === 'failed' && counts.failed > 0 ? 'danger' : 'text'}
-          />
+      <Row gap={8} align="flex-start">
+        {STATUS_PAIRS.map((statuses) => (
+          <Row key={statuses[0]} flex={1} gap={8} wraps>
+            {statuses.map((status) => (
+              <Stat
+                key={status}
+                label={UPLOAD_STATUS_BADGES[status].label}
+                value={formatInteger(counts[status])}
+                color={status === 'failed' && counts.failed > 0 ? 'danger' : 'text'}
+              />
+            ))}
+          </Row>
         ))}
       </Row>
     </Column>

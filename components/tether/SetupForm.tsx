@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
+import { OtherFailuresSection } from '@/components/uploads/OtherFailuresSection';
 import { UploadSummaryCard } from '@/components/uploads/UploadSummaryCard';
 import { tetherSessions, type TetherSetup } from '@/lib/database/schema/tether';
 import { useStartTetherSession } from '@/lib/tether/hooks';
@@ -79,13 +80,19 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
           onSelect={(eventId) => router.setParams({ eventId })}
         />
         <UploadSummaryCard eventId={event.value} />
-        <Section title="Your camera" variant="overline">
+        <Section title="Connect by" variant="overline">
           <SegmentedControl
             accessibilityLabel="Connection"
             segments={MODE_SEGMENTS}
             value={mode}
             onChange={(value) => form.setValue('mode', value)}
           />
+          <FormProvider {...form}>
+            {mode === 'wifi' && <WifiFields />}
+            {mode === 'hotspot' && <HotspotFields />}
+          </FormProvider>
+        </Section>
+        <Section title="Your camera" variant="overline">
           <Row wraps style={{ columnGap: 8 }}>
             {tetherSessions.brand.enumValues.map((value) => (
               <Chip
@@ -102,11 +109,8 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
             text="Only new shots go on sale. Your card isn't changed."
           />
         </Section>
-        <FormProvider {...form}>
-          {mode === 'wifi' && <WifiFields />}
-          {mode === 'hotspot' && <HotspotFields />}
-        </FormProvider>
         <StyleRow />
+        <OtherFailuresSection selectedEventId={event.value} />
       </ScrollContent>
     </Screen>
   );

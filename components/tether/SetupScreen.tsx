@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { BlockSkeletons } from '@/components/ui/Skeleton';
+import { OtherFailuresSection } from '@/components/uploads/OtherFailuresSection';
 import { useRefreshOnReturn } from '@/lib/api/use-refresh-on-return';
 import type { OpenEvent, TetherSetup } from '@/lib/database/schema/tether';
 import { formatCalendarDate } from '@/lib/format/calendar-dates';
@@ -57,6 +58,7 @@ export function SetupScreen({ lastSetup }: { lastSetup: TetherSetup | null }): R
         ) : (
           <QueryFallback query={query} skeleton={<BlockSkeletons heights={[122, 86, 52, 170]} />} />
         )}
+        <OtherFailuresSection />
       </ScrollContent>
     </Screen>
   );

@@ -67,7 +67,7 @@ const JPEG_STEP = 'Set the camera to JPEG or RAW+JPEG.';
 
 const CONNECTION_STEPS: Record<ConnectionMode, string> = {
   cable: 'Plug the camera into this phone with a data cable, and switch it on.',
-  wifi: 'Enter the network name and password that the camera shows, and leave mobile data on.',
+  wifi: "Give Splitframe the network name and password that the camera shows, or join it in this phone's settings. Leave mobile data on.",
   hotspot: "Have the camera join this phone's hotspot, or the Wi-Fi network that this phone is on.",
 };
 

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAddPhotos } from '@/lib/uploads/queries';
+import { useAddPhotos } from '@/lib/uploads/use-add-photos';
 
 /** It stays open beneath the system picker: iOS cannot present one while a modal is closing. */
 function AddPhotosSheet({ eventId, onClose }: { eventId: string; onClose: () => void }): ReactNode {

@@ -21,7 +21,7 @@ export function UploadThumbnail({ upload, size }: { upload: UploadRow; size: num
       align="center"
       justify="center"
       style={{
-        width: size,
+        minWidth: size,
         height: size,
         borderRadius: radii.iconTile,
         overflow: 'hidden',

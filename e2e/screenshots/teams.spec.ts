@@ -22,9 +22,9 @@ test('teams: joining and the owner’s list', async ({ app }) => {
   await app.fillField('Join code', joinCode);
   await app.pressButton('Join');
   await app.pressButton('Photographers');
-  await expect(app.getByText('Leave')).toBeVisible();
+  await expect(app.getByText('Leave event')).toBeVisible();
   await app.captureScreen('teams-member');
-  await app.pressButton('Leave');
+  await app.pressButton('Leave event');
   await app.captureScreen('teams-leave');
 
   const path = `/photographer/events/${event.id}/team`;

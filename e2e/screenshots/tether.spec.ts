@@ -49,18 +49,19 @@ test('tether: set-up and refusals', async ({ app }) => {
   await app.pressButton('Find my camera');
   await app.pressButton('Connect camera');
   await expect(app.getByText(/^No camera found/)).toBeVisible();
-  await app.captureScreenEnd('tether-setup-hotspot-empty');
+  await app.captureScreen('tether-setup-hotspot-empty');
   await app.setControls({ isCameraUnplugged: false });
   await app.pressButton('Find my camera');
   await captureWithText(app, /^Found a camera/, 'setup-hotspot');
 
   await app.getByRole('radio', 'Wi-Fi').click();
   await app.pressButton('Nikon');
-  await app.fillField('Network name', 'Camera-4F2A');
+  await app.fillField("Camera's network name", 'Camera-4F2A');
   await app.fillField('Password', '87654321');
   await app.pressButton('Connect camera');
   await expect(app.getByText(/^Couldn't join/)).toBeVisible();
-  await app.captureScreenEnd('tether-setup-wifi');
+  await app.captureScreen('tether-setup-wifi');
+  await app.captureScreenEnd('tether-setup-end');
 
   await app.fillField('Password', '12345678');
   await app.setControls({ tetherFault: 'pairingPending' });
@@ -104,6 +105,9 @@ test('tether: a session', async ({ app }) => {
   await app.pressButton('Cancel');
   await app.pressButton('End session');
   await captureWithText(app, 'End this session?', 'end');
+  await app.pressButton('End session');
+  await expect(app.getByText('No open event')).toBeVisible();
+  await app.captureScreenEnd('tether-left-over');
 });
 
 test('tether: warnings', async ({ app }) => {

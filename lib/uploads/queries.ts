@@ -7,22 +7,20 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { delay, throttle } from 'es-toolkit';
-import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/RuntimeContext';
-import { UserFacingError } from '@/lib/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/lib/api/query-client';
 import type { PagedQuery } from '@/lib/api/types';
 import type { UploadRow } from '@/lib/database/schema/uploads';
 import { showErrorBanner } from '@/lib/feedback/banners';
 import { invalidateGalleries } from '@/lib/photos/gallery-queries';
-import { hasSpaceFor } from './local-copies';
 import type { QueueConditions } from './upload-queue';
 import {
   countUploads,
   findRetryableFailure,
+  listFailedEventIds,
   listUploads,
   type UploadCounts,
   type UploadListFilter,
@@ -30,6 +28,7 @@ import {
 
 const uploadKeys = {
   all: ['uploads'] as const,
+  failedEventIds: ['uploads', 'failed-events'] as const,
   getCountsKey: (eventId: string) => ['uploads', 'counts', eventId] as const,
   getLatestKey: (eventId: string) => ['uploads', 'latest', eventId] as const,
   getFailureKey: (eventId: string) => ['uploads', 'failure', eventId] as const,
@@ -37,7 +36,6 @@ const uploadKeys = {
 };
 
 const PAGE_SIZE = 100;
-const MAX_PICKED_PHOTO_COUNT = 100;
 const LOCAL_REFRESH_INTERVAL_MS = 200;
 const GALLERY_REFRESH_INTERVAL_MS = 3000;
 
@@ -121,6 +119,21 @@ export function useRetryableFailure(eventId: string): UploadRow | null | undefin
   }).data;
 }
 
+export function useFailedEventIds(): string[] {
+  const { database } = useAccount();
+  const { data } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: uploadKeys.failedEventIds,
+    queryFn: () => listFailedEventIds(database),
+  });
+  return data ?? [];
+}
+
+export function useDiscardFailedUploads(eventId: string): UseMutationResult<void, Error, void> {
+  const { uploadQueue } = useAccount();
+  return useMutation({ mutationFn: () => uploadQueue.discardFailedUploads(eventId) });
+}
+
 export function useQueueConditions(): QueueConditions {
   return useStore(useAccount().uploadQueue.conditions);
 }
@@ -132,36 +145,6 @@ export function useStoredFileUri(fileKey: string): string | undefined {
     queryKey: ['stored-file', fileKey],
     queryFn: () => files.getStoredFileUri(fileKey),
   }).data;
-}
-
-export type PhotoSource = 'library' | 'files';
-
-async function pickPhotoFiles(): Promise<{ uri: string; filename: string }[]> {
-  const { assets } = await getDocumentAsync({
-    type: ['image/jpeg', 'image/png'],
-    multiple: true,
-    base64: false,
-  });
-  return (assets ?? []).map(({ uri, name }) => ({ uri, filename: name }));
-}
-
-/** Opens the picker of a source, and queues each photo that the user picks. */
-export function useAddPhotos(eventId: string): UseMutationResult<void, Error, PhotoSource> {
-  const { uploadQueue } = useAccount();
-  const { files, photoLibrary } = useServices();
-  return useMutation({
-    async mutationFn(source) {
-      if (!(await hasSpaceFor(files, 0)))
-        throw new UserFacingError(
-          'This phone is full. Free some space, or wait for uploads to finish.',
-        );
-      const photos = await (source === 'files'
-        ? pickPhotoFiles()
-        : photoLibrary.pickPhotos({ maxCount: MAX_PICKED_PHOTO_COUNT }));
-      for (const { uri, filename } of photos)
-        await uploadQueue.addUpload(uri, { eventId, filename });
-    },
-  });
 }
 
 /** Opens the share sheet, from which the user can save the upload's local copy. */

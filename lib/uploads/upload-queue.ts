@@ -122,6 +122,21 @@ export class UploadQueue {
     this.publishChange();
   }
 
+  /** Keeps each frame that exists nowhere else, which only `discardUpload` deletes. */
+  async discardFailedUploads(eventId: string): Promise<void> {
+    const failedUploads = await this.database
+      .select()
+      .from(uploads)
+      .where(
+        and(
+          eq(uploads.eventId, eventId),
+          eq(uploads.status, 'failed'),
+          eq(uploads.isOnlyCopy, false),
+        ),
+      );
+    for (const upload of failedUploads) await this.discardUpload(upload);
+  }
+
   async clearSettledUploads(eventId: string): Promise<void> {
     await this.database.delete(uploads).where(and(eq(uploads.eventId, eventId), isUploadSettled()));
     this.publishChange();

@@ -119,6 +119,15 @@ export async function findRetryableFailure(
   return upload ?? null;
 }
 
+/** Returns the events whose failed uploads still occupy the phone's storage. */
+export async function listFailedEventIds(database: LocalDatabase): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ eventId: uploads.eventId })
+    .from(uploads)
+    .where(and(eq(uploads.status, 'failed'), eq(uploads.isRetryable, true)));
+  return rows.map(({ eventId }) => eventId);
+}
+
 export interface UploadListFilter {
   eventId: string;
   status?: UploadStatus;

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { JoinCodeCard } from '@/components/teams/JoinCodeCard';
 import { RemoveMemberSheet } from '@/components/teams/RemoveMemberSheet';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { StackHeader } from '@/components/ui/Headers';
@@ -35,27 +34,8 @@ export default function TeamScreen(): ReactNode {
       />
     );
 
-  function renderMemberAction(member: TeamMember): ReactNode {
-    if (member.isOwner) return <Badge label="Owner" />;
-    if (member.userId === userId)
-      return (
-        <Button
-          label="Leave"
-          variant="destructive"
-          size="small"
-          onPress={() => setMemberToRemove(member)}
-        />
-      );
-    if (event?.membership !== 'owner') return null;
-    return (
-      <IconButton
-        icon="person-remove-outline"
-        accessibilityLabel={`Remove ${member.displayName}`}
-        onPress={() => setMemberToRemove(member)}
-      />
-    );
-  }
-
+  const ownMember = team.members.find((member) => member.userId === userId);
+  const isOwner = event.membership === 'owner';
   return (
     <Screen header={<StackHeader title="Photographers" subtitle={event.name} />}>
       <ScrollContent gap={16} onRefresh={teamQuery.refetch}>
@@ -66,11 +46,28 @@ export default function TeamScreen(): ReactNode {
               key={member.userId}
               leading={<Avatar name={member.displayName} />}
               title={member.displayName}
-              subtitle={`${formatCount(member.photoCount, 'photo')} on sale`}
-              trailing={renderMemberAction(member)}
+              subtitle={`${member.isOwner ? 'Owner · ' : ''}${formatCount(member.photoCount, 'photo')} on sale`}
+              trailing={
+                isOwner &&
+                !member.isOwner && (
+                  <IconButton
+                    icon="person-remove-outline"
+                    accessibilityLabel={`Remove ${member.displayName}`}
+                    onPress={() => setMemberToRemove(member)}
+                  />
+                )
+              }
             />
           ))}
         </RowGroup>
+        {ownMember && !isOwner && (
+          <Button
+            label="Leave event"
+            icon="exit-outline"
+            variant="destructive"
+            onPress={() => setMemberToRemove(ownMember)}
+          />
+        )}
       </ScrollContent>
       {memberToRemove && (
         <RemoveMemberSheet

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { RowSkeletons } from '@/components/ui/Skeleton';
+import { FailedUploadActions } from '@/components/uploads/FailedUploadActions';
 import { UPLOAD_STATUS_BADGES } from '@/components/uploads/upload-status';
 import { UploadCard } from '@/components/uploads/UploadCard';
 import { useAccount } from '@/contexts/AccountContext';
@@ -33,15 +33,7 @@ export default function UploadsScreen(): ReactNode {
   return (
     <Screen
       header={<StackHeader title="Uploads" actions={clearButton} />}
-      footer={
-        canRetry && (
-          <Button
-            label="Retry all"
-            icon="refresh"
-            onPress={() => uploadQueue.retryUploads(eventId)}
-          />
-        )
-      }
+      footer={canRetry && <FailedUploadActions eventId={eventId} />}
     >
       <ChipBar>
         <Chip label="All" isSelected={!status} onPress={() => setStatus(undefined)} />
