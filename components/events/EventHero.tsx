@@ -21,14 +21,18 @@ const { darkestGreen } = fixedColors;
 
 /** The title, the facts and both search buttons, for which a small phone shows less of the cover. */
 const CONTENT_HEIGHT = 560;
-const MIN_COVER_HEIGHT = 80;
+const MIN_COVER_HEIGHT = 110;
 const MAX_COVER_HEIGHT = 150;
 
-const SCRIM_COLORS = [
+/** The text has a scrim of its own, so a title of any height stays legible on a bright cover. */
+const TEXT_SCRIM_COLORS = [
   applyOpacity(darkestGreen, 0.55),
-  applyOpacity(darkestGreen, 0),
-  applyOpacity(darkestGreen, 0.6),
   applyOpacity(darkestGreen, 0.92),
+] as const;
+const COVER_SCRIM_COLORS = [
+  TEXT_SCRIM_COLORS[0],
+  applyOpacity(darkestGreen, 0),
+  TEXT_SCRIM_COLORS[0],
 ] as const;
 
 export function EventHero({ event }: { event: RaceEvent }): ReactNode {
@@ -42,12 +46,8 @@ export function EventHero({ event }: { event: RaceEvent }): ReactNode {
     <ThemeContext value="dark">
       <View>
         <EventCover coverUrl={event.coverUrl} />
-        <LinearGradient
-          colors={SCRIM_COLORS}
-          locations={[0, 0.3, 0.68, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-        <Column gap={6} style={[styles.heroText, { paddingTop: topInset + coverHeight }]}>
+        <LinearGradient colors={COVER_SCRIM_COLORS} style={{ height: topInset + coverHeight }} />
+        <LinearGradient colors={TEXT_SCRIM_COLORS} style={styles.heroText}>
           <Text role="heading" variant="screenTitle">
             {event.name}
           </Text>
@@ -59,7 +59,7 @@ export function EventHero({ event }: { event: RaceEvent }): ReactNode {
             />
             <IconLine icon="location-outline" color="text" text={event.city} />
           </Row>
-        </Column>
+        </LinearGradient>
       </View>
     </ThemeContext>
   );
@@ -107,7 +107,7 @@ export function EventHeroHeader({
 }
 
 const styles = StyleSheet.create({
-  heroText: { paddingHorizontal: gutters.header, paddingBottom: 18 },
+  heroText: { gap: 6, paddingHorizontal: gutters.header, paddingBottom: 18 },
   facts: { columnGap: 14, rowGap: 4 },
   header: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ImageViewer, type ImageViewerProps } from '@/components/ui/ImageViewer';
 import { Text } from '@/components/ui/Text';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import type { Schemas } from '@/lib/api/types';
 import { formatClockTime } from '@/lib/format/times';
 
@@ -32,6 +33,7 @@ export function PhotoViewer<Photo extends Schemas['PhotoPreview']>({
             color="secondaryText"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
           >{`Photo by ${photographerName}`}</Text>
         </>
       )}

@@ -125,3 +125,15 @@ test('photo search: a shared link opens its event after sign-in', async ({ app }
 
   await expect(app.getByRole('heading', SEEDED_EVENT_NAME)).toBeVisible();
 });
+
+test('photo search: an event search without a signal does not show the previous results', async ({
+  app,
+}) => {
+  await app.launchSignedIn('/photos');
+  await expect(app.getByText(SEEDED_EVENT_NAME)).toBeVisible();
+  await app.setControls({ isAirplaneMode: true });
+
+  await app.fillField('Search by race or city', 'Chicago');
+
+  await expect(app.getByRole('heading', "You're offline")).toBeVisible();
+});

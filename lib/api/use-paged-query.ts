@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import type { Page, PagedData, PagedQuery } from './types';
+import { useIsOnline } from './use-is-online';
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
@@ -18,12 +19,14 @@ export function usePagedQuery<Item>({
   keepsPreviousItems,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isOnline = useIsOnline();
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
-    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    // Offline, the previous items would stay on screen as if they were the new key's.
+    placeholderData: keepsPreviousItems && isOnline ? keepPreviousData : undefined,
   });
 }
