@@ -10,6 +10,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { applyOpacity, fixedColors } from '@/constants/colors';
 import { FADE_DURATION_MS, gutters } from '@/constants/layout';
+import { LARGE_TEXT_MAX_SCALE } from '@/constants/typography';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import type { RaceEvent } from '@/lib/events/queries';
 import { useShareEvent } from '@/lib/events/use-share-event';
@@ -90,7 +91,12 @@ export function EventHeroHeader({
       <Column flex={1}>
         {isSolid && (
           <ThemeContext value="dark">
-            <Text variant="header" align="center" numberOfLines={1}>
+            <Text
+              variant="header"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            >
               {event.name}
             </Text>
           </ThemeContext>

@@ -27,18 +27,20 @@ export function PlanOption({ plan, monthlyPlan, isSelected, onPress }: PlanOptio
     : 0;
   return (
     <RadioCard isSelected={isSelected} onPress={onPress} verticalPadding={12}>
-      <Column flex={1}>
-        <Row gap={8} wraps>
-          <Text variant="header">{title}</Text>
-          {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} />}
-        </Row>
-        <Text variant="caption" color="secondaryText">
-          {monthCount > 1
-            ? `${formatMoney(Math.round(monthlyCents), plan.currency)} a month`
-            : 'Billed each month'}
-        </Text>
-      </Column>
-      <Text variant="price">{formatMoney(plan.priceCents, plan.currency)}</Text>
+      <Row flex={1} justify="space-between" wraps style={{ columnGap: 12 }}>
+        <Column>
+          <Row gap={8} wraps>
+            <Text variant="header">{title}</Text>
+            {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} />}
+          </Row>
+          <Text variant="caption" color="secondaryText">
+            {monthCount > 1
+              ? `${formatMoney(Math.round(monthlyCents), plan.currency)} a month`
+              : 'Billed each month'}
+          </Text>
+        </Column>
+        <Text variant="price">{formatMoney(plan.priceCents, plan.currency)}</Text>
+      </Row>
     </RadioCard>
   );
 }

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/contexts/AccountContext';
 import type { TetherSetup } from '@/lib/database/schema/tether';
 import { formatCount, formatInteger } from '@/lib/format/counts';
+import { getConnectionMode } from '@/lib/tether/setup-form';
 import { useQueueConditions, useRetryableFailure } from '@/lib/uploads/queries';
 import { countUnsentUploads, type UploadCounts } from '@/lib/uploads/upload-rows';
 import { SessionAlert } from './SessionAlert';
@@ -29,7 +30,7 @@ export function QueueAlerts({
   const { connection, pausedEventId } = useQueueConditions();
   const failure = useRetryableFailure(setup.eventId);
   const unsentCount = countUnsentUploads(counts);
-  const isOnCameraNetwork = connection === 'unreachable' && setup.link === 'wifi';
+  const isOnCameraNetwork = connection === 'unreachable' && getConnectionMode(setup) === 'wifi';
   return (
     <>
       {pausedEventId !== null && unsentCount > 0 && (

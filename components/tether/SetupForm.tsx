@@ -55,6 +55,11 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
     startSession.mutate({ ...setup, eventId: event.value, eventName: event.title }),
   );
 
+  function selectMode(nextMode: ConnectionMode): void {
+    if (startSession.isError) startSession.reset();
+    form.setValue('mode', nextMode);
+  }
+
   return (
     <Screen
       header={header}
@@ -85,7 +90,7 @@ export function SetupForm({ header, events, event, lastSetup }: SetupFormProps):
             accessibilityLabel="Connection"
             segments={MODE_SEGMENTS}
             value={mode}
-            onChange={(value) => form.setValue('mode', value)}
+            onChange={selectMode}
           />
           <FormProvider {...form}>
             {mode === 'wifi' && <WifiFields />}
