@@ -98,7 +98,7 @@ it('discards the failed uploads of a former event, except a frame that is not on
   await services.files.appendBytes('only-copy', [1]);
   fireEvent.press(await screen.findByText('2 failed'));
 
-  fireEvent.press(await screen.findByText('Discard all'));
+  fireEvent.press(await screen.findByText('Discard failed'));
   fireEvent.press(await screen.findByText('Discard uploads'));
 
   await waitFor(() => expect(screen.queryByText('Discard uploads')).toBeNull());

@@ -66,9 +66,10 @@ export function PhotoDetails({
         {event && (
           <IconLine
             icon="time-outline"
-            text={`Taken at ${formatClockTime(preview.takenAt, event.timeZone)} · ${preview.width} × ${preview.height} px`}
+            text={`Taken at ${formatClockTime(preview.takenAt, event.timeZone)}`}
           />
         )}
+        <IconLine icon="resize-outline" text={`${preview.width} × ${preview.height} px`} />
         {!photo.isOwn && (
           <IconLine icon="pricetag-outline" text={photo.bibs.join(', ') || 'No bib'} />
         )}

@@ -21,7 +21,12 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactNode 
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

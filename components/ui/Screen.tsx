@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gaps, gutters } from '@/constants/layout';
 import { BottomInsetContext, useBottomInset } from '@/contexts/BottomInsetContext';
+import { FooterHeightContext } from '@/contexts/FooterHeightContext';
 import { createThemedStyles, useThemeName } from '@/contexts/ThemeContext';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -26,18 +27,22 @@ export function Screen({ header, footer, isFullBleed = false, children }: Screen
   const bottomInset = useBottomInset();
   const hasDarkTop = useThemeName() === 'dark' || isFullBleed;
   const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View testID="screen" style={[styles.screen, { paddingTop: isFullBleed ? 0 : topInset }]}>
       {isFocused && <StatusBar style={hasDarkTop ? 'light' : 'dark'} />}
       {header}
       {!isFullBleed && <OfflineBanner />}
       <BottomInsetContext value={footer ? 0 : bottomInset}>
-        <View style={styles.body}>{children}</View>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={styles.body}>{children}</View>
+        </FooterHeightContext>
       </BottomInsetContext>
       {footer ? (
         <KeyboardStickyView
           testID="screen-footer"
           offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
           style={[styles.footer, { paddingBottom: bottomInset + 12 }]}
         >
           {footer}

@@ -1,11 +1,12 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { gaps, gutters } from '@/constants/layout';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
+import { FooterHeightContext } from '@/contexts/FooterHeightContext';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ScrollContentProps {
@@ -17,8 +18,10 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** Space above the keyboard for the focused field's error text and the screen's footer. */
-const KEYBOARD_CLEARANCE = 120;
+/** Space below the focused field for its error text. */
+const FIELD_CLEARANCE = 42;
+/** Without a footer, this also shows a button that follows the field. */
+const MIN_KEYBOARD_CLEARANCE = 120;
 
 /** The scrolling body of a `Screen`. It keeps the focused field above the keyboard. */
 export function ScrollContent({
@@ -30,6 +33,7 @@ export function ScrollContent({
   children,
 }: ScrollContentProps): ReactNode {
   const paddingBottom = useBottomInset() + gaps.section;
+  const footerHeight = use(FooterHeightContext);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTop(scrollRef);
 
@@ -37,7 +41,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       ref={scrollRef}
       testID="scroll-content"
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={Math.max(MIN_KEYBOARD_CLEARANCE, footerHeight + FIELD_CLEARANCE)}
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       refreshControl={useRefreshControl(onRefresh)}

@@ -53,6 +53,20 @@ describe('the keyboard', () => {
     expect(screen.getByTestId('screen-footer')).toHaveProp('offset', { opened: INSETS.bottom });
   });
 
+  it('keeps the focused field above a footer that an error has made taller', () => {
+    renderOnPhone(
+      <Screen footer={<Text>Save</Text>}>
+        <ScrollContent />
+      </Screen>,
+    );
+
+    fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+      nativeEvent: { layout: { height: 200 + INSETS.bottom } },
+    });
+
+    expect(screen.getByTestId('scroll-content').props.bottomOffset).toBeGreaterThan(200);
+  });
+
   it('does not swallow the first tap on a button', () => {
     renderOnPhone(<ScrollContent />);
 

@@ -14,7 +14,7 @@ export function FailedUploadActions({ eventId }: { eventId: string }): ReactNode
   return (
     <Row gap={gaps.row} wraps>
       <Button
-        label="Discard all"
+        label="Discard failed"
         variant="neutral"
         onPress={() => setIsConfirming(true)}
         style={{ flexGrow: 1 }}

@@ -1,9 +1,11 @@
 import { expect, test } from '../support/app';
+import { buyPhotos, createShop } from '../support/commerce';
 import {
   addLibraryPhotos,
   createEvent,
   createPhotographerSession,
   drawRacePhoto,
+  LONG_EVENT_NAME,
   SEEDED_EVENT_NAME,
 } from '../support/events';
 import { captureQueryStates } from '../support/query-states';
@@ -96,6 +98,11 @@ test('photographer: a closed event with a long name and a sale', async ({ app })
   await app.launchApp('/my-events', { session: photographer });
   await expect(app.getByText(/^2 sold/)).toBeVisible();
   await app.captureScreen('photographer-events-long-name');
+
+  await app.launchApp('/my-events', { session: photographer, controls: { isAirplaneMode: true } });
+  await expect(app.getByText('Shoot without a signal')).toBeVisible();
+  await app.captureScreen('photographer-events-no-signal');
+  await app.setControls({ isAirplaneMode: false });
 
   await app.getByText(LONG_EVENT_NAME).click();
   await app.pressButton('Edit event');

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { delay } from 'es-toolkit';
 import { createMemorySqlite } from '@/test/support/sqlite';
 import { openAccountDatabase } from './database';
+import generated from './migrations/migrations';
 
 async function openDatabaseWithNotes(sqlite = createMemorySqlite()) {
   const database = await openAccountDatabase(sqlite, 'user');
@@ -31,4 +32,24 @@ it('keeps a concurrent write when a transaction rolls back', async () => {
   ]);
 
   expect(await database.all(sql`select text from notes`)).toEqual([['concurrent']]);
+});
+
+it('keeps a tether session that was stored before the network columns existed', async () => {
+  const migrationCount = 7;
+  const sqlite = createMemorySqlite();
+  const connection = await sqlite.openDatabase('user.db');
+  const statements = [
+    ...Object.values(generated.migrations)
+      .slice(0, migrationCount)
+      .flatMap((migration) => migration.split('--> statement-breakpoint')),
+    `pragma user_version = ${migrationCount}`,
+    "insert into tether_sessions values ('event', 'Riverside 10K', 'wifi', 'sony', '10.0.0.4', 5)",
+  ];
+  for (const statement of statements) await connection.runStatement(statement, []);
+
+  const database = await openAccountDatabase(sqlite, 'user');
+
+  expect(await database.all(sql`select * from tether_sessions`)).toEqual([
+    ['event', 'Riverside 10K', 'wifi', 'sony', '10.0.0.4', 5, null, null],
+  ]);
 });

@@ -4,6 +4,7 @@ import { EventCardSkeletons } from '@/components/events/EventCard';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { PhotographerEventCard } from '@/components/photographer/PhotographerEventCard';
 import { JoinEventSheet } from '@/components/teams/JoinEventSheet';
+import { OfflineTetherRow } from '@/components/tether/OfflineTetherRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
@@ -48,6 +49,7 @@ export default function MyEventsScreen(): ReactNode {
       <PagedList
         query={query}
         onRefresh={refreshEvents}
+        ListHeaderComponent={<OfflineTetherRow />}
         skeleton={<EventCardSkeletons />}
         renderItem={({ item }) => <PhotographerEventCard event={item} />}
         emptyState={

@@ -22,6 +22,7 @@ export default function UploadsScreen(): ReactNode {
   const [status, setStatus] = useState<UploadStatus>();
   const query = useUploads({ eventId, status });
   const canRetry = Boolean(useRetryableFailure(eventId));
+  const listsFailures = status === undefined || status === 'failed';
   const clearButton = (
     <IconButton
       icon="checkmark-done"
@@ -33,7 +34,7 @@ export default function UploadsScreen(): ReactNode {
   return (
     <Screen
       header={<StackHeader title="Uploads" actions={clearButton} />}
-      footer={canRetry && <FailedUploadActions eventId={eventId} />}
+      footer={canRetry && listsFailures && <FailedUploadActions eventId={eventId} />}
     >
       <ChipBar>
         <Chip label="All" isSelected={!status} onPress={() => setStatus(undefined)} />
