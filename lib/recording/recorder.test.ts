@@ -149,6 +149,12 @@ describe('recording → paused', () => {
 
     expect(getState().tracker.getProgress(getTimeMs(90)).distanceM).toBeCloseTo(200);
   });
+
+  it('stores no fix stamped after Pause', async () => {
+    await deliverSeconds(58, 90);
+
+    expect((await listTrackPoints(database, 'run-1')).at(-1).t).toBe(getTimeMs(60));
+  });
 });
 
 describe('paused', () => {

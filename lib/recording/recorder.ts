@@ -165,7 +165,10 @@ export class Recorder {
         await this.stopUpdates();
         return state;
       }
-      await insertTrackPoints(this.database, state.recording.id, batch.fixes);
+      // Where the runner goes during a pause is no part of the run, and must not reach the server.
+      const { id, pausedAtMs } = state.recording;
+      const runFixes = batch.fixes.filter(({ t }) => t <= (pausedAtMs ?? Infinity));
+      await insertTrackPoints(this.database, id, runFixes);
       return this.commitWorkout(applyBatch(state, batch.fixes), state);
     });
   }
