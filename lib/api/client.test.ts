@@ -1,16 +1,19 @@
+import { delay } from 'es-toolkit';
 import { createErrorResponse } from '@/test/support/fake-api';
 import { createFakeBackground } from '@/test/support/tether-services';
 import { createApiClient } from './client';
 import { getErrorMessage } from './error-messages';
 
-function getFailureMessage(sendRequest) {
+function createClient(sendRequest) {
   return createApiClient({
     apiUrl: 'http://api.test',
     background: createFakeBackground(),
     network: { sendRequest },
-  })
-    .GET('/me')
-    .catch(getErrorMessage);
+  });
+}
+
+function getFailureMessage(sendRequest) {
+  return createClient(sendRequest).GET('/me').catch(getErrorMessage);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -38,4 +41,16 @@ it('times out a request that gets no response', async () => {
   await jest.advanceTimersByTimeAsync(20_000);
 
   expect(await message).toMatch(/^This is taking too long/);
+});
+
+it('lets a compressed body take a minute to send', async () => {
+  jest.useFakeTimers();
+  const request = createClient(async (_request, signal) => {
+    await delay(60_000, { signal });
+    return new Response(null, { status: 204 });
+  }).PUT('/runs/run-1', { body: {}, headers: { 'Content-Encoding': 'gzip' } });
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect((await request).response.status).toBe(204);
 });

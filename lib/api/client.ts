@@ -22,15 +22,22 @@ function isJsonMessage({ headers }: Request | Response): boolean {
   return headers.get('Content-Type')?.startsWith('application/json') ?? false;
 }
 
+/** An image or a compressed track, either of which takes long to send on a weak signal. */
+function hasBinaryBody(request: Request): boolean {
+  const { headers } = request;
+  return (
+    headers.has('Content-Encoding') || (headers.has('Content-Type') && !isJsonMessage(request))
+  );
+}
+
 async function sendWithTimeout(
   { network, background }: ApiServices,
   request: Request,
 ): Promise<Response> {
-  const hasBinaryBody = request.headers.has('Content-Type') && !isJsonMessage(request);
   const controller = new AbortController();
   const cancelTimer = background.startTimer(
     () => controller.abort(),
-    hasBinaryBody ? BINARY_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    hasBinaryBody(request) ? BINARY_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
   );
   try {
     return await network.sendRequest(request, controller.signal);
