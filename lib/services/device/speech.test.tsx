@@ -54,11 +54,14 @@ it('keeps the audio session for a queued cue', async () => {
 it('starts a playback for audio focus on Android only', async () => {
   await speakText('Kilometre 1');
 
+  mockAudio.utterances[0].onStart();
+
   expect(mockAudio.playbackCount).toBe(Platform.OS === 'android' ? 1 : 0);
 });
 
 it('leaves no playback running after the cue', async () => {
   await speakText('Kilometre 1');
+  mockAudio.utterances[0].onStart();
 
   await endUtterance('onDone');
 

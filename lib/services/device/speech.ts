@@ -1,29 +1,41 @@
-import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+} from 'expo-audio';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 import type { SpeechService } from '../speech';
 
 let latestCueId = 0;
 
-function playUtterance(text: string): Promise<void> {
-  return new Promise((resolve, reject) =>
-    speak(text, { language: 'en', onDone: resolve, onStopped: resolve, onError: reject }),
-  );
-}
-
 /**
- * On Android expo-speech takes no audio focus, and expo-audio holds it only during playback. The
+ * On Android expo-speech takes no audio focus, and expo-audio takes it only for a playback. The
  * silence does not loop, so other audio recovers even if the speech engine never reports an end.
  */
-async function playUtteranceOverSilence(text: string): Promise<void> {
+function playSilence(): AudioPlayer {
   const player = createAudioPlayer(require('../../../assets/silence-20s.wav'));
-  try {
-    player.play();
-    await playUtterance(text);
-  } finally {
-    player.remove();
-    player.release();
-  }
+  player.play();
+  return player;
+}
+
+function playUtterance(text: string): Promise<void> {
+  let silencePlayer: AudioPlayer | undefined;
+  return new Promise<void>((resolve, reject) =>
+    speak(text, {
+      language: 'en',
+      onStart() {
+        if (Platform.OS === 'android') silencePlayer = playSilence();
+      },
+      onDone: resolve,
+      onStopped: resolve,
+      onError: reject,
+    }),
+  ).finally(() => {
+    silencePlayer?.remove();
+    silencePlayer?.release();
+  });
 }
 
 /** expo-speech sets no audio category, so without a session it is silent on a locked iPhone. */
@@ -36,7 +48,7 @@ async function speakInAudioSession(text: string): Promise<void> {
   });
   await setIsAudioActiveAsync(true);
   try {
-    await (Platform.OS === 'android' ? playUtteranceOverSilence(text) : playUtterance(text));
+    await playUtterance(text);
   } finally {
     // Other audio stays ducked until the session is released. A queued cue still needs it.
     if (cueId === latestCueId) await setIsAudioActiveAsync(false);
