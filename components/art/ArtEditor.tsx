@@ -11,7 +11,6 @@ import { ART_CANVAS } from '@/constants/art';
 import { gutters, MIN_TOUCH_SIZE } from '@/constants/layout';
 import { ART_TEMPLATES } from '@/lib/art/design';
 import { useArtDraft } from '@/lib/art/use-art-draft';
-import { continueInComposer } from '@/lib/posts/open-composer';
 import type { Run } from '@/lib/runs/run-repository';
 import type { LocalImage } from '@/lib/services/files';
 import { useIsPro, useProGate } from '@/lib/subscription/pro-gate';
@@ -48,10 +47,7 @@ export function ArtEditor({
   const Panel = PANELS[panelName];
 
   const footer = isUnlocked ? (
-    <ExportButtons
-      createImage={createImage}
-      onPost={(imageUri) => continueInComposer({ imageUri })}
-    />
+    <ExportButtons createImage={createImage} />
   ) : (
     <Button
       label={`Unlock ${name} with Pro`}

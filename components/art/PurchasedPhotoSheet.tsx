@@ -16,7 +16,7 @@ import { usePurchasedBackground } from '@/lib/art/backgrounds';
 import { useEventPurchases, usePurchasedEvents, type Purchase } from '@/lib/purchases/queries';
 import type { LocalImage } from '@/lib/services/files';
 
-const TILE_HEIGHT = 128;
+const TILE_HEIGHT = 208;
 
 interface EventPhotosProps {
   eventId: string;
@@ -31,7 +31,7 @@ function EventPhotos({ eventId, downloadingId, onSelect }: EventPhotosProps): Re
       skeleton={<BlockSkeletons heights={[TILE_HEIGHT]} />}
     >
       {(purchases) => (
-        <Row gap={6} wraps>
+        <Row gap={8} wraps>
           {purchases.map((purchase, index) => (
             <Touchable
               key={purchase.id}
@@ -100,6 +100,6 @@ export function PurchasedPhotoSheet({
 
 const styles = StyleSheet.create({
   error: { paddingHorizontal: gutters.form },
-  tile: { width: '31.5%', height: TILE_HEIGHT, borderRadius: radii.input, overflow: 'hidden' },
+  tile: { width: '48.5%', height: TILE_HEIGHT, borderRadius: radii.input, overflow: 'hidden' },
   progress: { flex: 1, backgroundColor: fixedColors.scrim },
 });

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipBar } from '@/components/ui/Chip';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
@@ -8,13 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { fixedColors } from '@/constants/colors';
 import { gutters, radii } from '@/constants/layout';
 import { ART_TEMPLATES } from '@/lib/art/design';
-import { useSavedArt } from '@/lib/art/queries';
-import { SavedArtViewer } from './SavedArtViewer';
+import { useRunArt } from '@/lib/art/queries';
 
 export function SavedArtSection({ runId }: { runId: string }): ReactNode {
-  const savedArt = useSavedArt(runId);
-  const [openId, setOpenId] = useState<string | null>(null);
-  const openArt = savedArt.find(({ id }) => id === openId);
+  const savedArt = useRunArt(runId);
   if (savedArt.length === 0) return null;
   return (
     <Section title="Your art">
@@ -24,17 +22,14 @@ export function SavedArtSection({ runId }: { runId: string }): ReactNode {
             <Touchable
               key={id}
               aria-label={`Open ${ART_TEMPLATES[template].name} art`}
-              onPress={() => setOpenId(id)}
+              onPress={() => router.push(`/art/${id}`)}
             >
               <Image source={uri} accessibilityIgnoresInvertColors style={styles.thumbnail} />
-              {refusalMessage !== null && (
-                <PhotoLabel text="Not synced" icon="cloud-offline-outline" style={styles.label} />
-              )}
+              {refusalMessage !== null && <PhotoLabel text="Not synced" style={styles.label} />}
             </Touchable>
           ))}
         </ChipBar>
       </View>
-      {openArt && <SavedArtViewer art={openArt} onClose={() => setOpenId(null)} />}
     </Section>
   );
 }

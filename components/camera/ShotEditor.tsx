@@ -18,7 +18,6 @@ import { ORIGINAL_STYLE } from '@/lib/camera/styles';
 import { createTiles } from '@/lib/camera/tiles';
 import type { Shot } from '@/lib/camera/use-shot';
 import { showErrorBanner } from '@/lib/feedback/banners';
-import { continueInComposer } from '@/lib/posts/open-composer';
 import type { LocalImage } from '@/lib/services/files';
 import { StyledPhoto } from './StyledPhoto';
 import { StyleStrip } from './StyleStrip';
@@ -82,12 +81,7 @@ export function ShotEditor({
         isBusy={createBackground.isPending}
         onPress={createBackground.mutate}
       />
-      {!isBackgroundOnly && (
-        <ExportButtons
-          createImage={createImage}
-          onPost={(imageUri) => continueInComposer({ imageUri })}
-        />
-      )}
+      {!isBackgroundOnly && <ExportButtons createImage={createImage} />}
     </>
   );
 

@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { GalleryDeniedSheet } from '@/components/ui/GalleryDeniedSheet';
-import {
-  useImageExport,
-  type ExportDestination,
-  type ImageExportOptions,
-} from '@/lib/images/use-image-export';
+import { useImageExport, type ExportDestination } from '@/lib/images/use-image-export';
 
 const BUTTONS: (Omit<ButtonProps, 'onPress'> & { destination: ExportDestination })[] = [
   {
@@ -20,8 +16,8 @@ const BUTTONS: (Omit<ButtonProps, 'onPress'> & { destination: ExportDestination 
   { destination: 'share', label: 'Share', icon: 'share-outline' },
 ];
 
-export function ExportButtons(options: ImageExportOptions): ReactNode {
-  const imageExport = useImageExport(options);
+export function ExportButtons({ createImage }: { createImage: () => Promise<string> }): ReactNode {
+  const imageExport = useImageExport(createImage);
   return (
     <Row gap={8} wraps>
       {BUTTONS.map(({ destination, ...button }) => (

@@ -184,6 +184,7 @@ test('run art: deleting saved art removes it from the server', async ({ app }) =
   await expect(app.getByText('Delete this art?')).toBeVisible();
   await app.pressButton('Delete art');
 
+  await expect(app.getByRole('button', 'Create art')).toBeVisible();
   await expect.poll(listServerArt).toEqual([]);
 });
 

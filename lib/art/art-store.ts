@@ -47,6 +47,11 @@ export class ArtStore {
     return Promise.all(rows.map(async (row) => ({ ...row, uri: await this.getImageUri(row.id) })));
   }
 
+  async findArt(artId: string): Promise<SavedArt | undefined> {
+    const row = await this.database.select().from(runArt).where(eq(runArt.id, artId)).get();
+    return row?.runId ? { ...row, uri: await this.getImageUri(artId) } : undefined;
+  }
+
   /** Takes over the file at `temporaryUri`, and returns its stored URI. */
   async saveArt(
     { id, runId, template }: { id: string; runId: string; template: ArtTemplate },
@@ -59,6 +64,7 @@ export class ArtStore {
     return this.getImageUri(id);
   }
 
+  /** A row without a run is a deletion that waits for the next push. */
   deleteArt(artId: string): Promise<void> {
     return this.updateRow(artId, { runId: null });
   }

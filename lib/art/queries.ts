@@ -3,9 +3,11 @@ import {
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useAccount } from '@/contexts/AccountContext';
+import { ApiError } from '@/lib/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/lib/api/query-client';
 import { useRunSync } from '@/lib/runs/queries';
 import type { SavedArt } from './art-store';
@@ -37,7 +39,7 @@ export function useArtSync(): void {
 }
 
 /** Returns the run's art on this phone, newest first, and fetches what other phones have made. */
-export function useSavedArt(runId: string): SavedArt[] {
+export function useRunArt(runId: string): SavedArt[] {
   const { artStore } = useAccount();
   const queryClient = useQueryClient();
   useQuery({
@@ -55,6 +57,19 @@ export function useSavedArt(runId: string): SavedArt[] {
     queryFn: () => artStore.listArt(runId),
   });
   return data;
+}
+
+export function useSavedArt(artId: string): UseQueryResult<SavedArt> {
+  const { artStore } = useAccount();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [...artKeys.local, 'detail', artId],
+    async queryFn() {
+      const art = await artStore.findArt(artId);
+      if (!art) throw new ApiError(404, 'not_found', `Art ${artId} is not on this phone`);
+      return art;
+    },
+  });
 }
 
 function useArtMutation<Input, Result>(

@@ -1,20 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/RuntimeContext';
 import { showErrorBanner, showSuccessBanner } from '@/lib/feedback/banners';
+import { continueInComposer } from '@/lib/posts/open-composer';
 import { GalleryPermissionError, requireGalleryPermission } from './gallery-permission';
 
 export type ExportDestination = 'gallery' | 'post' | 'share';
 
-export interface ImageExportOptions {
-  /** Returns the URI of a new temporary file, which the export takes over. */
-  createImage: () => Promise<string>;
-  onPost: (imageUri: string) => void;
-}
-
-export function useImageExport({
-  createImage,
-  onPost,
-}: ImageExportOptions): UseMutationResult<void, Error, ExportDestination> {
+/** `createImage` returns the URI of a new temporary file, which the export takes over. */
+export function useImageExport(
+  createImage: () => Promise<string>,
+): UseMutationResult<void, Error, ExportDestination> {
   const { files, gallery, system } = useServices();
 
   async function saveToGallery(): Promise<void> {
@@ -27,7 +22,7 @@ export function useImageExport({
   return useMutation({
     async mutationFn(destination) {
       if (destination === 'gallery') await saveToGallery();
-      else if (destination === 'post') onPost(await createImage());
+      else if (destination === 'post') continueInComposer({ imageUri: await createImage() });
       // The receiving app can read the file after the sheet closes, so the system clears it later.
       else await system.shareFile(await createImage());
     },

@@ -35,7 +35,7 @@ function FrameCorners(): ReactNode {
 function PhotoLayout(content: ArtContent): ReactNode {
   return (
     <>
-      <Scrim height={250} />
+      <Scrim height={280} />
       <SafeArea top={24}>
         <Drawing {...FRAME}>
           <FrameCorners />

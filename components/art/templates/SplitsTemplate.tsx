@@ -100,7 +100,7 @@ export function SplitsTemplate(content: ArtContent): ReactNode {
   if (content.hasPhoto) {
     return (
       <>
-        <Scrim height={265} />
+        <Scrim height={280} />
         <SafeArea justifyContent="flex-end">
           <SplitsSummary {...content} />
         </SafeArea>
