@@ -41,7 +41,7 @@ export function LiveStats({ progress, status, altitudeM }: LiveStatsProps): Reac
         />
       </Row>
       <Card style={styles.panel}>
-        <Row style={styles.row}>
+        <Row align="flex-start" style={styles.row}>
           <Stat
             label="Distance"
             align="center"
@@ -56,7 +56,7 @@ export function LiveStats({ progress, status, altitudeM }: LiveStatsProps): Reac
             {...currentPace}
           />
         </Row>
-        <Row style={[styles.row, styles.secondRow]}>
+        <Row align="flex-start" style={[styles.row, styles.secondRow]}>
           <Stat
             label="Altitude"
             align="center"
@@ -71,7 +71,7 @@ export function LiveStats({ progress, status, altitudeM }: LiveStatsProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { paddingVertical: 0, paddingHorizontal: 12, borderRadius: radii.panel },
+  panel: { paddingVertical: 0, paddingHorizontal: 4, borderRadius: radii.panel },
   row: { paddingVertical: 12 },
   secondRow: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -105,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'space-evenly',
     paddingVertical: 12,
+    paddingHorizontal: 12,
     borderRadius: radii.panel,
   },
   track: {

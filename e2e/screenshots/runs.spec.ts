@@ -63,6 +63,7 @@ test('runs: live run and summary', async ({ app }) => {
   await app.captureScreen('runs-summary-records');
   await scrollToHeading(app, 'Splits');
   await app.captureScreen('runs-summary-splits');
+  await app.captureScreenEnd('runs-summary-notes');
   await app.pressButton('Discard');
   await app.captureScreen('runs-summary-discard');
 });
@@ -113,8 +114,7 @@ test('runs: weak signal, pause, interruption and sync problems', async ({ app })
   await app.fillField('Title', 'An easy shake-out round the old town before the long weekend');
   await app.pressButton('Save run');
   await expect(app.getByText('Waiting to sync')).toBeVisible();
-  await scrollToHeading(app, / 20\d\d$/);
-  await app.captureScreen('runs-offline');
+  await app.captureScreenEnd('runs-offline');
 
   await app.failRequests('/runs/*-*', { status: 422, code: 'impossible_run' });
   await app.setControls({ isAirplaneMode: false });

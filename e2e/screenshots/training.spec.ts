@@ -130,8 +130,7 @@ test('training: a met goal, a badge and the free territory', async ({ app }) => 
   await app.pressButton('Save goal');
   await expect(app.getByText('1-week streak')).toBeVisible();
   await app.captureScreen('train-goal-met');
-  await scrollToHeading(app, 'Your badges');
-  await app.captureScreen('train-badges');
+  await app.captureScreenEnd('train-badges');
   await app.getByText('Completed').click();
   await app.captureScreen('challenge-completed');
 });
@@ -144,8 +143,7 @@ test('training: loading, offline and error', async ({ app }) => {
     requests: '/challenges*',
     session,
   });
-  await scrollToHeading(app, 'Monthly challenges');
-  await app.captureScreen('train-challenges-error');
+  await app.captureScreenEnd('train-challenges-error');
   await captureQueryStates(app, {
     name: 'challenge',
     path: '/challenges/50k',

@@ -38,9 +38,13 @@ function addTextScaleStyle(fontScale) {
 
   for (const text of texts) scaleText(text, getMultiplier(text.props));
   for (const text of texts.filter(({ props }) => props.adjustsFontSizeToFit)) {
-    const { clientWidth, scrollWidth } = text.element;
-    if (scrollWidth > clientWidth) {
-      scaleText(text, (getMultiplier(text.props) * (clientWidth - 2)) / scrollWidth);
+    // `scrollWidth` is rounded, and an overflow of a fraction of a pixel already truncates.
+    const range = new Range();
+    range.selectNodeContents(text.element);
+    const textWidth = range.getBoundingClientRect().width;
+    const boxWidth = text.element.getBoundingClientRect().width;
+    if (textWidth > boxWidth) {
+      scaleText(text, (getMultiplier(text.props) * (boxWidth - 4)) / textWidth);
     }
   }
   return style;
