@@ -20,7 +20,7 @@ import { showErrorBanner } from '@/lib/feedback/banners';
 export type QuoteItem = Schemas['QuoteItem'];
 
 /** The server's quote, and the photos of the cart that are neither priced nor owned. */
-export type CartQuote = Schemas['Quote'] & { unavailablePhotoIds: string[] };
+type CartQuote = Schemas['Quote'] & { unavailablePhotoIds: string[] };
 
 const MAX_CART_PHOTO_COUNT = 500;
 

@@ -7,12 +7,12 @@ import type { Balance } from './queries';
 
 type Destination = Schemas['WithdrawalDestination'];
 
-export interface WithdrawalFormInput {
+interface WithdrawalFormInput {
   amountCents: string;
   destination: Destination;
 }
 
-export interface WithdrawalFormOutput {
+interface WithdrawalFormOutput {
   amountCents: number;
   destination: Destination;
 }

@@ -33,7 +33,7 @@ export const eventFormSchema = z.object({
   newCover: z.custom<LocalImage>().nullable(),
 });
 
-export type EventFormInput = z.input<typeof eventFormSchema>;
+type EventFormInput = z.input<typeof eventFormSchema>;
 export type EventFormOutput = z.output<typeof eventFormSchema>;
 export type EventFormControl = Control<EventFormInput, unknown, EventFormOutput>;
 

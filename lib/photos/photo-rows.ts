@@ -1,7 +1,7 @@
 import { chunk, partition } from 'es-toolkit';
 import type { PhotoMatch } from './queries';
 
-export type MatchRow = { type: 'photos'; matches: PhotoMatch[] } | { type: 'suggestionHeading' };
+type MatchRow = { type: 'photos'; matches: PhotoMatch[] } | { type: 'suggestionHeading' };
 
 /** Pairs photos in order. With an odd count, a landscape one takes a whole row, if one can. */
 export function buildPhotoRows<Photo extends { width: number; height: number }>(

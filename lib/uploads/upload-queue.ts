@@ -20,6 +20,7 @@ import {
   findActiveEventId,
   insertUpload,
   isUploadSettled,
+  listFailedUploads,
   listProcessingUploads,
   type NewUpload,
 } from './upload-rows';
@@ -124,17 +125,10 @@ export class UploadQueue {
 
   /** Keeps each frame that exists nowhere else, which only `discardUpload` deletes. */
   async discardFailedUploads(eventId: string): Promise<void> {
-    const failedUploads = await this.database
-      .select()
-      .from(uploads)
-      .where(
-        and(
-          eq(uploads.eventId, eventId),
-          eq(uploads.status, 'failed'),
-          eq(uploads.isOnlyCopy, false),
-        ),
-      );
-    for (const upload of failedUploads) await this.discardUpload(upload);
+    const failedUploads = await listFailedUploads(this.database, eventId);
+    for (const upload of failedUploads) {
+      if (!upload.isOnlyCopy) await this.discardUpload(upload);
+    }
   }
 
   async clearSettledUploads(eventId: string): Promise<void> {

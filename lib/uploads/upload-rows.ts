@@ -100,6 +100,13 @@ export function listProcessingUploads(
     .limit(limit);
 }
 
+export function listFailedUploads(database: LocalDatabase, eventId: string): Promise<UploadRow[]> {
+  return database
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.eventId, eventId), eq(uploads.status, 'failed')));
+}
+
 export async function findRetryableFailure(
   database: LocalDatabase,
   eventId: string,
