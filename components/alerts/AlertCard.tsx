@@ -22,7 +22,7 @@ export function AlertCard({ alert }: { alert: BibAlert }): ReactNode {
           bib={bib}
           alert={alert}
           title={`Bib ${bib}`}
-          subtitle={`${eventName} · ${formatCalendarDate(alert.eventDate, 'medium')}`}
+          subtitle={`${eventName}\n${formatCalendarDate(alert.eventDate, 'medium')}`}
         />
         <Row justify="space-between" style={{ paddingRight: 12 }}>
           <Button

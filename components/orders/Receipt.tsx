@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -16,18 +18,20 @@ export function Receipt({ order }: { order: Order }): ReactNode {
   return (
     <RowGroup>
       <ListRow
-        icon="receipt-outline"
         title={`Order ${order.id.slice(0, 8).toUpperCase()}`}
         subtitle={formatDate(order.createdAt)}
         trailing={<Badge label={label} color={color} />}
       />
       {order.lines.map((line) => (
-        <ListRow
-          key={line.eventId}
-          title={line.eventName}
-          subtitle={formatCount(line.photoIds.length, 'photo')}
-          trailing={<Text>{formatMoney(line.subtotalCents, order.currency)}</Text>}
-        />
+        <Column key={line.eventId} gap={2} accessible style={styles.line}>
+          <Text variant="bodyStrong">{line.eventName}</Text>
+          <Row gap={12} justify="space-between" wraps>
+            <Text variant="caption" color="secondaryText">
+              {formatCount(line.photoIds.length, 'photo')}
+            </Text>
+            <Text>{formatMoney(line.subtotalCents, order.currency)}</Text>
+          </Row>
+        </Column>
       ))}
       <ListRow
         title="Total"
@@ -46,3 +50,5 @@ export function Receipt({ order }: { order: Order }): ReactNode {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ line: { paddingHorizontal: 14, paddingVertical: 12 } });
