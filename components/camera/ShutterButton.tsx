@@ -27,7 +27,7 @@ export function ShutterButton({
       style={[styles.ring, isDisabled && styles.disabled]}
     >
       <Column align="center" justify="center" style={styles.disc}>
-        {isBusy && <ActivityIndicator color={fixedColors.black} />}
+        {isBusy && <ActivityIndicator color={fixedColors.black} aria-hidden />}
       </Column>
     </Touchable>
   );

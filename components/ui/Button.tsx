@@ -51,7 +51,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
-      {isBusy && <ActivityIndicator color={colors[labelColor]} />}
+      {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={size === 'large' ? 20 : 18} color={labelColor} />}
       <Text variant={size === 'large' ? 'header' : 'bodyStrong'} color={labelColor} align="center">
         {label}

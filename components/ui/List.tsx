@@ -51,7 +51,9 @@ export function List<Item>({
 export function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const colors = useColors();
   if (query.isFetchingNextPage)
-    return <ActivityIndicator color={colors.brand} style={styles.footer} />;
+    return (
+      <ActivityIndicator color={colors.brand} aria-label="Loading more" style={styles.footer} />
+    );
   if (!query.isFetchNextPageError) return null;
   return (
     <Button
