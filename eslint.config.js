@@ -61,7 +61,13 @@ module.exports = defineConfig([
   {
     files: ['{app,components,contexts,lib}/**/*.{ts,tsx}'],
     ignores: ['lib/services/device/**'],
-    rules: { 'no-restricted-imports': ['error', { paths: DEVICE_PACKAGES }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: DEVICE_PACKAGES }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'Use navigate: a double tap pushes twice.' },
+      ],
+    },
   },
   { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },

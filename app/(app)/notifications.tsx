@@ -43,7 +43,7 @@ export default function NotificationsScreen(): ReactNode {
               <Button
                 label="Manage bib alerts"
                 variant="outlined"
-                onPress={() => router.push('/alerts')}
+                onPress={() => router.navigate('/alerts')}
               />
             )}
           </EmptyState>

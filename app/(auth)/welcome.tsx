@@ -30,7 +30,7 @@ export default function WelcomeScreen(): ReactNode {
               icon="shield-checkmark-outline"
               variant="plain"
               accessibilityLabel="Your privacy"
-              onPress={() => router.push('/privacy')}
+              onPress={() => router.navigate('/privacy')}
             />
           </Row>
           <View style={styles.illustration}>
@@ -51,7 +51,7 @@ export default function WelcomeScreen(): ReactNode {
             <Button
               label="Continue with email"
               icon="mail"
-              onPress={() => router.push('/sign-in')}
+              onPress={() => router.navigate('/sign-in')}
             />
             <SocialSignInButtons />
           </Column>

@@ -30,7 +30,7 @@ export function AlertCard({ alert }: { alert: BibAlert }): ReactNode {
             icon="images-outline"
             variant="text"
             size="small"
-            onPress={() => router.push(`/events/${eventId}/results?bib=${bib}`)}
+            onPress={() => router.navigate(`/events/${eventId}/results?bib=${bib}`)}
           />
           <IconButton
             icon="trash-outline"

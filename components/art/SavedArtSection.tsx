@@ -22,7 +22,7 @@ export function SavedArtSection({ runId }: { runId: string }): ReactNode {
             <Touchable
               key={id}
               aria-label={`Open ${ART_TEMPLATES[template].name} art`}
-              onPress={() => router.push(`/art/${id}`)}
+              onPress={() => router.navigate(`/art/${id}`)}
             >
               <Image source={uri} accessibilityIgnoresInvertColors style={styles.thumbnail} />
               {refusalMessage !== null && <PhotoLabel text="Not synced" style={styles.label} />}

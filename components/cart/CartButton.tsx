@@ -9,7 +9,7 @@ export function CartButton(): ReactNode {
       icon="cart-outline"
       accessibilityLabel="Cart"
       badgeCount={useCartItems().data?.length}
-      onPress={() => router.push('/cart')}
+      onPress={() => router.navigate('/cart')}
     />
   );
 }

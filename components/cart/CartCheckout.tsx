@@ -39,7 +39,7 @@ export function CartCheckout({ items }: { items: CartItem[] }): ReactNode {
 
   function startCheckout(group: CartGroup): void {
     checkout.mutate(group, {
-      onSuccess: (orderId) => orderId && router.push(`/orders/${orderId}`),
+      onSuccess: (orderId) => orderId && router.navigate(`/orders/${orderId}`),
     });
   }
 

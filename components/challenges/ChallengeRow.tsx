@@ -18,7 +18,7 @@ export function ChallengeRow({ challenge }: { challenge: MonthChallenge }): Reac
   const { units } = useUser();
   const { kind, isJoined, isCompleted, progress, target } = challenge;
   return (
-    <Card onPress={() => router.push(`/challenges/${kind}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/challenges/${kind}`)} style={styles.card}>
       <ChallengeEmblem challenge={challenge} size={60} />
       <Column flex={1} gap={5}>
         <Row wraps style={styles.title}>

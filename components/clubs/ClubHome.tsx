@@ -26,7 +26,10 @@ const PREVIEW_MEMBER_COUNT = 4;
 function MembersLink({ club }: { club: Club }): ReactNode {
   const members = useClubMembers(club.id).data?.slice(0, PREVIEW_MEMBER_COUNT) ?? [];
   return (
-    <Touchable onPress={() => router.push(`/clubs/${club.id}/members`)} style={styles.membersLink}>
+    <Touchable
+      onPress={() => router.navigate(`/clubs/${club.id}/members`)}
+      style={styles.membersLink}
+    >
       {members.map(({ id, displayName, avatarUrl }) => (
         <View key={id} style={styles.member}>
           <Avatar name={displayName} url={avatarUrl} size={30} />
@@ -60,7 +63,7 @@ export function ClubHome({ club }: { club: Club }): ReactNode {
           <Button
             label="Post in club"
             icon="add"
-            onPress={() => router.push(`/posts/new?clubId=${club.id}`)}
+            onPress={() => router.navigate(`/posts/new?clubId=${club.id}`)}
             style={{ flex: 2 }}
           />
         )}

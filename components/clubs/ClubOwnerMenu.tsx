@@ -15,7 +15,7 @@ export function ClubOwnerMenu({ club }: { club: Club }): ReactNode {
 
   function openEditor(): void {
     closeSheet();
-    router.push(`/clubs/${club.id}/edit`);
+    router.navigate(`/clubs/${club.id}/edit`);
   }
 
   function handleDeleted(): void {

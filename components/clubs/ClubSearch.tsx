@@ -29,7 +29,7 @@ function ClubRow({ club }: { club: Club }): ReactNode {
           <MembershipButton club={club} size="small" />
         )
       }
-      onPress={() => router.push(`/clubs/${club.id}`)}
+      onPress={() => router.navigate(`/clubs/${club.id}`)}
     />
   );
 }
@@ -45,7 +45,7 @@ export function ClubSearch({ searchText }: { searchText: string }): ReactNode {
           label="Create a club"
           icon="add"
           variant="tinted"
-          onPress={() => router.push('/clubs/new')}
+          onPress={() => router.navigate('/clubs/new')}
           style={{ marginBottom: gaps.row }}
         />
       }

@@ -22,7 +22,7 @@ function StripItem({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={() => router.push(href)} style={styles.item}>
+    <Touchable aria-label={label} onPress={() => router.navigate(href)} style={styles.item}>
       {children}
       <Text
         variant="tabLabel"

@@ -12,14 +12,14 @@ export function CreateImageButtons({ runId }: { runId: string | null }): ReactNo
         icon="camera-outline"
         variant="neutral"
         size="small"
-        onPress={() => router.push('/camera')}
+        onPress={() => router.navigate('/camera')}
       />
       <Button
         label="Create art"
         icon="color-palette-outline"
         variant="neutral"
         size="small"
-        onPress={() => router.push(runId ? `/art/new?runId=${runId}` : '/art/new')}
+        onPress={() => router.navigate(runId ? `/art/new?runId=${runId}` : '/art/new')}
       />
     </Row>
   );

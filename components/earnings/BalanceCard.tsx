@@ -48,7 +48,7 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
         <Button
           label="Withdraw"
           icon="arrow-up-circle"
-          onPress={() => router.push(`/photographer/withdrawals/new?currency=${currency}`)}
+          onPress={() => router.navigate(`/photographer/withdrawals/new?currency=${currency}`)}
         />
       )}
     </HeroCard>

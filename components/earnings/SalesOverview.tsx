@@ -35,7 +35,7 @@ export function SalesOverview({ currency }: { currency: string }): ReactNode {
             label="See all sales"
             variant="text"
             size="small"
-            onPress={() => router.push(`/photographer/sales?currency=${currency}`)}
+            onPress={() => router.navigate(`/photographer/sales?currency=${currency}`)}
           />
         </RowGroup>
       </Section>

@@ -19,7 +19,7 @@ export function PhotoSearchForm({ eventId }: { eventId: string }): ReactNode {
   const typedBib = parseBib(useWatch({ control, name: 'bib' }));
   const searchByBib = handleSubmit(({ bib }) => {
     Keyboard.dismiss();
-    router.push(`/events/${eventId}/results?bib=${bib}`);
+    router.navigate(`/events/${eventId}/results?bib=${bib}`);
   });
 
   return (
@@ -31,7 +31,7 @@ export function PhotoSearchForm({ eventId }: { eventId: string }): ReactNode {
           label="Search by selfie"
           icon="scan-outline"
           variant="outlined"
-          onPress={() => router.push(`/events/${eventId}/selfie`)}
+          onPress={() => router.navigate(`/events/${eventId}/selfie`)}
         />
         <Row justify="center">
           <IconLine

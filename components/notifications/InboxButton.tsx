@@ -10,7 +10,7 @@ export function InboxButton(): ReactNode {
       icon="notifications-outline"
       accessibilityLabel="Notifications"
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -50,7 +50,9 @@ export function PersonProfile({ profile }: { profile: PublicProfile }): ReactNod
         profile={profile}
         subtitle={`Joined ${formatLocalDate(joinedDate, 'MMMM yyyy')}`}
       />
-      {isOwn && <Button label="New post" icon="add" onPress={() => router.push('/posts/new')} />}
+      {isOwn && (
+        <Button label="New post" icon="add" onPress={() => router.navigate('/posts/new')} />
+      )}
       {canFollow && <FollowButton person={profile} size="large" />}
       {profile.isBlocked && <UnblockButton person={profile} size="large" />}
     </Column>

@@ -34,7 +34,7 @@ export function PersonRow({
           action
         )
       }
-      onPress={() => router.push(`/people/${person.id}`)}
+      onPress={() => router.navigate(`/people/${person.id}`)}
     />
   );
 }

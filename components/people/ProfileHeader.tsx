@@ -40,7 +40,7 @@ function CountLink({
       aria-label={`${label}: ${countText}`}
       role={isCurrentScreen ? 'summary' : 'button'}
       disabled={isCurrentScreen}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={useStyles().count}
     >
       <MeasureText value={countText} />

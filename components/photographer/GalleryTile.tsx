@@ -26,7 +26,7 @@ export function GalleryTile({ photo }: { photo: Photo }): ReactNode {
   return (
     <Touchable
       aria-label={`${photo.filename}, ${label}`}
-      onPress={() => router.push(`/photographer/photos/${photo.id}`)}
+      onPress={() => router.navigate(`/photographer/photos/${photo.id}`)}
       style={styles.tile}
     >
       {photo.preview ? (

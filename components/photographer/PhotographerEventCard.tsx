@@ -16,7 +16,7 @@ export function PhotographerEventCard({ event }: { event: RaceEvent }): ReactNod
   return (
     <EventCard
       event={event}
-      onPress={() => router.push(`/photographer/events/${event.id}`)}
+      onPress={() => router.navigate(`/photographer/events/${event.id}`)}
       footer={
         <Row gap={8} justify="space-between" wraps style={{ paddingTop: 6 }}>
           <EventStatusBadge status={event.status} />

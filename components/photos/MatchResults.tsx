@@ -103,7 +103,7 @@ export function MatchResults({
       currency={currency}
       label="View cart"
       icon="cart"
-      onPress={() => router.push('/cart')}
+      onPress={() => router.navigate('/cart')}
     />
   );
 

@@ -25,7 +25,7 @@ export function MatchViewer({
 }: MatchViewerProps): ReactNode {
   function openPurchases(): void {
     onClose();
-    router.push(`/purchases/${event.id}`);
+    router.navigate(`/purchases/${event.id}`);
   }
 
   function renderCartButton({ id }: PhotoMatch): ReactNode {

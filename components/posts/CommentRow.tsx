@@ -18,7 +18,7 @@ export function CommentRow({ comment, post }: { comment: PostComment; post: Post
     <Row gap={6} align="flex-start" style={styles.row}>
       <Touchable
         aria-label={`Profile of ${author.displayName}`}
-        onPress={() => router.push(`/people/${author.id}`)}
+        onPress={() => router.navigate(`/people/${author.id}`)}
         style={styles.avatar}
       >
         <Avatar name={author.displayName} url={author.avatarUrl} size={36} />

@@ -43,7 +43,7 @@ export function PresetCard({
         title={name}
         subtitle={isInUse ? `In use · ${coverage}` : coverage}
         trailing={isInUse ? <Icon name="checkmark-circle" size={24} color="accent" /> : undefined}
-        onPress={() => router.push(`/photographer/presets/${id}`)}
+        onPress={() => router.navigate(`/photographer/presets/${id}`)}
       />
     </RowGroup>
   );

@@ -7,7 +7,7 @@ import { useSetting } from '@/lib/settings/use-setting';
 import { useIsPro, useProGate } from '@/lib/subscription/pro-gate';
 
 function openPresets(): void {
-  router.push('/photographer/presets');
+  router.navigate('/photographer/presets');
 }
 
 /** The Style switch. Turning it on leads to the choice of a preset. */

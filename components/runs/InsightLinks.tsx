@@ -22,7 +22,12 @@ export function InsightLinks(): ReactNode {
   return (
     <Row gap={gaps.row} align="stretch" wraps>
       {LINKS.map(({ href, title, subtitle, icon, color }) => (
-        <Card key={href} aria-label={title} onPress={() => router.push(href)} style={styles.card}>
+        <Card
+          key={href}
+          aria-label={title}
+          onPress={() => router.navigate(href)}
+          style={styles.card}
+        >
           <IconTile icon={icon} color={color} />
           <Column>
             <Text variant="bodyStrong">{title}</Text>

@@ -34,7 +34,7 @@ export function RecordCard({ distance, record }: RecordCardProps): ReactNode {
     );
   }
   return (
-    <Card onPress={() => router.push(`/runs/${record.runId}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/runs/${record.runId}`)} style={styles.card}>
       <IconTile icon="trophy" color="record" size={48} />
       <Column flex={1} gap={2}>
         <Row wraps align="baseline" justify="space-between" style={styles.line}>

@@ -18,7 +18,7 @@ import { MeasureText } from './Stat';
 const TILE_DISTANCES = RECORD_DISTANCES.slice(0, 3);
 
 function openRecordsScreen(): void {
-  router.push('/runs/records');
+  router.navigate('/runs/records');
 }
 
 export function RecordTiles(): ReactNode {
@@ -37,7 +37,7 @@ export function RecordTiles(): ReactNode {
               key={distance}
               gap={2}
               aria-label={`${RECORD_LABELS[distance]} record: ${timeText ?? 'none yet'}`}
-              onPress={record ? () => router.push(`/runs/${record.runId}`) : openRecordsScreen}
+              onPress={record ? () => router.navigate(`/runs/${record.runId}`) : openRecordsScreen}
               style={styles.tile}
             >
               <Row gap={5}>

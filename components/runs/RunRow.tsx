@@ -60,7 +60,7 @@ function RunBadges({ runId }: { runId: string }): ReactNode {
 
 export function RunRow({
   run,
-  onPress = () => router.push(`/runs/${run.id}`),
+  onPress = () => router.navigate(`/runs/${run.id}`),
 }: {
   run: HistoryRun;
   onPress?: () => void;

@@ -14,7 +14,7 @@ export function SubscriptionRow(): ReactNode {
       subtitle={
         subscription ? describeSubscription(subscription) : 'Workouts, Analysis, run art and Style'
       }
-      onPress={() => router.push('/subscription')}
+      onPress={() => router.navigate('/subscription')}
     />
   );
 }

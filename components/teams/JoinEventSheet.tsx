@@ -19,7 +19,7 @@ export function JoinEventSheet({ onClose }: { onClose: () => void }): ReactNode 
 
   function openEvent({ id }: RaceEvent): void {
     onClose();
-    router.push(`/photographer/events/${id}`);
+    router.navigate(`/photographer/events/${id}`);
   }
   const submitForm = handleSubmit((values) => joinEvent.mutate(values, { onSuccess: openEvent }));
 

@@ -47,7 +47,7 @@ export function SetupScreen({ lastSetup }: { lastSetup: TetherSetup | null }): R
             <Button
               label="Create an event"
               icon="add"
-              onPress={() => router.push('/photographer/events/new')}
+              onPress={() => router.navigate('/photographer/events/new')}
             />
             <Button
               label="Go to my events"

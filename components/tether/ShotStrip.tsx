@@ -24,11 +24,11 @@ const TILE_SIZE = 104;
 const TILE_MARGIN = 4;
 
 function openUploads(eventId: string): void {
-  router.push(`/photographer/events/${eventId}/uploads`);
+  router.navigate(`/photographer/events/${eventId}/uploads`);
 }
 
 function openUpload({ status, photoId, eventId }: UploadRow): void {
-  if (status === 'onSale') router.push(`/photographer/photos/${photoId}`);
+  if (status === 'onSale') router.navigate(`/photographer/photos/${photoId}`);
   else openUploads(eventId);
 }
 

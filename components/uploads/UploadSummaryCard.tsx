@@ -26,7 +26,7 @@ export function UploadSummaryCard({ eventId }: { eventId: string }): ReactNode {
     <Card
       gap={12}
       accessibilityHint="Shows each upload"
-      onPress={() => router.push(`/photographer/events/${eventId}/uploads`)}
+      onPress={() => router.navigate(`/photographer/events/${eventId}/uploads`)}
     >
       <Row gap={12}>
         <IconTile icon={isFinished ? 'cloud-done-outline' : 'cloud-upload-outline'} />

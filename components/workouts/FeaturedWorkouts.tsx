@@ -18,7 +18,7 @@ export function FeaturedWorkouts(): ReactNode {
       action={
         <SeeAllButton
           accessibilityLabel="See all workouts"
-          onPress={() => router.push('/workouts')}
+          onPress={() => router.navigate('/workouts')}
         />
       }
     >

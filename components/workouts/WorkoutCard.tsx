@@ -34,7 +34,7 @@ export function WorkoutCard({ workout }: { workout: Workout }): ReactNode {
   const steps = planSteps(workout.blocks, useThresholdPaceS());
   const { durationMin, distanceM } = estimateTotals(steps);
   return (
-    <Touchable onPress={() => router.push(`/workouts/${workout.id}`)}>
+    <Touchable onPress={() => router.navigate(`/workouts/${workout.id}`)}>
       <HeroCard tone={CATEGORIES[workout.category].tone} gap={12}>
         <CategoryLine workout={workout} />
         <StepGraph steps={steps} height={52} />

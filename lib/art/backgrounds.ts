@@ -10,7 +10,7 @@ export type PhotoParams = Partial<Record<'uri' | 'width' | 'height', string>>;
 
 /** Opens the editor with `photo` as its background, after a choice of run. */
 export function openArtEditor({ uri, width, height }: LocalImage): void {
-  router.push({ pathname: '/art/new', params: { uri, width, height } });
+  router.navigate({ pathname: '/art/new', params: { uri, width, height } });
 }
 
 export function parsePhotoParams({ uri, ...size }: PhotoParams): LocalImage | null {

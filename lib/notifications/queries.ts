@@ -60,6 +60,6 @@ export function useOpenNotification(): (
   return ({ id, path }) => {
     markRead.mutate({ ids: [id] });
     // A notification with no screen of its own leads to the inbox, which may be open already.
-    if (path !== currentPath) router.push(path as Href);
+    if (path !== currentPath) router.navigate(path as Href);
   };
 }

@@ -64,7 +64,7 @@ export function useOpenPost(): (post: Post) => void {
   const queryClient = useQueryClient();
   return (post) => {
     queryClient.setQueryData([...communityKeys.posts, post.id], post);
-    router.push(`/posts/${post.id}`);
+    router.navigate(`/posts/${post.id}`);
   };
 }
 

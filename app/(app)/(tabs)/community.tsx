@@ -25,13 +25,13 @@ export default function CommunityScreen(): ReactNode {
       <IconButton
         icon="camera-outline"
         accessibilityLabel="Camera"
-        onPress={() => router.push('/camera')}
+        onPress={() => router.navigate('/camera')}
       />
       <IconButton
         icon="add"
         variant="primary"
         accessibilityLabel="New post"
-        onPress={() => router.push('/posts/new')}
+        onPress={() => router.navigate('/posts/new')}
       />
     </>
   );
@@ -47,12 +47,16 @@ export default function CommunityScreen(): ReactNode {
             title="No posts yet"
             message="Follow runners and join clubs to see their runs and photos here."
           >
-            <Button label="Find runners" icon="search" onPress={() => router.push('/discover')} />
+            <Button
+              label="Find runners"
+              icon="search"
+              onPress={() => router.navigate('/discover')}
+            />
             <Button
               label="Find a club"
               icon="people-outline"
               variant="outlined"
-              onPress={() => router.push('/discover?list=clubs')}
+              onPress={() => router.navigate('/discover?list=clubs')}
             />
           </EmptyState>
         }

@@ -50,7 +50,7 @@ export default function EarningsScreen(): ReactNode {
     <IconButton
       icon="time-outline"
       accessibilityLabel="Withdrawals"
-      onPress={() => router.push('/photographer/withdrawals')}
+      onPress={() => router.navigate('/photographer/withdrawals')}
     />
   );
   return (

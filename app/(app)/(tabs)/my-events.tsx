@@ -16,7 +16,7 @@ import { useRefreshEarnings } from '@/lib/earnings/queries';
 import { usePhotographerEvents } from '@/lib/events/queries';
 
 function openNewEvent(): void {
-  router.push('/photographer/events/new');
+  router.navigate('/photographer/events/new');
 }
 
 export default function MyEventsScreen(): ReactNode {

@@ -27,7 +27,7 @@ function HeaderActions(): ReactNode {
       <IconButton
         icon="bag-check-outline"
         accessibilityLabel="Purchases"
-        onPress={() => router.push('/purchases')}
+        onPress={() => router.navigate('/purchases')}
       />
       <CartButton />
       <InboxButton />
@@ -85,7 +85,7 @@ export default function PhotosScreen(): ReactNode {
         skeleton={<EventCardSkeletons />}
         emptyState={emptyState}
         renderItem={({ item }) => (
-          <EventCard event={item} onPress={() => router.push(`/events/${item.id}`)} />
+          <EventCard event={item} onPress={() => router.navigate(`/events/${item.id}`)} />
         )}
       />
     </Screen>

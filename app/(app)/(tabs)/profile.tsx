@@ -21,7 +21,7 @@ export default function ProfileScreen(): ReactNode {
     <IconButton
       icon="settings-outline"
       accessibilityLabel="Settings"
-      onPress={() => router.push('/settings')}
+      onPress={() => router.navigate('/settings')}
     />
   );
   return (
@@ -38,14 +38,14 @@ export default function ProfileScreen(): ReactNode {
               <ListRow
                 icon="bag-check-outline"
                 title="Purchases"
-                onPress={() => router.push('/purchases')}
+                onPress={() => router.navigate('/purchases')}
               />
             )}
             {mode === 'runner' && (
               <ListRow
                 icon="notifications-outline"
                 title="Bib alerts"
-                onPress={() => router.push('/alerts')}
+                onPress={() => router.navigate('/alerts')}
               />
             )}
             <SignOutRow />

@@ -21,7 +21,7 @@ function renderOrder(order: Order): ReactElement {
   const photoCount = sumBy(order.lines, (line) => line.photoIds.length);
   return (
     <RowGroup>
-      <Touchable onPress={() => router.push(`/orders/${order.id}`)}>
+      <Touchable onPress={() => router.navigate(`/orders/${order.id}`)}>
         <AmountRow
           leading={<IconTile icon="receipt-outline" size={44} />}
           amountCents={order.totalCents}

@@ -17,7 +17,7 @@ export default function PurchasesScreen(): ReactNode {
     <IconButton
       icon="receipt-outline"
       accessibilityLabel="Orders"
-      onPress={() => router.push('/orders')}
+      onPress={() => router.navigate('/orders')}
     />
   );
   return (
@@ -28,7 +28,7 @@ export default function PurchasesScreen(): ReactNode {
         renderItem={({ item }) => (
           <PurchasedEventCard
             purchasedEvent={item}
-            onPress={() => router.push(`/purchases/${item.event.id}`)}
+            onPress={() => router.navigate(`/purchases/${item.event.id}`)}
           />
         )}
         onRefresh={query.refetch}

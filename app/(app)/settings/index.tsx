@@ -27,12 +27,12 @@ export default function SettingsScreen(): ReactNode {
             <ListRow
               icon="shield-checkmark-outline"
               title="Your privacy"
-              onPress={() => router.push('/privacy')}
+              onPress={() => router.navigate('/privacy')}
             />
             <ListRow
               icon="ban-outline"
               title="Blocked people"
-              onPress={() => router.push('/settings/blocked')}
+              onPress={() => router.navigate('/settings/blocked')}
             />
           </RowGroup>
         </Section>
@@ -41,7 +41,7 @@ export default function SettingsScreen(): ReactNode {
             icon="trash-outline"
             iconColor="danger"
             title="Delete account"
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => router.navigate('/settings/delete-account')}
           />
         </RowGroup>
         <Text variant="metadata" color="mutedText" align="center">

@@ -46,7 +46,7 @@ export default function FollowsScreen(): ReactNode {
             <Button
               label="Find runners"
               variant="outlined"
-              onPress={() => router.push('/discover')}
+              onPress={() => router.navigate('/discover')}
             />
           </EmptyState>
         }

@@ -38,7 +38,7 @@ export default function PresetsScreen(): ReactNode {
 
   function startImport(): void {
     importPreset.mutate(undefined, {
-      onSuccess: (preset) => preset && router.push(`/photographer/presets/${preset.id}`),
+      onSuccess: (preset) => preset && router.navigate(`/photographer/presets/${preset.id}`),
     });
   }
 

@@ -36,7 +36,7 @@ export default function RunScreen(): ReactNode {
     <IconButton
       icon="create-outline"
       accessibilityLabel="Edit run"
-      onPress={() => router.push(`/runs/${id}/edit`)}
+      onPress={() => router.navigate(`/runs/${id}/edit`)}
     />
   );
   return (
@@ -48,7 +48,7 @@ export default function RunScreen(): ReactNode {
               <RunReport run={run} heading={<RunHeading run={run} />}>
                 {run.notes ? <Text selectable>{run.notes}</Text> : null}
                 <RunSyncNotice runId={id} />
-                <RunShareActions runId={id} onOpen={router.push} />
+                <RunShareActions runId={id} onOpen={router.navigate} />
                 <SavedArtSection runId={id} />
               </RunReport>
               <DeleteRunButton runId={id} />

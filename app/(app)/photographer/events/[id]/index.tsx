@@ -39,7 +39,7 @@ export default function PhotographerEventScreen(): ReactNode {
       <IconButton
         icon="people-outline"
         accessibilityLabel="Photographers"
-        onPress={() => router.push(`/photographer/events/${id}/team`)}
+        onPress={() => router.navigate(`/photographer/events/${id}/team`)}
       />
       {event.status !== 'draft' && (
         <IconButton
@@ -52,7 +52,7 @@ export default function PhotographerEventScreen(): ReactNode {
         <IconButton
           icon="create-outline"
           accessibilityLabel="Edit event"
-          onPress={() => router.push(`/photographer/events/${id}/edit`)}
+          onPress={() => router.navigate(`/photographer/events/${id}/edit`)}
         />
       )}
     </>
