@@ -23,7 +23,7 @@ function ProblemNotice({ problem }: { problem: LocationProblem }): ReactNode {
         <Button
           label="Fix"
           accessibilityLabel="Fix location access"
-          variant="destructive"
+          variant="neutral"
           size="small"
           onPress={() => openLocationExplanation(problem)}
         />

@@ -80,6 +80,18 @@ test('runs: a run starts once the permission is granted', async ({ app }) => {
   await expect(app.getByRole('button', 'Back to your run')).toBeVisible();
 });
 
+test('runs: recording goes on once withdrawn location access is restored', async ({ app }) => {
+  await app.launchSignedIn('/');
+  await startShortRun(app);
+  await app.setControls({ locationAccess: 'denied', fastReplayLimitS: 360 });
+  await app.pressButton('Fix location access');
+
+  await app.setControls({ locationAccess: 'granted' });
+  await app.pressButton('Try again');
+
+  await expect(app.getByText('Recording')).toBeVisible();
+});
+
 test('runs: the bar leads back to the run from photographer mode', async ({ app }) => {
   await app.launchSignedIn('/');
   await startShortRun(app);
@@ -129,22 +141,35 @@ test('runs: a discarded run leaves nothing', async ({ app }) => {
   await expect(app.getByRole('button', 'Record your first run')).toBeVisible();
 });
 
-test('runs: an edit and a deletion reach the history and the server', async ({ app }) => {
+/** Records and saves a first run, and opens it. Returns the session. */
+async function openSavedRun(app) {
   const session = await app.launchSignedIn('/');
   await startShortRun(app);
   await finishRun(app);
   await app.pressButton('Save run');
   await app.pressButton('1K record: 5:00');
+  return session;
+}
+
+test('runs: an edit reaches the run and the server', async ({ app }) => {
+  const session = await openSavedRun(app);
 
   await app.pressButton('Edit run');
   await app.fillField('Title', 'River loop');
   await app.fillField('Notes', 'Windy <b>100%</b>');
   await app.pressButton('Save changes');
+
   await expect(app.getByRole('heading', 'River loop')).toBeVisible();
   await expect.poll(() => listServerRuns(session)).toMatchObject([{ notes: 'Windy <b>100%</b>' }]);
+});
+
+test('runs: a deletion reaches the history and the server', async ({ app }) => {
+  const session = await openSavedRun(app);
+  await expect.poll(() => listServerRuns(session)).toHaveLength(1);
 
   await app.pressButton('Delete run');
   await app.pressButton('Delete');
+
   await expect(app.getByText('No runs yet')).toBeVisible();
   await expect.poll(() => listServerRuns(session)).toEqual([]);
 });

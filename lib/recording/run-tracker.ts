@@ -67,7 +67,7 @@ export class RunTracker {
     };
   }
 
-  /** Returns the samples of each segment that has any, with totals from the start of the run. */
+  /** Returns the samples of each segment with a fix, with totals from the start of the run. */
   getSamples(): RouteSample[][] {
     const sampleLists: RouteSample[][] = [];
     let offsetM = 0;
