@@ -122,11 +122,8 @@ test('tether: warnings', async ({ app }) => {
   await shootFrames(app, 1);
   await captureWithText(app, 'This phone is full', 'phone-full');
 
-  await app.setControls({ isAppSuspended: true, isDevUiHidden: false });
+  await app.setControls({ isAppSuspended: true });
   await captureWithText(app, "This camera can't catch up", 'no-catch-up');
-  await app.pressButton('Dev panel');
-  await app.getByText('Slow uploads').scrollIntoViewIfNeeded();
-  await app.captureScreen('tether-dev-panel');
 
   await app.launchApp(`/photographer/events/${event.id}`, { session });
   await app.pressButton('Add photos');
