@@ -10,6 +10,17 @@ import {
 import { drawRacePhoto, pickFiles } from '../support/events';
 import { getByLabel, recordRun } from '../support/runs';
 
+test('community: a second press on the tab scrolls the feed to its top', async ({ app }) => {
+  await app.launchSignedIn('/community', { email: 'runner@splitframe.test' });
+  await app.getByText('Riverside long run').hover();
+  await app.page.mouse.wheel(0, 900);
+  await expect(app.getByRole('button', 'All clubs')).not.toBeInViewport();
+
+  await app.openTab('Community');
+
+  await expect(app.getByRole('button', 'All clubs')).toBeInViewport();
+});
+
 test('community: an empty feed leads to a runner, who is followed and told', async ({ app }) => {
   const displayName = createUniqueName('Zürich Runner');
   const author = await createSession({ displayName });
