@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import type { PhotoSelection } from '@/lib/cart/use-photo-selection';
 import type { RaceEvent } from '@/lib/events/queries';
 import { formatMoney } from '@/lib/format/money';
 import type { PhotoMatch } from '@/lib/photos/queries';
 import { PhotoViewer } from './PhotoViewer';
-import { RemovalRequestButton } from './RemovalRequestButton';
 
 interface MatchViewerProps {
   event: RaceEvent;
@@ -23,9 +23,9 @@ export function MatchViewer({
   initialIndex,
   onClose,
 }: MatchViewerProps): ReactNode {
-  function openPurchases(): void {
+  function openScreen(href: Href): void {
     onClose();
-    router.navigate(`/purchases/${event.id}`);
+    router.navigate(href);
   }
 
   function renderCartButton({ id }: PhotoMatch): ReactNode {
@@ -37,7 +37,7 @@ export function MatchViewer({
             label="Open in Purchases"
             icon="bag-check"
             variant="neutral"
-            onPress={openPurchases}
+            onPress={() => openScreen(`/purchases/${event.id}`)}
           />
         );
       case 'selected':
@@ -66,7 +66,7 @@ export function MatchViewer({
       photos={matches}
       initialIndex={initialIndex}
       timeZone={event.timeZone}
-      renderHeaderAction={(match) => <RemovalRequestButton match={match} onRequested={onClose} />}
+      renderHeaderAction={({ id }) => <IconButton icon="flag-outline" accessibilityLabel="Ask to remove this photo" onPress={() => openScreen(`/removal-requests/new?photoId=${id}`)} />}
       renderActions={renderCartButton}
       onClose={onClose}
     />

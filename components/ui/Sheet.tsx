@@ -31,7 +31,8 @@ const DISMISS_DRAG_DISTANCE = 90;
 
 /**
  * A bottom sheet, open while it is mounted. iOS presents one modal at a time from a parent, so
- * render a second sheet inside the first or instead of it, never beside it.
+ * render a second sheet inside the first or instead of it, never beside it. Close an inner
+ * modal before the outer one: if both unmount together, iOS can leave the outer one on screen.
  */
 export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
   const styles = useStyles();

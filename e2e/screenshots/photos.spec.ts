@@ -71,9 +71,9 @@ test('photos: bib search', async ({ app }) => {
   await app.captureScreen('photos-viewer');
 
   await app.pressButton('Ask to remove this photo');
+  await expect(app.getByRole('button', 'Request removal')).toBeVisible();
   await app.captureScreen('photos-removal-request');
-  await app.pressButton('Close');
-  await app.pressButton('Close photo');
+  await app.pressButton('Back');
 
   await app.captureScreenEnd('photos-results-suggested');
 

@@ -62,7 +62,7 @@ export function useSelfieMatches(eventId: string): PhotoMatch[] | undefined {
 export function useRequestRemoval({
   id,
   eventId,
-}: PhotoMatch): UseMutationResult<unknown, Error, { reason: string }> {
+}: Schemas['Photo']): UseMutationResult<unknown, Error, { reason: string }> {
   const { api } = useAccount();
   const queryClient = useQueryClient();
   return useMutation({

@@ -41,4 +41,9 @@ export default {
     url: `/photographer/photos/${PHOTO.id}`,
     expectedText: 'Hide from runners',
   },
+  '(app)/removal-requests/new': {
+    ...options,
+    url: `/removal-requests/new?photoId=${PHOTO.id}`,
+    expectedText: 'Request removal',
+  },
 };
