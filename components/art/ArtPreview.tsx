@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import { ART_CANVAS } from '@/constants/art';
-import { CENTRED_CROP, type Crop } from '@/lib/art/crop';
+import { CENTERED_CROP, type Crop } from '@/lib/art/crop';
 import { ART_TEMPLATES } from '@/lib/art/design';
 import type { ArtDraft } from '@/lib/art/use-art-draft';
 import { joinMeasure } from '@/lib/runs/format';
@@ -55,7 +55,7 @@ export function ArtPreview({
         }
       >
         <ArtCanvas design={design} crop={crop} content={content} width={width} />
-        {design.photo && crop === CENTRED_CROP && (
+        {design.photo && crop === CENTERED_CROP && (
           <PhotoLabel text="Drag or pinch" icon="move" style={styles.hint} />
         )}
       </View>

@@ -66,7 +66,13 @@ export function MatchViewer({
       photos={matches}
       initialIndex={initialIndex}
       timeZone={event.timeZone}
-      renderHeaderAction={({ id }) => <IconButton icon="flag-outline" accessibilityLabel="Ask to remove this photo" onPress={() => openScreen(`/removal-requests/new?photoId=${id}`)} />}
+      renderHeaderAction={({ id }) => (
+        <IconButton
+          icon="flag-outline"
+          accessibilityLabel="Ask to remove this photo"
+          onPress={() => openScreen(`/removal-requests/new?photoId=${id}`)}
+        />
+      )}
       renderActions={renderCartButton}
       onClose={onClose}
     />

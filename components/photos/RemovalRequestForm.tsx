@@ -57,7 +57,9 @@ export function RemovalRequestForm({ photo }: { photo: Photo }): ReactNode {
           />
         )}
         <Text color="secondaryText">
-          {"If you're in this photo and don't want it on sale, tell us. It's hidden for you at once, and we'll review it for everyone else."}
+          {
+            "If you're in this photo and don't want it on sale, tell us. It's hidden for you at once, and we'll review it for everyone else."
+          }
         </Text>
         <TextField control={control} name="reason" label="Reason (optional)" multiline />
       </ScrollContent>

@@ -2,7 +2,7 @@ import { openAccountDatabase } from '@/lib/database/database';
 import { estimateThresholdPaceS, findReferenceEffort } from '@/lib/training/zones';
 import { createMemorySqlite } from '@/test/support/sqlite';
 import { createSavedRun } from '@/test/support/tracks';
-import { analyseRuns } from './analysis';
+import { analyzeRuns } from './analysis';
 
 /** A Monday, and the date of a run with a `dayOffset` of zero. */
 const TODAY = '2026-03-09';
@@ -10,7 +10,7 @@ const TODAY = '2026-03-09';
 let database;
 
 async function listRunCounts(period) {
-  const { totals } = await analyseRuns(database, period, TODAY);
+  const { totals } = await analyzeRuns(database, period, TODAY);
   return totals.map(({ startDate, runCount }) => [startDate, runCount]);
 }
 
@@ -38,14 +38,14 @@ it('totals calendar months', async () => {
 });
 
 it('has no zones without a best effort', async () => {
-  expect((await analyseRuns(database, 'week', TODAY)).zones).toBeNull();
+  expect((await analyzeRuns(database, 'week', TODAY)).zones).toBeNull();
 });
 
 it('counts the time of each run in the zone of its pace', async () => {
   await createSavedRun(database, { paceS: 300 });
   await createSavedRun(database, { paceS: 380, dayOffset: -1 });
 
-  const { zones } = await analyseRuns(database, 'week', TODAY);
+  const { zones } = await analyzeRuns(database, 'week', TODAY);
 
   expect(zones.times.map(({ durationS }) => Math.round(durationS))).toEqual([0, 1976, 0, 0, 1560]);
 });

@@ -31,7 +31,7 @@ export interface Analysis {
 }
 
 /** The phone keeps no track of a synced run, so each kilometre split counts in one zone. */
-async function analyseZones(
+async function analyzeZones(
   database: LocalDatabase,
   fromDate: string,
   toDate: string,
@@ -56,7 +56,7 @@ async function analyseZones(
   return { referenceEffort, thresholdPaceS, times };
 }
 
-export async function analyseRuns(
+export async function analyzeRuns(
   database: LocalDatabase,
   period: Period,
   today: string,
@@ -68,5 +68,5 @@ export async function analyseRuns(
     const startDate = getPeriodStart(today, period, -periodsAgo);
     return rows.find((row) => row.startDate === startDate) ?? { ...EMPTY_TOTALS, startDate };
   });
-  return { period, totals, zones: await analyseZones(database, fromDate, toDate) };
+  return { period, totals, zones: await analyzeZones(database, fromDate, toDate) };
 }

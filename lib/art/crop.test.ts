@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ART_CANVAS } from '@/constants/art';
-import { adjustCrop, CENTRED_CROP, getCoverSize } from './crop';
+import { adjustCrop, CENTERED_CROP, getCoverSize } from './crop';
 
 const sidePx = fc.integer({ min: 1, max: 8000 });
 const offset = fc.integer({ min: -2000, max: 2000 });
@@ -18,7 +18,7 @@ it('keeps the canvas covered after any gestures', () => {
       (photo, steps) => {
         const { zoom, x, y } = steps.reduce(
           (crop, step) => adjustCrop(photo, crop, step),
-          CENTRED_CROP,
+          CENTERED_CROP,
         );
         const { width, height } = getCoverSize(photo);
 

@@ -11,7 +11,7 @@ export interface Crop {
   y: number;
 }
 
-export const CENTRED_CROP: Crop = { zoom: 1, x: 0, y: 0 };
+export const CENTERED_CROP: Crop = { zoom: 1, x: 0, y: 0 };
 
 /** Returns the smallest size, in canvas units, at which `photo` covers the canvas. */
 export function getCoverSize(photo: ImageSize): ImageSize {

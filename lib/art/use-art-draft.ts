@@ -4,7 +4,7 @@ import { useNewRecords } from '@/lib/runs/queries';
 import type { Run } from '@/lib/runs/run-repository';
 import type { LocalImage } from '@/lib/services/files';
 import { buildArtContent, type ArtContent } from './content';
-import { adjustCrop, CENTRED_CROP, type Crop } from './crop';
+import { adjustCrop, CENTERED_CROP, type Crop } from './crop';
 import { resolveDesign, type ArtDesign } from './design';
 
 /** Everything that determines the image. */
@@ -27,7 +27,7 @@ export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft
   const [choices, setChoices] = useState<Partial<ArtDesign>>({ photo: initialPhoto });
   const design = useMemo(() => resolveDesign(choices), [choices]);
   // Apart from `design`, since it changes on every frame of a gesture.
-  const [crop, setCrop] = useState(CENTRED_CROP);
+  const [crop, setCrop] = useState(CENTERED_CROP);
   const content = useMemo(
     () => buildArtContent(run, design, { units, runnerName, newRecords: newRecords ?? [] }),
     [run, design, units, runnerName, newRecords],
@@ -39,7 +39,7 @@ export function useArtDraft(run: Run, initialPhoto: LocalImage | null): ArtDraft
     choices,
     changeDesign(changes) {
       setChoices((current) => ({ ...current, ...changes }));
-      if (changes.photo) setCrop(CENTRED_CROP);
+      if (changes.photo) setCrop(CENTERED_CROP);
     },
     movePhoto(step) {
       const { photo } = design;

@@ -28,9 +28,9 @@ describe.each(['sRGB', 'linearRGB'])('in %s', (colorSpace) => {
 
   it.each(CAMERA_STYLES)('$name gives greys its shadow and highlight colours', (style) => {
     const matrix = buildColorMatrix(style, 1, colorSpace);
-    const styleGrey = (level) => applyMatrix(matrix, convertColor([level, level, level]));
+    const styleGray = (level) => applyMatrix(matrix, convertColor([level, level, level]));
 
-    expect(styleGrey(SHADOW_LEVEL)).toEqual(matchColor(convertColor(style.shadow)));
-    expect(styleGrey(HIGHLIGHT_LEVEL)).toEqual(matchColor(convertColor(style.highlight)));
+    expect(styleGray(SHADOW_LEVEL)).toEqual(matchColor(convertColor(style.shadow)));
+    expect(styleGray(HIGHLIGHT_LEVEL)).toEqual(matchColor(convertColor(style.highlight)));
   });
 });

@@ -3,7 +3,7 @@ import type { Recording } from '@/lib/database/schema/runs';
 import { encodeRoute } from '@/lib/runs/route';
 import type { Run } from '@/lib/runs/run-repository';
 import { UNIT_DISTANCES_M } from '@/lib/runs/units';
-import { analyseTrack } from './run-summary';
+import { analyzeTrack } from './run-summary';
 import type { TrackPoint } from './track';
 
 function getDefaultTitle(localTime: string): string {
@@ -16,7 +16,7 @@ function getDefaultTitle(localTime: string): string {
 export function buildRun(recording: Recording, finishedAtMs: number, points: TrackPoint[]): Run {
   const { pauses, startedAtMs, isAutopauseEnabled } = recording;
   const track = { points, pauses, startedAtMs, finishedAtMs };
-  const { metrics, route, computeSplitTable } = analyseTrack(track, isAutopauseEnabled);
+  const { metrics, route, computeSplitTable } = analyzeTrack(track, isAutopauseEnabled);
   return {
     ...pick(recording, ['id', 'source', 'timeZone', 'localDate', 'localTime']),
     ...metrics,

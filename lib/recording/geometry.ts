@@ -2,7 +2,7 @@ import type { Position, TrackPoint } from './track';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Metres east (`x`) and north (`y`) of an origin. */
 export interface PlanePoint {
@@ -24,7 +24,7 @@ export function getDistanceM(from: Position, to: Position): number {
   const lngScale = getLongitudeScale((from.lat + to.lat) / 2);
   const eastDegrees = wrapLongitude(to.lng - from.lng) * lngScale;
   const northDegrees = to.lat - from.lat;
-  return Math.sqrt(eastDegrees * eastDegrees + northDegrees * northDegrees) * METRES_PER_DEGREE;
+  return Math.sqrt(eastDegrees * eastDegrees + northDegrees * northDegrees) * METERS_PER_DEGREE;
 }
 
 export function getIntervalS(from: { t: number }, to: { t: number }): number {
@@ -39,15 +39,15 @@ export function getImpliedSpeedMps(from: TrackPoint, to: TrackPoint): number {
 export function projectPosition(origin: Position, { lat, lng }: Position): PlanePoint {
   const lngScale = getLongitudeScale(origin.lat);
   return {
-    x: wrapLongitude(lng - origin.lng) * lngScale * METRES_PER_DEGREE,
-    y: (lat - origin.lat) * METRES_PER_DEGREE,
+    x: wrapLongitude(lng - origin.lng) * lngScale * METERS_PER_DEGREE,
+    y: (lat - origin.lat) * METERS_PER_DEGREE,
   };
 }
 
 export function unprojectPoint(origin: Position, { x, y }: PlanePoint): Position {
   const lngScale = getLongitudeScale(origin.lat);
   return {
-    lat: origin.lat + y / METRES_PER_DEGREE,
-    lng: wrapLongitude(origin.lng + x / lngScale / METRES_PER_DEGREE),
+    lat: origin.lat + y / METERS_PER_DEGREE,
+    lng: wrapLongitude(origin.lng + x / lngScale / METERS_PER_DEGREE),
   };
 }

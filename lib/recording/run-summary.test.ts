@@ -12,7 +12,7 @@ import { RunTracker } from './run-tracker';
 
 const BASE_FIXES = createSteadyFixes(0, 1560);
 
-function summariseFixes(points, { pauses = [], ...options } = {}) {
+function summarizeFixes(points, { pauses = [], ...options } = {}) {
   return computeRunSummary({ points, pauses }, options);
 }
 
@@ -43,7 +43,7 @@ function createCorrelatedNoise(count, amplitude, seed) {
 
 describe('the base run', () => {
   it('has five splits of 5:00, a partial of 200 m and a 5k of 25:00', () => {
-    const summary = summariseFixes(BASE_FIXES);
+    const summary = summarizeFixes(BASE_FIXES);
 
     expect(listPaces(summary)).toEqual([300, 300, 300, 300, 300]);
     expect(summary).toMatchObject({
@@ -55,13 +55,13 @@ describe('the base run', () => {
   });
 
   it('splits by the mile', () => {
-    expect(listPaces(summariseFixes(BASE_FIXES, { splitDistanceM: 1609.344 }))).toEqual([
+    expect(listPaces(summarizeFixes(BASE_FIXES, { splitDistanceM: 1609.344 }))).toEqual([
       482.8, 482.8, 482.8,
     ]);
   });
 
   it('has its fifth split and its 5k when it ends at exactly 5,000 m', () => {
-    const summary = summariseFixes(createSteadyFixes(0, 1500));
+    const summary = summarizeFixes(createSteadyFixes(0, 1500));
 
     expect(summary.splits).toHaveLength(5);
     expect(summary.bestEffortsS['5k']).toBe(1500);
@@ -70,12 +70,12 @@ describe('the base run', () => {
   it('interpolates splits between sparse fixes', () => {
     const sparseFixes = BASE_FIXES.filter((_fix, index) => index % 7 === 0);
 
-    expect(listPaces(summariseFixes(sparseFixes))).toEqual([300, 300, 300, 300, 300]);
+    expect(listPaces(summarizeFixes(sparseFixes))).toEqual([300, 300, 300, 300, 300]);
   });
 });
 
 it.each([0, 1])('summarises a track of %i fixes as zero', (fixCount) => {
-  expect(summariseFixes(BASE_FIXES.slice(0, fixCount))).toMatchObject({
+  expect(summarizeFixes(BASE_FIXES.slice(0, fixCount))).toMatchObject({
     distanceM: 0,
     durationS: 0,
     elevGainM: 0,
@@ -95,7 +95,7 @@ describe('delivery', () => {
   });
 
   it('ignores 30 fixes delivered twice', () => {
-    expect(summariseFixes([...BASE_FIXES.slice(0, 630), ...BASE_FIXES.slice(600)]).distanceM).toBe(
+    expect(summarizeFixes([...BASE_FIXES.slice(0, 630), ...BASE_FIXES.slice(600)]).distanceM).toBe(
       5200,
     );
   });
@@ -103,7 +103,7 @@ describe('delivery', () => {
   it('sorts 30 fixes delivered out of order', () => {
     const fixes = BASE_FIXES.toSpliced(600, 30, ...BASE_FIXES.slice(600, 630).reverse());
 
-    expect(summariseFixes(fixes).distanceM).toBe(5200);
+    expect(summarizeFixes(fixes).distanceM).toBe(5200);
   });
 });
 
@@ -113,7 +113,7 @@ describe('GPS errors', () => {
     (second) => {
       const points = [createFix(second, 0, { eastM: 500, accM: 20 }), ...BASE_FIXES];
 
-      const summary = summariseFixes(points);
+      const summary = summarizeFixes(points);
 
       expectWithin(summary.distanceM, 5200, 10);
       expect(summary.bestEffortsS['5k']).toBe(1500);
@@ -127,7 +127,7 @@ describe('GPS errors', () => {
       }),
     );
 
-    const summary = summariseFixes(fixes);
+    const summary = summarizeFixes(fixes);
 
     expectWithin(summary.distanceM, 5200, 20);
     expect(summary.bestEffortsS['1k']).toBe(300);
@@ -138,17 +138,17 @@ describe('GPS errors', () => {
       createFix(second, second * BASE_SPEED_MPS, second % 2 ? { eastM: 8, accM: 31 } : {}),
     );
 
-    expect(summariseFixes(fixes).distanceM).toBe(5200);
+    expect(summarizeFixes(fixes).distanceM).toBe(5200);
   });
 
   it('does not count five minutes in a vehicle', () => {
     const fixes = createInterruptedFixes(600, 300, 6000);
 
-    expectWithin(summariseFixes(fixes).distanceM, 5200, 10);
+    expectWithin(summarizeFixes(fixes).distanceM, 5200, 10);
   });
 
   it('bridges 90 s without fixes as running', () => {
-    expect(summariseFixes(BASE_FIXES.toSpliced(600, 90))).toMatchObject({
+    expect(summarizeFixes(BASE_FIXES.toSpliced(600, 90))).toMatchObject({
       distanceM: 5200,
       durationS: 1560,
     });
@@ -177,23 +177,23 @@ describe('autopause', () => {
   );
 
   it('leaves a 60 s stop out of its split', () => {
-    expectWithin(summariseFixes(createInterruptedFixes(450, 60)).splits[1].paceS, 300, 2);
+    expectWithin(summarizeFixes(createInterruptedFixes(450, 60)).splits[1].paceS, 300, 2);
   });
 
   it('keeps a 60 s stop in its split when turned off', () => {
-    const summary = summariseFixes(createInterruptedFixes(450, 60), { isAutopauseEnabled: false });
+    const summary = summarizeFixes(createInterruptedFixes(450, 60), { isAutopauseEnabled: false });
 
     expect(summary.splits[1].paceS).toBe(360);
   });
 
   it('keeps a 60 s stop in a best effort', () => {
-    expect(summariseFixes(createInterruptedFixes(450, 60)).bestEffortsS['5k']).toBe(1560);
+    expect(summarizeFixes(createInterruptedFixes(450, 60)).bestEffortsS['5k']).toBe(1560);
   });
 
   it.each([0, -1, null])('does not pause at 1.4 m/s with a reported speed of %s', (speedMps) => {
     const fixes = createSteadyFixes(0, 600, 1.4).map((fix) => ({ ...fix, speedMps }));
 
-    expect(summariseFixes(fixes)).toMatchObject({ distanceM: 840, durationS: 600 });
+    expect(summarizeFixes(fixes)).toMatchObject({ distanceM: 840, durationS: 600 });
   });
 
   it('keeps a corner just before a stop', () => {
@@ -201,7 +201,7 @@ describe('autopause', () => {
       createFix(second, 6 * Math.min(second, 100), { eastM: second > 100 ? 6 : 0 }),
     );
 
-    expect(summariseFixes(fixes)).toMatchObject({ distanceM: 606, durationS: 101 });
+    expect(summarizeFixes(fixes)).toMatchObject({ distanceM: 606, durationS: 101 });
   });
 
   it('does not pause at a turnaround', () => {
@@ -215,13 +215,13 @@ describe('autopause', () => {
   });
 
   it('keeps the distance of a climb that is slower than the stop speed', () => {
-    expectWithin(summariseFixes(createSteadyFixes(0, 1000, 0.4)).distanceM, 400, 30);
+    expectWithin(summarizeFixes(createSteadyFixes(0, 1000, 0.4)).distanceM, 400, 30);
   });
 });
 
 describe('manual pauses', () => {
   it('leaves out 400 m travelled during a 120 s pause', () => {
-    const summary = summariseFixes(createInterruptedFixes(600, 120, 400), {
+    const summary = summarizeFixes(createInterruptedFixes(600, 120, 400), {
       pauses: [[getTimeMs(600), getTimeMs(720)]],
     });
 
@@ -245,7 +245,7 @@ describe('manual pauses', () => {
       getTimeMs(130 * index + 130),
     ]);
 
-    expectWithin(summariseFixes(fixes, { pauses }).bestEffortsS['1k'], 560, 0.1);
+    expectWithin(summarizeFixes(fixes, { pauses }).bestEffortsS['1k'], 560, 0.1);
   });
 });
 
@@ -257,19 +257,19 @@ describe('elevation', () => {
   }));
 
   it('sums the climbs', () => {
-    expectWithin(summariseFixes(hillFixes).elevGainM, 120, 1);
+    expectWithin(summarizeFixes(hillFixes).elevGainM, 120, 1);
   });
 
   it('is unchanged by 50 m added to every altitude', () => {
     const raisedFixes = hillFixes.map((fix) => ({ ...fix, altM: fix.altM + 50 }));
 
-    expect(summariseFixes(raisedFixes).elevGainM).toBe(summariseFixes(hillFixes).elevGainM);
+    expect(summarizeFixes(raisedFixes).elevGainM).toBe(summarizeFixes(hillFixes).elevGainM);
   });
 
   it('finds little ascent in the altitude noise of a flat run', () => {
     const noise = createCorrelatedNoise(BASE_FIXES.length, 8, 1);
 
-    const summary = summariseFixes(
+    const summary = summarizeFixes(
       BASE_FIXES.map((fix, index) => ({ ...fix, altM: noise[index] })),
     );
 
@@ -277,7 +277,7 @@ describe('elevation', () => {
   });
 
   it('has no profile without altitudes', () => {
-    const summary = summariseFixes(BASE_FIXES.map((fix) => ({ ...fix, altM: null })));
+    const summary = summarizeFixes(BASE_FIXES.map((fix) => ({ ...fix, altM: null })));
 
     expect(summary).toMatchObject({ elevGainM: 0, elevationProfileM: [] });
     expect(summary.splits[0].elevDeltaM).toBeNull();
@@ -307,7 +307,7 @@ describe('any track', () => {
 
   function assertForAnySummary(assertSummary) {
     fc.assert(
-      fc.property(trackArbitrary, (fixes) => assertSummary(summariseFixes(fixes))),
+      fc.property(trackArbitrary, (fixes) => assertSummary(summarizeFixes(fixes))),
       { seed: 1, numRuns: 300 },
     );
   }

@@ -23,7 +23,7 @@ interface TrackAnalysis {
   computeSplitTable(splitDistanceM: number): SplitTable;
 }
 
-export function analyseTrack(
+export function analyzeTrack(
   {
     points,
     pauses,
@@ -58,6 +58,6 @@ export function computeRunSummary(
   track: Track,
   { isAutopauseEnabled = true, splitDistanceM = 1000 } = {},
 ): RunMetrics & SplitTable & Pick<TrackAnalysis, 'route'> {
-  const { metrics, route, computeSplitTable } = analyseTrack(track, isAutopauseEnabled);
+  const { metrics, route, computeSplitTable } = analyzeTrack(track, isAutopauseEnabled);
   return { ...metrics, ...computeSplitTable(splitDistanceM), route };
 }

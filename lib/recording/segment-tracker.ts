@@ -34,7 +34,7 @@ export class SegmentTracker {
   }
 
   isAutopaused(): boolean {
-    return this.stopDetector.stopCentre !== null;
+    return this.stopDetector.stopCenter !== null;
   }
 
   /** Returns the totals at the latest fix, which can be less than a step past the last sample. */
@@ -67,12 +67,12 @@ export class SegmentTracker {
     const wasAutopaused = this.isAutopaused();
     this.latestFix = fix;
     if (this.isAutopauseEnabled) this.stopDetector.addFix(fix);
-    const { stopCentre } = this.stopDetector;
+    const { stopCenter } = this.stopDetector;
 
     if (!lastSample) {
       this.samples.push(createSample(fix, 0, (fix.t - this.startMs) / 1000));
-    } else if (stopCentre) {
-      if (!wasAutopaused) this.backdateArrival(stopCentre, fix);
+    } else if (stopCenter) {
+      if (!wasAutopaused) this.backdateArrival(stopCenter, fix);
     } else if (wasAutopaused) {
       // A position jump during a stop moves the route, but the runner has covered no ground.
       if (speedLimitMps === undefined) this.backdateDeparture(lastSample, fix);
@@ -93,17 +93,17 @@ export class SegmentTracker {
   }
 
   /**
-   * Returns the index of the last sample that still closes in on `centre`, or -1 if the runner has
+   * Returns the index of the last sample that still closes in on `center`, or -1 if the runner has
    * not left its drift radius in this segment.
    */
-  private findApproachIndex(centre: Position, radiusM: number): number {
+  private findApproachIndex(center: Position, radiusM: number): number {
     const entryIndex = this.samples.findLastIndex(
-      (sample) => getDistanceM(sample, centre) > radiusM,
+      (sample) => getDistanceM(sample, center) > radiusM,
     );
     if (entryIndex < 0) return entryIndex;
     const stepCount = this.samples.slice(entryIndex).findIndex((sample, index, samples) => {
       const next = samples[index + 1] ?? sample;
-      const approachM = getDistanceM(sample, centre) - getDistanceM(next, centre);
+      const approachM = getDistanceM(sample, center) - getDistanceM(next, center);
       return approachM <= STOP_SPEED_MPS * getIntervalS(sample, next);
     });
     return entryIndex + stepCount;
@@ -111,19 +111,19 @@ export class SegmentTracker {
 
   /**
    * A stop is detected late, after drift has been counted. This replaces the drift with one last
-   * step to `centre` at the speed that the runner had before.
+   * step to `center` at the speed that the runner had before.
    */
-  private backdateArrival(centre: Position, fix: TrackPoint): void {
-    const index = this.findApproachIndex(centre, getDriftRadiusM(fix));
+  private backdateArrival(center: Position, fix: TrackPoint): void {
+    const index = this.findApproachIndex(center, getDriftRadiusM(fix));
     const lastSample = this.samples[index];
     this.samples.length = Math.max(index + 1, 1);
     if (!lastSample) return;
 
     const speedMps = Math.max(STOP_SPEED_MPS, this.getRecentSpeedMps(STOP_WINDOW_S));
     const maxStepM = speedMps * getIntervalS(lastSample, fix);
-    const stepM = Math.min(getDistanceM(lastSample, centre), maxStepM);
+    const stepM = Math.min(getDistanceM(lastSample, center), maxStepM);
     const t = lastSample.t + (stepM / speedMps) * 1000;
-    this.samples.push(advanceSample(lastSample, { ...fix, ...centre, t }, stepM));
+    this.samples.push(advanceSample(lastSample, { ...fix, ...center, t }, stepM));
   }
 
   /** A departure is detected late too, so the clock restarts when the runner must have left. */

@@ -30,7 +30,7 @@ export function getDriftRadiusM(fix: TrackPoint): number {
 /** Decides from the last `STOP_WINDOW_S` seconds of fixes whether the runner stands still. */
 export class StopDetector {
   /** The average position of the current stop, or null while the runner moves. */
-  stopCentre: Position | null = null;
+  stopCenter: Position | null = null;
   private stopFixCount = 0;
   private readonly window: TrackPoint[] = [];
 
@@ -39,12 +39,12 @@ export class StopDetector {
     window.push(fix);
     while (window[1] && getIntervalS(window[1], fix) >= STOP_WINDOW_S) window.shift();
 
-    if (!this.stopCentre) {
+    if (!this.stopCenter) {
       if (this.isStandingStill(fix)) this.beginStop(fix);
-    } else if (this.hasLeftStop(this.stopCentre, fix)) {
-      this.stopCentre = null;
+    } else if (this.hasLeftStop(this.stopCenter, fix)) {
+      this.stopCenter = null;
     } else {
-      this.extendStop(this.stopCentre, fix);
+      this.extendStop(this.stopCenter, fix);
     }
   }
 
@@ -67,9 +67,9 @@ export class StopDetector {
     );
   }
 
-  private hasLeftStop(centre: Position, fix: TrackPoint): boolean {
+  private hasLeftStop(center: Position, fix: TrackPoint): boolean {
     return (
-      getDistanceM(centre, fix) > getDriftRadiusM(fix) ||
+      getDistanceM(center, fix) > getDriftRadiusM(fix) ||
       this.window
         .slice(-RESUME_FIX_COUNT)
         .every(({ speedMps }) => (speedMps ?? 0) >= RESUME_SPEED_MPS)
@@ -79,16 +79,16 @@ export class StopDetector {
   private beginStop(fix: TrackPoint): void {
     const offsets = this.window.map((windowFix) => projectPosition(fix, windowFix));
     this.stopFixCount = offsets.length;
-    this.stopCentre = unprojectPoint(fix, {
+    this.stopCenter = unprojectPoint(fix, {
       x: medianBy(offsets, ({ x }) => x),
       y: medianBy(offsets, ({ y }) => y),
     });
   }
 
-  private extendStop(centre: Position, fix: TrackPoint): void {
-    const { x, y } = projectPosition(centre, fix);
+  private extendStop(center: Position, fix: TrackPoint): void {
+    const { x, y } = projectPosition(center, fix);
     this.stopFixCount += 1;
-    this.stopCentre = unprojectPoint(centre, {
+    this.stopCenter = unprojectPoint(center, {
       x: x / this.stopFixCount,
       y: y / this.stopFixCount,
     });

@@ -28,10 +28,10 @@ export function decodeRoute(polylines: string[]): Route {
   return polylines.map((polyline) => decode(polyline).map(([lat, lng]) => ({ lat, lng })));
 }
 
-function measureExtent(values: number[]): { centre: number; size: number } {
+function measureExtent(values: number[]): { center: number; size: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));
-  return { centre: (min + max) / 2, size: Math.max(max - min, MIN_EXTENT_M) };
+  return { center: (min + max) / 2, size: Math.max(max - min, MIN_EXTENT_M) };
 }
 
 /** Returns `route` in screen coordinates: centred in the frame, north up, in true proportions. */
@@ -49,8 +49,8 @@ export function fitRoute(route: Route, { width, height, padding }: Frame): Plane
   );
   return segments.map((points) =>
     points.map(({ x, y }) => ({
-      x: width / 2 + (x - xExtent.centre) * scale,
-      y: height / 2 - (y - yExtent.centre) * scale,
+      x: width / 2 + (x - xExtent.center) * scale,
+      y: height / 2 - (y - yExtent.center) * scale,
     })),
   );
 }

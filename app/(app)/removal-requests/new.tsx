@@ -11,6 +11,10 @@ export default function NewRemovalRequestScreen(): ReactNode {
   return photoQuery.data ? (
     <RemovalRequestForm photo={photoQuery.data} />
   ) : (
-    <FallbackScreen title="Remove this photo?" query={photoQuery} skeleton={<BlockSkeletons heights={[200, 66, 128]} />} />
+    <FallbackScreen
+      title="Remove this photo?"
+      query={photoQuery}
+      skeleton={<BlockSkeletons heights={[200, 66, 128]} />}
+    />
   );
 }

@@ -78,7 +78,7 @@ export function BibTemplate(content: ArtContent): ReactNode {
         <Box paddingVertical={8}>
           <StatRow
             stats={otherStats}
-            isCentred
+            isCentered
             isOnLight
             fontFamily={artFonts.condensed}
             fontSize={26}

@@ -95,7 +95,7 @@ export function RecordTemplate(content: ArtContent): ReactNode {
         <Title fontSize={22} textAlign="center">
           {title}
         </Title>
-        <StatRow stats={stats.filter((stat) => stat !== measure)} isCentred fontSize={20} />
+        <StatRow stats={stats.filter((stat) => stat !== measure)} isCentered fontSize={20} />
         <Box marginTop={6}>
           <Masthead {...content} />
         </Box>

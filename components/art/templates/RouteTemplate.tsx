@@ -88,7 +88,7 @@ function GradientLayout(content: ArtContent): ReactNode {
         <Title fontSize={24} textAlign="center">
           {title}
         </Title>
-        <StatRow stats={stats.filter((stat) => stat !== framedStat)} isCentred fontSize={22} />
+        <StatRow stats={stats.filter((stat) => stat !== framedStat)} isCentered fontSize={22} />
         <Masthead {...content} />
       </Box>
     </SafeArea>

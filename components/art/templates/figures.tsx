@@ -92,7 +92,7 @@ export function Title({
 }
 
 interface StatStyle {
-  isCentred?: boolean;
+  isCentered?: boolean;
   isOnLight?: boolean;
   fontFamily?: string;
   fontSize: number;
@@ -100,14 +100,14 @@ interface StatStyle {
 
 export function StatFigure({
   stat: { label, value, unit },
-  isCentred = false,
+  isCentered = false,
   isOnLight = false,
   fontFamily = fonts.bold,
   fontSize,
 }: StatStyle & { stat: ArtStat }): ReactNode {
   const color = isOnLight ? artColors.ink : artColors.white;
   return (
-    <Box gap={2} alignItems={isCentred ? 'center' : 'flex-start'}>
+    <Box gap={2} alignItems={isCentered ? 'center' : 'flex-start'}>
       <Caption color={color} opacity={0.84} fontSize={8}>
         {label}
       </Caption>
@@ -131,7 +131,7 @@ export function StatRow({ stats, ...statStyle }: StatStyle & { stats: ArtStat[] 
     <Box
       flexDirection="row"
       alignSelf="stretch"
-      justifyContent={statStyle.isCentred ? 'space-evenly' : 'space-between'}
+      justifyContent={statStyle.isCentered ? 'space-evenly' : 'space-between'}
     >
       {stats.map((stat) => (
         <StatFigure key={stat.label} stat={stat} {...statStyle} />

@@ -37,7 +37,7 @@ const COMMON_MAP_PROPS: MapViewProps = {
   style: StyleSheet.absoluteFill,
 };
 
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function mapPosition({ lat, lng }: Position): LatLng {
   return { latitude: lat, longitude: lng };
@@ -46,7 +46,7 @@ function mapPosition({ lat, lng }: Position): LatLng {
 function RouteMarker({ coordinate, color }: { coordinate?: LatLng; color: string }): ReactNode {
   return (
     coordinate && (
-      <Marker coordinate={coordinate} anchor={CENTRE_ANCHOR}>
+      <Marker coordinate={coordinate} anchor={CENTER_ANCHOR}>
         <View style={[styles.marker, { backgroundColor: color }]} />
       </Marker>
     )
@@ -86,7 +86,7 @@ function RouteMap({
         />
       ))}
       {distanceMarkers.map((marker) => (
-        <Marker key={marker.label} coordinate={mapPosition(marker)} anchor={CENTRE_ANCHOR}>
+        <Marker key={marker.label} coordinate={mapPosition(marker)} anchor={CENTER_ANCHOR}>
           <View style={styles.distanceMarker}>
             <Text allowFontScaling={false} style={styles.distanceLabel}>
               {marker.label}
