@@ -32,16 +32,15 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
-function startRunner(context: AppContext): Promise<Runner> {
+function startRunner(context: AppContext, events: EventEmitter): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule, priority }) =>
     schedule ? [{ task: name, match: schedule, options: { priority, backfillPeriod: 0 } }] : [],
   );
-  const events = new EventEmitter();
   registerHeartbeat(context, events);
   return run({
     ...createRunnerOptions(context),
     events,
-    // Only batched job results are retried. Otherwise a worker exits if PostgreSQL is down for one.
+    // With batching, a job result that cannot be stored raises `pool:fatalError`.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(cronItems),
   });
@@ -49,7 +48,7 @@ function startRunner(context: AppContext): Promise<Runner> {
 
 /**
  * Runs jobs until `stop` is called. graphile-worker stops for good if PostgreSQL is down when a
- * scheduled job falls due, so a runner that stops by itself is replaced.
+ * scheduled job falls due or a job ends, so such a runner is replaced.
  */
 export function startJobRunner(context: AppContext): { stop: () => Promise<void> } {
   const controller = new AbortController();
@@ -58,8 +57,15 @@ export function startJobRunner(context: AppContext): { stop: () => Promise<void>
   async function runUntilStopped(): Promise<void> {
     while (!controller.signal.aborted) {
       try {
-        const runner = await startRunner(context);
-        await Promise.race([runner.promise, stopRequest.then(() => runner.stop())]);
+        const events = new EventEmitter();
+        const fatalError = once(events, 'pool:fatalError');
+        const runner = await startRunner(context, events);
+        await Promise.race([
+          runner.promise,
+          stopRequest.then(() => runner.stop()),
+          // After two such errors the runner never finishes stopping, so this does not wait for it.
+          fatalError.then(() => void Promise.allSettled([runner.stop()])),
+        ]);
       } catch (error) {
         context.logger.error({ err: error }, 'The job runner stopped');
       }

@@ -43,6 +43,7 @@ export function registerHeartbeat({ database, logger }: AppContext, events: Work
   events.once('pool:create', ({ workerPool }) => {
     void runHeartbeat(workerPool.id);
     const timer = setInterval(() => void runHeartbeat(workerPool.id), HEARTBEAT_INTERVAL_MS);
+    events.once('pool:fatalError', () => clearInterval(timer));
     events.once('pool:release', () => clearInterval(timer));
   });
 }
