@@ -11,9 +11,13 @@ const POLL_OPTIONS = { timeout: 15_000 };
 it('runs further jobs after two results could not be stored', async () => {
   const jobCompletions = [];
   const holdJob = () => new Promise((resolve) => jobCompletions.push(resolve));
-  const countFatalErrors = () => logLines.filter((line) => line.includes('Failed to complete')).length;
-  vi.spyOn(context.mediaStore, 'deleteEntry').mockImplementationOnce(holdJob).mockImplementationOnce(holdJob);
-  for (const key of ['first', 'second']) await enqueueJob(database, deleteMediaJob, { keys: [key] });
+  const countFatalErrors = () =>
+    logLines.filter((line) => line.includes('Failed to complete')).length;
+  vi.spyOn(context.mediaStore, 'deleteEntry')
+    .mockImplementationOnce(holdJob)
+    .mockImplementationOnce(holdJob);
+  for (const key of ['first', 'second'])
+    await enqueueJob(database, deleteMediaJob, { keys: [key] });
   onTestFinished(startJobRunner(context).stop);
   await expect.poll(() => jobCompletions, POLL_OPTIONS).toHaveLength(2);
 
