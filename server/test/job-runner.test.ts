@@ -6,20 +6,23 @@ import { deleteMediaJob } from '../src/media/deletion.js';
 import { startTestServer } from './support/test-server.js';
 
 const { context, database, logLines } = await startTestServer();
+const JOB_COUNT = 4;
+context.config.WORKER_CONCURRENCY = JOB_COUNT;
 const POLL_OPTIONS = { timeout: 15_000 };
 
-it('runs further jobs after two results could not be stored', async () => {
+it('runs further jobs after several results could not be stored', async () => {
   const jobCompletions = [];
   const holdJob = () => new Promise((resolve) => jobCompletions.push(resolve));
   const countFatalErrors = () =>
     logLines.filter((line) => line.includes('Failed to complete')).length;
-  vi.spyOn(context.mediaStore, 'deleteEntry')
-    .mockImplementationOnce(holdJob)
-    .mockImplementationOnce(holdJob);
-  for (const key of ['first', 'second'])
-    await enqueueJob(database, deleteMediaJob, { keys: [key] });
+  const deleteEntry = vi.spyOn(context.mediaStore, 'deleteEntry');
+  for (let index = 0; index < JOB_COUNT; index++) {
+    deleteEntry.mockImplementationOnce(holdJob);
+    await enqueueJob(database, deleteMediaJob, { keys: ['earlier'] });
+  }
   onTestFinished(startJobRunner(context).stop);
-  await expect.poll(() => jobCompletions, POLL_OPTIONS).toHaveLength(2);
+  await expect.poll(() => jobCompletions, POLL_OPTIONS).toHaveLength(JOB_COUNT);
+  const completeLastJob = jobCompletions.pop();
 
   await database.execute(sql`alter schema graphile_worker rename to unavailable`);
   for (const [index, completeJob] of jobCompletions.entries()) {
@@ -27,9 +30,10 @@ it('runs further jobs after two results could not be stored', async () => {
     await expect.poll(countFatalErrors, POLL_OPTIONS).toBe(index + 1);
   }
   await database.execute(sql`alter schema unavailable rename to graphile_worker`);
-  await enqueueJob(database, deleteMediaJob, { keys: ['third'] }, { jobKey: 'third' });
+  completeLastJob();
+  await enqueueJob(database, deleteMediaJob, { keys: ['later'] }, { jobKey: 'later' });
 
   await expect
-    .poll(() => database.$count(sql`graphile_worker.jobs`, sql`key = 'third'`), POLL_OPTIONS)
+    .poll(() => database.$count(sql`graphile_worker.jobs`, sql`key = 'later'`), POLL_OPTIONS)
     .toBe(0);
 });
