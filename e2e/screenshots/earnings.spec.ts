@@ -64,3 +64,18 @@ test('earnings: sales and withdrawals while loading, failed and offline', async 
   ];
   for (const screen of screens) await captureQueryStates(app, { ...screen, session });
 });
+
+test('earnings: a negative balance and a rejected withdrawal', async ({ app }) => {
+  const balance = { currency: 'USD', availableCents: -2398, pendingCents: 0, nextReleaseAt: null, minimumWithdrawalCents: 5000 };
+  const withdrawal = { id: 'withdrawal', amountCents: 12_000, currency: 'USD', destination: 'Bank account •••• 5432', status: 'rejected', rejectionReason: 'The bank says that this account is closed.', createdAt: new Date().toISOString() };
+  await app.stubRequests('/earnings/balances', { items: [balance] });
+  await app.stubRequests('/withdrawals', { items: [withdrawal], nextCursor: null });
+
+  await app.launchSignedIn('/earnings', { email: 'photographer@splitframe.test' });
+  await expect(app.getByText('Last 30 days')).toBeVisible();
+  await app.captureScreen('earnings-negative');
+
+  await app.pressButton('Withdrawals');
+  await expect(app.getByText('Rejected')).toBeVisible();
+  await app.captureScreen('earnings-withdrawal-rejected');
+});

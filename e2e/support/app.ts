@@ -70,6 +70,11 @@ class AppDriver {
     );
   }
 
+  /** Responds to matching API requests with `json`, for a state that only an operator can cause. */
+  stubRequests(pathPattern, json) {
+    return this.page.route(`${API_URL}${pathPattern}`, (route) => route.fulfill({ json }));
+  }
+
   restoreRequests() {
     return this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }
