@@ -44,7 +44,7 @@ function CountLink({
       style={useStyles().count}
     >
       <MeasureText value={countText} />
-      <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </Touchable>
@@ -65,7 +65,7 @@ export function ProfileHeader({
       <Row gap={14}>
         {avatar ?? <Avatar name={displayName} url={avatarUrl} size={PROFILE_AVATAR_SIZE} />}
         <Column flex={1} gap={2} align="flex-start">
-          <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+          <Text role="heading" variant="sheetTitle" numberOfLines={3} maxFontSizeMultiplier={1.2}>
             {displayName}
           </Text>
           <Text variant="caption" color="secondaryText" numberOfLines={1}>

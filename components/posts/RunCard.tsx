@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RouteDrawing } from '@/components/runs/RouteDrawing';
-import { Stat } from '@/components/runs/Stat';
+import { Stat, StatGroup } from '@/components/runs/Stat';
 import { Column, Row } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { MeasuredView } from '@/components/ui/MeasuredView';
@@ -67,11 +67,11 @@ export function RunCard({ run, isCompact }: RunCardProps): ReactNode {
           </MeasuredView>
         </View>
       )}
-      <Row gap={8}>
+      <StatGroup>
         <Stat label="Distance" {...formatDistance(run.distanceM, units)} />
         <Stat label="Pace" {...formatPace(run, units)} />
         <Stat label="Time" value={formatDuration(run.durationS)} />
-      </Row>
+      </StatGroup>
     </HeroCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { MeasureText, Stat } from '@/components/runs/Stat';
-import { Column, Row } from '@/components/ui/Flex';
+import { MeasureText, Stat, StatGroup } from '@/components/runs/Stat';
+import { Column } from '@/components/ui/Flex';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -22,11 +22,11 @@ export function TotalsCard(): ReactNode {
         </Text>
         <MeasureText variant="heroStat" {...formatDistance(totals.distanceM, units, 1)} />
       </Column>
-      <Row gap={8}>
+      <StatGroup>
         <Stat label="Total runs" value={formatInteger(totals.runCount)} />
         <Stat label="Time" value={formatDuration(totals.durationS)} />
         <Stat label="Average pace" {...formatPace(totals, units)} />
-      </Row>
+      </StatGroup>
     </HeroCard>
   );
 }

@@ -167,8 +167,22 @@ test('subscription: each status', async ({ app }) => {
 });
 
 test('buying: a refunded order', async ({ app }) => {
-  const line = { eventId: 'event', eventName: 'Riverside 10K', photoIds: ['first', 'second'], subtotalCents: 1800, refundedCents: 1800 };
-  await app.stubRequests('/orders/*', { id: '5d0c9a52', status: 'refunded', failureReason: null, totalCents: 1800, currency: 'EUR', lines: [line], createdAt: new Date().toISOString() });
+  const line = {
+    eventId: 'event',
+    eventName: 'Riverside 10K',
+    photoIds: ['first', 'second'],
+    subtotalCents: 1800,
+    refundedCents: 1800,
+  };
+  await app.stubRequests('/orders/*', {
+    id: '5d0c9a52',
+    status: 'refunded',
+    failureReason: null,
+    totalCents: 1800,
+    currency: 'EUR',
+    lines: [line],
+    createdAt: new Date().toISOString(),
+  });
 
   await app.launchSignedIn('/orders/5d0c9a52');
   await expect(app.getByText('Riverside 10K')).toBeVisible();

@@ -66,8 +66,22 @@ test('earnings: sales and withdrawals while loading, failed and offline', async 
 });
 
 test('earnings: a negative balance and a rejected withdrawal', async ({ app }) => {
-  const balance = { currency: 'USD', availableCents: -2398, pendingCents: 0, nextReleaseAt: null, minimumWithdrawalCents: 5000 };
-  const withdrawal = { id: 'withdrawal', amountCents: 12_000, currency: 'USD', destination: 'Bank account •••• 5432', status: 'rejected', rejectionReason: 'The bank says that this account is closed.', createdAt: new Date().toISOString() };
+  const balance = {
+    currency: 'USD',
+    availableCents: -2398,
+    pendingCents: 0,
+    nextReleaseAt: null,
+    minimumWithdrawalCents: 5000,
+  };
+  const withdrawal = {
+    id: 'withdrawal',
+    amountCents: 12_000,
+    currency: 'USD',
+    destination: 'Bank account •••• 5432',
+    status: 'rejected',
+    rejectionReason: 'The bank says that this account is closed.',
+    createdAt: new Date().toISOString(),
+  };
   await app.stubRequests('/earnings/balances', { items: [balance] });
   await app.stubRequests('/withdrawals', { items: [withdrawal], nextCursor: null });
 

@@ -24,7 +24,7 @@ export default function FollowsScreen(): ReactNode {
   const listName = list === 'following' ? 'following' : 'followers';
   const profile = usePublicProfile(id).data;
   return (
-    <Screen header={<StackHeader title={profile?.displayName} />}>
+    <Screen header={<StackHeader title={profile?.displayName ?? 'Runners'} />}>
       <View style={styles.controls}>
         <SegmentedControl
           accessibilityLabel="List"
