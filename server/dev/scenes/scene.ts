@@ -42,7 +42,7 @@ export interface Scene {
 
 /** Each framing is composed for a runner at this depth. */
 const SUBJECT_DEPTH_M = 2.5;
-const CENTIMETRES_PER_BODY_UNIT = 0.242;
+const CENTIMETERS_PER_BODY_UNIT = 0.242;
 
 type RunnerFactory = (pose: PlacedRunner['pose'], xM?: number, depthM?: number) => PlacedRunner;
 
@@ -68,7 +68,7 @@ export function createScene(
 
 function drawRunners(runners: PlacedRunner[], lightColor: string): string {
   const shadow = drawGlow([14, 0], [58, 8], '#1c1038', 0.5);
-  const transform = `scale(${CENTIMETRES_PER_BODY_UNIT}) translate(0 ${-GROUND_Y})`;
+  const transform = `scale(${CENTIMETERS_PER_BODY_UNIT}) translate(0 ${-GROUND_Y})`;
   return runners
     .toSorted((left, right) => right.depthM - left.depthM)
     .map((runner) =>

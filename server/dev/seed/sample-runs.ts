@@ -8,8 +8,8 @@ export interface SampleRun extends Pick<RunUpload, 'title' | 'distanceM' | 'elev
   paceSPerKm: number;
 }
 
-const CENTRE = { lat: 38.73, lng: -9.16 };
-const METRES_PER_DEGREE = { lat: 111_195, lng: 86_740 };
+const CENTER = { lat: 38.73, lng: -9.16 };
+const METERS_PER_DEGREE = { lat: 111_195, lng: 86_740 };
 const POINT_COUNT = 46;
 const BEND_FREQUENCIES = [2, 3, 5, 8, 13, 21];
 
@@ -28,8 +28,8 @@ function generateLoop({ title, distanceM }: SampleRun): LatLngTuple[] {
     );
     const radiusM = (distanceM / 10) * (1 + 0.5 * variation);
     return [
-      CENTRE.lat + (0.8 * radiusM * Math.sin(angle)) / METRES_PER_DEGREE.lat,
-      CENTRE.lng + (1.5 * radiusM * Math.cos(angle)) / METRES_PER_DEGREE.lng,
+      CENTER.lat + (0.8 * radiusM * Math.sin(angle)) / METERS_PER_DEGREE.lat,
+      CENTER.lng + (1.5 * radiusM * Math.cos(angle)) / METERS_PER_DEGREE.lng,
     ];
   });
 }

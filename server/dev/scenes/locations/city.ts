@@ -61,7 +61,7 @@ export function drawAvenue(random: SeededRandom): string {
 }
 
 function drawFinishArch(): string {
-  const chequers = drawRepeated(56, (index) => {
+  const checkers = drawRepeated(56, (index) => {
     const [column, row] = [Math.floor(index / 2), index % 2];
     return drawShape(
       `M${column * 16 - 224} ${row * 16 - 326}h16v16h-16Z`,
@@ -76,7 +76,7 @@ function drawFinishArch(): string {
       drawShape('M259-190h62v14h-62ZM259-166h62v6h-62Z', 'white', 0.9),
       drawShape('M254-30h72V12h-72Z', '#0a2a1c'),
     ),
-    chequers,
+    checkers,
   ].join('');
 }
 

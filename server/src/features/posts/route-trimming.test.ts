@@ -7,17 +7,17 @@ import { trimRoute } from './route-trimming.js';
 const CONFIG = { URL_SIGNING_KEY: Buffer.alloc(32, 1) };
 const LISBON = [38.7, -9.1];
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = 6_371_000 * RADIANS_PER_DEGREE;
+const METERS_PER_DEGREE = 6_371_000 * RADIANS_PER_DEGREE;
 
 /** Trims `paths` of [east, north] metres from `origin`, and returns the result in the same form. */
 function trimPaths(paths, { origin = LISBON, userId = 'user' } = {}) {
-  const metresPerLongitude = METRES_PER_DEGREE * Math.cos(origin[0] * RADIANS_PER_DEGREE);
+  const metersPerLongitude = METERS_PER_DEGREE * Math.cos(origin[0] * RADIANS_PER_DEGREE);
   const wrapDegrees = (degrees) => ((degrees + 540) % 360) - 180;
   const polylines = paths.map((path) =>
     polylineCodec.encode(
       path.map(([x, y]) => [
-        origin[0] + y / METRES_PER_DEGREE,
-        wrapDegrees(origin[1] + x / metresPerLongitude),
+        origin[0] + y / METERS_PER_DEGREE,
+        wrapDegrees(origin[1] + x / metersPerLongitude),
       ]),
     ),
   );
@@ -25,8 +25,8 @@ function trimPaths(paths, { origin = LISBON, userId = 'user' } = {}) {
     polylineCodec
       .decode(polyline)
       .map(([lat, lng]) => [
-        wrapDegrees(lng - origin[1]) * metresPerLongitude,
-        (lat - origin[0]) * METRES_PER_DEGREE,
+        wrapDegrees(lng - origin[1]) * metersPerLongitude,
+        (lat - origin[0]) * METERS_PER_DEGREE,
       ]),
   );
 }

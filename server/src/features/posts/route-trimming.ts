@@ -3,24 +3,24 @@ import type { Config } from '../../config.js';
 import { computeHmac } from '../../security/tokens.js';
 
 const PRIVATE_RADIUS_M = 300;
-const MAX_CENTRE_OFFSET_M = 100;
+const MAX_CENTER_OFFSET_M = 100;
 /** Covers the rounding of encoded coordinates and the error of the flat projection. */
 const ROUNDING_MARGIN_M = 2;
-const ZONE_RADIUS_M = PRIVATE_RADIUS_M + MAX_CENTRE_OFFSET_M + ROUNDING_MARGIN_M;
-const METRES_PER_DEGREE = 111_195;
+const ZONE_RADIUS_M = PRIVATE_RADIUS_M + MAX_CENTER_OFFSET_M + ROUNDING_MARGIN_M;
+const METERS_PER_DEGREE = 111_195;
 
 function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 
-function getMetresPerLongitudeDegree(lat: number): number {
-  return METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+function getMetersPerLongitudeDegree(lat: number): number {
+  return METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
 }
 
 function projectPosition(origin: LatLngTuple, [lat, lng]: LatLngTuple): { x: number; y: number } {
   return {
-    x: wrapLongitude(lng - origin[1]) * getMetresPerLongitudeDegree(origin[0]),
-    y: (lat - origin[0]) * METRES_PER_DEGREE,
+    x: wrapLongitude(lng - origin[1]) * getMetersPerLongitudeDegree(origin[0]),
+    y: (lat - origin[0]) * METERS_PER_DEGREE,
   };
 }
 
@@ -36,14 +36,14 @@ function interpolatePosition(from: LatLngTuple, to: LatLngTuple, fraction: numbe
  * radius along a straight segment. So the centre is moved by a secret offset. The offset is fixed
  * for a user and a grid cell of about 1 km, so that averaging many posts does not cancel it.
  */
-function computeZoneCentre(config: Config, userId: string, [lat, lng]: LatLngTuple): LatLngTuple {
+function computeZoneCenter(config: Config, userId: string, [lat, lng]: LatLngTuple): LatLngTuple {
   const cellKey = `${userId} ${lat.toFixed(2)} ${lng.toFixed(2)}`;
   const secret = Buffer.from(computeHmac(config, 'route-trimming', cellKey), 'base64url');
   const angle = (2 * Math.PI * secret.readUInt32BE(0)) / 2 ** 32;
-  const offsetM = MAX_CENTRE_OFFSET_M * Math.sqrt(secret.readUInt32BE(4) / 2 ** 32);
+  const offsetM = MAX_CENTER_OFFSET_M * Math.sqrt(secret.readUInt32BE(4) / 2 ** 32);
   return [
-    lat + (offsetM * Math.sin(angle)) / METRES_PER_DEGREE,
-    lng + (offsetM * Math.cos(angle)) / getMetresPerLongitudeDegree(lat),
+    lat + (offsetM * Math.sin(angle)) / METERS_PER_DEGREE,
+    lng + (offsetM * Math.cos(angle)) / getMetersPerLongitudeDegree(lat),
   ];
 }
 
@@ -52,12 +52,12 @@ function computeZoneCentre(config: Config, userId: string, [lat, lng]: LatLngTup
  * segment between them, or null if the segment stays outside.
  */
 function intersectZone(
-  centre: LatLngTuple,
+  center: LatLngTuple,
   from: LatLngTuple,
   to: LatLngTuple,
 ): { entry: number; exit: number } | null {
-  const start = projectPosition(centre, from);
-  const end = projectPosition(centre, to);
+  const start = projectPosition(center, from);
+  const end = projectPosition(center, to);
   const step = { x: end.x - start.x, y: end.y - start.y };
   const lengthM = Math.hypot(step.x, step.y);
   const closestFraction = lengthM === 0 ? 0 : -(start.x * step.x + start.y * step.y) / lengthM ** 2;
@@ -72,14 +72,14 @@ function intersectZone(
   return entry < 1 && exit > 0 ? { entry, exit } : null;
 }
 
-/** Returns the parts of `path` outside the zone around `centre`. */
-function clipPath(path: LatLngTuple[], centre: LatLngTuple): LatLngTuple[][] {
+/** Returns the parts of `path` outside the zone around `center`. */
+function clipPath(path: LatLngTuple[], center: LatLngTuple): LatLngTuple[][] {
   const parts: LatLngTuple[][] = [];
   let openPart = path.slice(0, 1);
   for (const [index, to] of path.entries()) {
     const from = path[index - 1];
     if (!from) continue;
-    const crossing = intersectZone(centre, from, to);
+    const crossing = intersectZone(center, from, to);
     if (!crossing) {
       openPart.push(to);
       continue;
@@ -97,8 +97,8 @@ export function trimRoute(config: Config, userId: string, polylines: string[]): 
   const endpoints = [paths[0]?.[0], paths.at(-1)?.at(-1)];
   for (const endpoint of endpoints) {
     if (!endpoint) return [];
-    const centre = computeZoneCentre(config, userId, endpoint);
-    paths = paths.flatMap((path) => clipPath(path, centre));
+    const center = computeZoneCenter(config, userId, endpoint);
+    paths = paths.flatMap((path) => clipPath(path, center));
   }
   return paths.map((path) => polylineCodec.encode(path));
 }

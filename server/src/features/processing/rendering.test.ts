@@ -4,7 +4,7 @@ import { thumbHashToAverageRGBA } from 'thumbhash';
 import { expect, it } from 'vitest';
 import { renderRenditions } from './rendering.js';
 
-function createGreyPixels(width, height, value = 128) {
+function createGrayPixels(width, height, value = 128) {
   return { data: Buffer.alloc(width * height * 3, value), width, height };
 }
 
@@ -28,7 +28,7 @@ async function measureCellContrasts(file) {
 }
 
 it.each([0, 128, 255])('watermarks every part of a frame of brightness %i', async (value) => {
-  const { preview, thumbnail } = await renderRenditions(createGreyPixels(2000, 1333, value));
+  const { preview, thumbnail } = await renderRenditions(createGrayPixels(2000, 1333, value));
 
   expect(Math.min(...(await measureCellContrasts(preview)))).toBeGreaterThan(15);
   expect(Math.min(...(await measureCellContrasts(thumbnail)))).toBeGreaterThan(15);
@@ -52,14 +52,14 @@ it.each([
     [1, 1],
   ],
 ])('reduces %j to a preview of %j', async (size, expectedSize) => {
-  const { preview } = await renderRenditions(createGreyPixels(...size));
+  const { preview } = await renderRenditions(createGrayPixels(...size));
 
   const { width, height } = await sharp(preview).metadata();
   expect([width, height]).toEqual(expectedSize);
 });
 
 it('encodes the photo’s average colour in the thumbhash', async () => {
-  const { thumbhash } = await renderRenditions(createGreyPixels(600, 400, 51));
+  const { thumbhash } = await renderRenditions(createGrayPixels(600, 400, 51));
 
   expect(thumbHashToAverageRGBA(Buffer.from(thumbhash, 'base64')).g).toBeCloseTo(0.2, 1);
 });

@@ -49,9 +49,9 @@ export async function applyWatermark({ data, width, height }: RgbImage): Promise
   for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
     const opacity = overlay[pixelIndex * 4 + 3]! / 255;
     if (opacity === 0) continue;
-    const greyLevel = overlay[pixelIndex * 4]!;
+    const grayLevel = overlay[pixelIndex * 4]!;
     for (let offset = pixelIndex * 3; offset < pixelIndex * 3 + 3; offset++) {
-      data[offset] = Math.round(data[offset]! * (1 - opacity) + greyLevel * opacity);
+      data[offset] = Math.round(data[offset]! * (1 - opacity) + grayLevel * opacity);
     }
   }
 }
