@@ -37,7 +37,8 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
         title="You're offline"
         message={'This needs a connection.\nCheck your signal or Wi-Fi.'}
       >
-        {retryButton}
+        {/* A paused query cannot be retried, and resumes on reconnect. */}
+        {!query.isPaused && retryButton}
       </EmptyState>
     );
   }
